@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { normalizePhone } from '../rules/phone';
+import { MAX_RUPIAH } from '../rules/rupiah';
+
+/** What can be wrong with a typed value. Schemas give these as their messages, and the app translates them. */
+export const fieldProblems = {
+  required: 'is required',
+  too_long: 'is too long',
+  unprintable: 'holds a character that cannot be stored',
+  not_a_phone: 'must be an Indonesian mobile number, such as 081234567890',
+  not_six_digits: 'must be 6 digits',
+  not_whole_rupiah: 'must be a whole number of rupiah',
+  amount_too_small: 'is too small',
+  amount_too_large: 'has more than 13 digits',
+} as const;
+export type FieldProblem = keyof typeof fieldProblems;
+
+export function isFieldProblem(message: string): message is FieldProblem {
+  return Object.keys(fieldProblems).includes(message);
+}
+
+/** Names a problem in a schema, so that a misspelt one fails to compile. */
+export function problem(name: FieldProblem): { error: FieldProblem } {
+  return { error: name };
+}
+
+/** Lower case, as PostgreSQL gives it back, so that ids compare equal as text. */
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const timeSchema = z.iso.datetime({ offset: true });
+export const daySchema = z.iso.date();
+export const emptySchema = z.object({});
+
+export const rupiahSchema = z
+  .int(problem('not_whole_rupiah'))
+  .min(0, problem('amount_too_small'))
+  .max(MAX_RUPIAH, problem('amount_too_large'));
+export const positiveRupiahSchema = rupiahSchema.min(1, problem('amount_too_small'));
+
+/** Takes a number as people write it, and gives `+628…`. */
+export const phoneSchema = z
+  .string()
+  .max(40, problem('not_a_phone'))
+  .transform((text, context) => {
+    const phone = normalizePhone(text);
+    if (phone === null) {
+      context.addIssue({ code: 'custom', message: problem('not_a_phone').error });
+      return z.NEVER;
+    }
+    return phone;
+  });
+
+// Control characters other than tabs and line breaks, and halves of surrogate pairs.
+const UNPRINTABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+
+/** Trimmed text, which may be empty. */
+export function textSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, problem('too_long'))
+    .refine((text) => !UNPRINTABLE.test(text), problem('unprintable'));
+}
+
+export function requiredTextSchema(maxLength: number): z.ZodString {
+  return textSchema(maxLength).min(1, problem('required'));
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { daySchema } from './fields';
+import type { Route } from './route';
+import { transactionSchema } from './transactions';
+
+const homeSchema = z.object({
+  /** Absent for a cashier. */
+  balance: z.int().optional(),
+  /** Income on the Jakarta day named, so that a cached copy can't pass for a later day's. */
+  today: z.object({ day: daySchema, total: z.int(), count: z.int() }),
+  /** The five latest transactions that the caller may see, newest first. */
+  latest: z.array(transactionSchema),
+  /** The three latest QRIS payments, newest first, to keep in view under the static code. */
+  latestPayments: z.array(transactionSchema),
+});
+export type Home = z.infer<typeof homeSchema>;
+
+export const getHomeRoute = {
+  method: 'GET',
+  url: '/home',
+  config: { access: 'member' },
+  schema: { summary: "The balance, today's income and the latest transactions", response: { 200: homeSchema } },
+} satisfies Route;

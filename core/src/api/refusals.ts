@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { timeSchema } from './fields';
+
+/** Every way in which the server says no. The app translates by code. */
+export const refusals = {
+  invalid_request: { status: 400, message: 'The request is not valid' },
+  too_large: { status: 413, message: 'The request is too large' },
+  too_many_requests: { status: 429, message: 'Too many requests. Wait a moment and try again.' },
+  not_found: { status: 404, message: 'Not found' },
+  id_reused: { status: 409, message: 'This id was already used for something else' },
+  /** Comes with the provider's own message, which is shown as it is. */
+  provider_refused: { status: 422, message: 'The provider refused' },
+  provider_unreachable: { status: 424, message: "The provider didn't answer. Try again." },
+
+  signed_out: { status: 401, message: 'Sign in again' },
+  forbidden: { status: 403, message: 'This account may not do that' },
+  invalid_code: { status: 422, message: 'Invalid code' },
+  code_expired: { status: 422, message: 'This code has expired. Ask for a new one.' },
+  sign_in_locked: { status: 429, message: 'Too many wrong codes. Try again later.' },
+  resend_too_soon: { status: 429, message: 'A code was just sent. Wait before asking for another.' },
+  too_many_codes: { status: 429, message: 'Too many codes were sent to this number today' },
+  code_not_sent: { status: 424, message: "The code couldn't be sent. Try again." },
+
+  merchant_not_active: { status: 403, message: 'This shop is not active' },
+} as const;
+
+export type RefusalCode = keyof typeof refusals;
+
+export function isRefusalCode(code: string): code is RefusalCode {
+  return Object.keys(refusals).includes(code);
+}
+
+export const refusalSchema = z.object({
+  /** Text rather than an enum, so that an older app can still show a newer server's message. */
+  code: z.string(),
+  message: z.string(),
+  /** When a lock or a wait ends. */
+  retryAt: timeSchema.optional(),
+});
+export type RefusalBody = z.infer<typeof refusalSchema>;

@@ -1,0 +1,55 @@
+import type { Outcome } from './Outcome';
+import type { IncomingCall, Reply } from './Webhook';
+
+/** Money that reached the acquirer. */
+export type Payment = {
+  /** Names this one payment, and is the same from a notice, a poll or a statement. */
+  reference: string;
+  /** What the payer's app shows. Not every acquirer passes it on. */
+  rrn: string | null;
+  /** An acquirer names the merchant by NMID, by its own id for it, or only through the order. */
+  nmid: string | null;
+  acquirerMerchantId: string | null;
+  /** Our reference for the order. Anything that we don't know means a payment to the sticker. */
+  orderReference: string | null;
+  amount: number;
+  issuer: string | null;
+  paidAt: Date;
+};
+
+export type Notice =
+  | { kind: 'payment'; payment: Payment }
+  /** Truly from the acquirer, but no money arrived: an order expired, say. */
+  | { kind: 'no_payment' }
+  | { kind: 'malformed' }
+  | { kind: 'bad_signature' };
+
+export type QrRequest = {
+  /** Ours: 24 digits, and the same on every attempt. */
+  orderReference: string;
+  acquirerMerchantId: string;
+  amount: number;
+  expiresAt: Date;
+};
+
+export type QrCode = { payload: string; acquirerReference: string | null };
+
+/** Names an order to the acquirer. Its own reference is null if its reply to `createQr` never came. */
+export type AcquirerOrder = { orderReference: string; acquirerMerchantId: string; acquirerReference: string | null };
+
+export type QrStatus = { state: 'paid'; payment: Payment } | { state: 'unpaid' };
+
+export interface PaymentGateway {
+  createQr(request: QrRequest): Promise<Outcome<QrCode>>;
+  /** An order that the acquirer doesn't know is unpaid. */
+  queryQr(order: AcquirerOrder): Promise<Outcome<QrStatus>>;
+  /** A refusal may mean that the code was paid, so query after one. */
+  cancelQr(order: AcquirerOrder): Promise<Outcome<null>>;
+  /** Verifies the signature on the raw bytes before it reads them. */
+  readNotice(call: IncomingCall): Notice;
+  /** What the acquirer expects to hear. For a payment, it is sent only after the commit. */
+  replyToNotice(notice: Notice): Reply;
+}
+
+/** Where the acquirer posts its notices. */
+export const NOTICE_PATH = '/v1.0/qr/qr-mpm-notify';
