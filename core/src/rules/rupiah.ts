@@ -1,0 +1,41 @@
+/** The 13 digits that a QRIS payload holds. There is no other cap on amounts. */
+export const MAX_RUPIAH = 9_999_999_999_999;
+
+export type RupiahProblem = 'required' | 'not_whole_rupiah' | 'amount_too_small' | 'amount_too_large';
+export type ParsedRupiah = { ok: true; amount: number } | { ok: false; problem: RupiahProblem };
+
+const CURRENCY_PREFIX = /^(?:rp\.?|idr)\s*/i;
+/** `,-`, `,00` and `.00` all say "and no cents". */
+const NO_CENTS = /[.,](?:-{1,2}|00)$/;
+const PLAIN_DIGITS = /^\d+$/;
+/** Groups of three, all parted by the same mark. */
+const GROUPED_DIGITS = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*$/;
+
+/** `Rp18.000`, or `-Rp18.000`, in both languages. */
+export function formatRupiah(amount: number): string {
+  const sign = amount < 0 ? '-' : '';
+  const digits = String(Math.abs(amount));
+  return `${sign}Rp${digits.replace(/\B(?=(\d{3})+$)/g, '.')}`;
+}
+
+/** Reads an amount as people write it. Text that could mean a fraction, such as `20,5`, is refused, not guessed at. */
+export function parseRupiah(text: string): ParsedRupiah {
+  const written = text.replace(/\s+/g, ' ').trim().replace(CURRENCY_PREFIX, '');
+  if (written === '') {
+    return { ok: false, problem: 'required' };
+  }
+  if (written.startsWith('-')) {
+    return { ok: false, problem: 'amount_too_small' };
+  }
+
+  const whole = written.replace(NO_CENTS, '');
+  if (!PLAIN_DIGITS.test(whole) && !GROUPED_DIGITS.test(whole)) {
+    return { ok: false, problem: 'not_whole_rupiah' };
+  }
+
+  const amount = Number(whole.replace(/\D/g, ''));
+  if (amount > MAX_RUPIAH) {
+    return { ok: false, problem: 'amount_too_large' };
+  }
+  return { ok: true, amount };
+}
