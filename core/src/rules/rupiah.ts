@@ -5,11 +5,17 @@ export type RupiahProblem = 'required' | 'not_whole_rupiah' | 'amount_too_small'
 export type ParsedRupiah = { ok: true; amount: number } | { ok: false; problem: RupiahProblem };
 
 const CURRENCY_PREFIX = /^(?:rp\.?|idr)\s*/i;
-/** `,-`, `,00` and `.00` all say "and no cents". */
-const NO_CENTS = /[.,](?:-{1,2}|00)$/;
-const PLAIN_DIGITS = /^\d+$/;
-/** Groups of three, all parted by the same mark. */
-const GROUPED_DIGITS = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*$/;
+
+/**
+ * Each form captures the whole rupiah, and may end in `,-` or `,00` for "no cents".
+ * One mark never parts both thousands and cents: `20.000.00` is as likely twenty million with a digit missing.
+ */
+const WRITTEN_FORMS = [
+  /^(\d+)(?:[.,](?:-|00))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:[.,]-|,00)?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:[.,]-|\.00)?$/,
+  /^([1-9]\d{0,2}(?: \d{3})+)(?:[.,](?:-|00))?$/,
+];
 
 /** `Rp18.000`, or `-Rp18.000`, in both languages. */
 export function formatRupiah(amount: number): string {
@@ -28,8 +34,8 @@ export function parseRupiah(text: string): ParsedRupiah {
     return { ok: false, problem: 'amount_too_small' };
   }
 
-  const whole = written.replace(NO_CENTS, '');
-  if (!PLAIN_DIGITS.test(whole) && !GROUPED_DIGITS.test(whole)) {
+  const whole = WRITTEN_FORMS.map((form) => form.exec(written)?.[1]).find((match) => match !== undefined);
+  if (whole === undefined) {
     return { ok: false, problem: 'not_whole_rupiah' };
   }
 
