@@ -1,0 +1,27 @@
+const en = {
+  appName: 'QRIS Merchant',
+  offline: "You're offline",
+  somethingWrong: 'Something went wrong. Try again.',
+  notLoaded: "This couldn't be loaded",
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  deleteDigit: 'Delete last digit',
+};
+
+const id: typeof en = {
+  appName: 'QRIS Merchant',
+  offline: 'Anda sedang offline',
+  somethingWrong: 'Terjadi kesalahan. Coba lagi.',
+  notLoaded: 'Data gagal dimuat',
+  tryAgain: 'Coba lagi',
+  loading: 'Memuat',
+  cancel: 'Batal',
+  close: 'Tutup',
+  done: 'Selesai',
+  deleteDigit: 'Hapus angka terakhir',
+};
+
+export const common = { en, id };

@@ -1,0 +1,3 @@
+export { common } from './common';
+export { problems } from './problems';
+export { refusals } from './refusals';

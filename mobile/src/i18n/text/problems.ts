@@ -1,0 +1,25 @@
+import type { FieldProblem } from '@qris/core/api/fields';
+
+const en: Record<FieldProblem, string> = {
+  required: 'Fill this in',
+  too_long: 'This is too long',
+  unprintable: "This holds a character that can't be saved. Type it again.",
+  not_a_phone: 'Enter an Indonesian mobile number, such as 0812 3456 7890',
+  not_six_digits: 'Enter all 6 digits',
+  not_whole_rupiah: 'Enter whole rupiah, with no cents',
+  amount_too_small: 'This amount is too small',
+  amount_too_large: 'An amount can have at most 13 digits',
+};
+
+const id: typeof en = {
+  required: 'Wajib diisi',
+  too_long: 'Terlalu panjang',
+  unprintable: 'Ada karakter yang tidak bisa disimpan. Ketik ulang.',
+  not_a_phone: 'Masukkan nomor HP Indonesia, misalnya 0812 3456 7890',
+  not_six_digits: 'Masukkan 6 angka',
+  not_whole_rupiah: 'Masukkan rupiah bulat, tanpa sen',
+  amount_too_small: 'Nominal terlalu kecil',
+  amount_too_large: 'Nominal paling banyak 13 angka',
+};
+
+export const problems = { en, id };

@@ -1,0 +1,44 @@
+import type { RefusalCode } from '@qris/core/api/refusals';
+
+/** A provider's refusal has no text here, since it is shown in the provider's own words. */
+const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
+  invalid_request: "Something entered isn't valid. Check it and try again.",
+  too_large: 'This is too much to send at once.',
+  too_many_requests: 'Too many requests. Wait a moment and try again.',
+  not_found: "This couldn't be found.",
+  id_reused: 'This was already sent with other details. Go back and start again.',
+  provider_unreachable: "The payment provider didn't answer. Try again.",
+
+  signed_out: 'Your session has ended. Sign in again.',
+  forbidden: "This account isn't allowed to do that.",
+  invalid_code: 'Invalid code',
+  code_expired: 'This code has expired. Ask for a new one.',
+  sign_in_locked: 'Too many wrong codes. Try again later.',
+  resend_too_soon: 'A code was just sent. Wait before asking for another.',
+  too_many_codes: 'Too many codes were sent to this number today.',
+  code_not_sent: "The code couldn't be sent. Try again.",
+
+  merchant_not_active: "This shop isn't active, so it can only take cash for now.",
+};
+
+const id: typeof en = {
+  invalid_request: 'Ada isian yang tidak sesuai. Periksa, lalu coba lagi.',
+  too_large: 'Data terlalu besar untuk dikirim sekaligus.',
+  too_many_requests: 'Terlalu banyak permintaan. Tunggu sebentar, lalu coba lagi.',
+  not_found: 'Data tidak ditemukan.',
+  id_reused: 'Data ini sudah terkirim dengan rincian lain. Kembali, lalu ulangi.',
+  provider_unreachable: 'Penyedia pembayaran tidak menjawab. Coba lagi.',
+
+  signed_out: 'Sesi Anda sudah berakhir. Silakan masuk lagi.',
+  forbidden: 'Akun ini tidak punya akses untuk itu.',
+  invalid_code: 'Kode salah',
+  code_expired: 'Kode sudah kedaluwarsa. Minta kode baru.',
+  sign_in_locked: 'Terlalu banyak kode salah. Coba lagi nanti.',
+  resend_too_soon: 'Kode baru saja dikirim. Tunggu sebelum meminta lagi.',
+  too_many_codes: 'Terlalu banyak kode dikirim ke nomor ini hari ini.',
+  code_not_sent: 'Kode gagal dikirim. Coba lagi.',
+
+  merchant_not_active: 'Usaha ini tidak aktif, jadi sementara hanya bisa menerima tunai.',
+};
+
+export const refusals = { en, id };

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import type { PressHandler } from './useSinglePress';
+
+type Props = {
+  visible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  onConfirm: PressHandler;
+  onCancel: () => void;
+};
+
+export function ConfirmSheet({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: Props): ReactElement {
+  return (
+    <Sheet visible={visible} title={title} onClose={onCancel}>
+      <Text color="muted">{message}</Text>
+      <Button label={confirmLabel} onPress={onConfirm} />
+      <Button label={cancelLabel} onPress={onCancel} variant="secondary" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { space, useColors } from './theme';
+
+type Props = { title: string; subtitle?: string; icon?: LucideIcon; trailing?: ReactNode; onPress?: () => void };
+
+/** Sits inside the screen's margins, and reaches over them so that a press lights the whole width. */
+export function ListRow({ title, subtitle, icon, trailing, onPress }: Props): ReactElement {
+  const colors = useColors();
+  const content = (
+    <View style={[styles.content, { borderBottomColor: colors.line }]}>
+      {icon && <Icon icon={icon} color="muted" />}
+      <View style={styles.words}>
+        <Text numberOfLines={2}>{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+
+  if (!onPress) return content;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.pressable, pressed && { backgroundColor: colors.wash }]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressable: { marginHorizontal: -space.margin, paddingHorizontal: space.margin },
+  content: {
+    minHeight: 56,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    paddingVertical: space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  words: { flexGrow: 1, flexBasis: '35%' },
+  trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
+});

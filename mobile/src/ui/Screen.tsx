@@ -1,0 +1,92 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './Text';
+import { space, useColors, type ColorName } from './theme';
+
+type Props = {
+  children: ReactNode;
+  /** For a screen with no navigation header. */
+  title?: string;
+  /** Drawn from edge to edge, above the content. */
+  head?: ReactNode;
+  /** Stays at the bottom, and above the keyboard. */
+  footer?: ReactNode;
+  /** The edges that no header, head or tab bar keeps clear already. */
+  edges?: readonly ('top' | 'bottom')[];
+  ground?: ColorName;
+  /** False for content that scrolls by itself, such as a virtualised list. It then gets no margins. */
+  scrolls?: boolean;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+};
+
+export function Screen({
+  children,
+  title,
+  head,
+  footer,
+  edges = ['bottom'],
+  ground = 'paper',
+  scrolls = true,
+  onRefresh,
+  refreshing = false,
+}: Props): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const frame = useRef<View>(null);
+  // KeyboardAvoidingView knows only its place in its parent, so it is told how far down the window that begins.
+  const [distanceFromTop, setDistanceFromTop] = useState(0);
+
+  const safeArea = {
+    paddingTop: edges.includes('top') ? insets.top : 0,
+    paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const top = (
+    <>
+      {head}
+      {title !== undefined && (
+        <Text variant="title" role="heading" style={styles.title}>
+          {title}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <View
+      ref={frame}
+      onLayout={() => frame.current?.measureInWindow((_left, distance) => setDistanceFromTop(distance))}
+      style={[styles.fill, safeArea, { backgroundColor: colors[ground] }]}
+    >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={distanceFromTop} style={styles.fill}>
+        {scrolls ? (
+          <ScrollView
+            contentContainerStyle={styles.grow}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
+          >
+            {top}
+            <View style={styles.content}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>
+            {top}
+            {children}
+          </View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  title: { paddingHorizontal: space.margin, paddingTop: space.lg },
+  content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.margin, paddingVertical: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.margin, paddingTop: space.sm, paddingBottom: space.md },
+});
