@@ -1,7 +1,6 @@
+import type { Language } from '@qris/core/rules/language';
 import { createInstance, type i18n } from 'i18next';
 import * as texts from './text';
-
-export type Language = 'en' | 'id';
 
 type Texts = typeof texts;
 

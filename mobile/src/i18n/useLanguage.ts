@@ -1,5 +1,6 @@
+import type { Language } from '@qris/core/rules/language';
 import { useTranslation } from 'react-i18next';
-import { languageOf, type Language } from './createI18n';
+import { languageOf } from './createI18n';
 
 export function useLanguage(): Language {
   return languageOf(useTranslation().i18n.language);

@@ -1,3 +1,4 @@
 export { common } from './common';
 export { problems } from './problems';
 export { refusals } from './refusals';
+export { transactions } from './transactions';

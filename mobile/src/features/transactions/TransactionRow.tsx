@@ -1,0 +1,59 @@
+import { INCOME_TYPES, type Transaction, type TransactionType } from '@qris/core/api/transactions';
+import { formatDayAndTime, formatTime, jakartaDay } from '@qris/core/rules/jakartaTime';
+import type { LucideIcon } from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import FileText from 'lucide-react-native/icons/file-text';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Percent from 'lucide-react-native/icons/percent';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../api/useNow';
+import { useLanguage } from '../../i18n/useLanguage';
+import { Amount } from '../../ui/Amount';
+import { Badge } from '../../ui/Badge';
+import { ListRow } from '../../ui/ListRow';
+
+const MINUTE_MS = 60_000;
+
+const icons: Record<TransactionType, LucideIcon> = {
+  qris_in: QrCode,
+  invoice_in: FileText,
+  cash_in: Banknote,
+  topup: Smartphone,
+  withdrawal: Landmark,
+  fee: Percent,
+};
+
+type Props = { transaction: Transaction; onPress: () => void };
+
+export function TransactionRow({ transaction, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = jakartaDay(new Date(useNow(MINUTE_MS)));
+  const { type, gross, note, payerIssuer, createdAt, status, oddities } = transaction;
+
+  const formatWhen = jakartaDay(createdAt) === today ? formatTime : formatDayAndTime;
+  const typeName = t(`transactions.type.${type}`);
+  const detail = note ?? payerIssuer;
+
+  return (
+    <ListRow
+      icon={icons[type]}
+      title={detail ? `${typeName} · ${detail}` : typeName}
+      subtitle={formatWhen(createdAt, language)}
+      onPress={onPress}
+      trailing={
+        <>
+          <Amount size="row" value={INCOME_TYPES.includes(type) ? gross : -gross} />
+          {status === 'pending' && <Badge tone="waiting" label={t('transactions.status.pending')} />}
+          {status === 'failed' && <Badge tone="failed" label={t('transactions.status.failed')} />}
+          {oddities.map((oddity) => (
+            <Badge key={oddity} tone="waiting" label={t(`transactions.oddity.${oddity}`)} />
+          ))}
+        </>
+      }
+    />
+  );
+}
