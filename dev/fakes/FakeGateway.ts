@@ -1,0 +1,179 @@
+import type { Clock } from '../../server/src/ports/Clock';
+import type { Outcome } from '../../server/src/ports/Outcome';
+import {
+  NOTICE_PATH,
+  type AcquirerOrder,
+  type Notice,
+  type PaymentGateway,
+  type QrCode,
+  type QrRequest,
+  type QrStatus,
+} from '../../server/src/ports/PaymentGateway';
+import type { IncomingCall, Reply } from '../../server/src/ports/Webhook';
+import { AcquirerBooks, type BookedMerchant, type BookedOrder } from './AcquirerBooks';
+import { temporaryMemory, type Memory } from './Memory';
+import { OutcomePlan, type PlannedOutcome } from './OutcomePlan';
+import { randomDigits } from './randomDigits';
+import { scanCode, type Scan } from './scanCode';
+import {
+  readStandInNotice,
+  signStandInNotice,
+  standInNoticeSchema,
+  toPayment,
+  type SignedNotice,
+  type StandInNotice,
+} from './standInNotice';
+import { writeDynamicQris, writeStaticQris } from './writeQris';
+
+export const GATEWAY_CALLS = ['qr', 'query', 'cancel'] as const;
+type GatewayCall = (typeof GATEWAY_CALLS)[number];
+
+type Application = { name: string; city: string; postalCode: string; mcc: string; nmid?: string };
+type Enrolment = { acquirerMerchantId: string; nmid: string; staticQrPayload: string };
+
+type PayRequest = Scan & {
+  issuer?: string;
+  /** False loses the notice, so that the server learns of the payment only by asking. */
+  notify?: boolean;
+};
+
+/** As long as Midtrans waits for the answer to a notice. */
+const NOTICE_TIMEOUT_MILLISECONDS = 15_000;
+
+const noticeReplies = {
+  payment: { status: 200, body: { responseCode: '2005200', responseMessage: 'Successful' } },
+  no_payment: { status: 200, body: { responseCode: '2005200', responseMessage: 'Successful' } },
+  malformed: { status: 400, body: { responseCode: '4005200', responseMessage: 'Bad Request' } },
+  bad_signature: { status: 401, body: { responseCode: '4015200', responseMessage: 'Unauthorized' } },
+};
+
+/** Stands in for the acquirer. The port's methods come first, and then the controls for tests and the simulator. */
+export class FakeGateway implements PaymentGateway {
+  readonly books: AcquirerBooks;
+  private readonly clock: Clock;
+  private readonly plan: OutcomePlan<GatewayCall>;
+  private serverUrl: string | null = null;
+  private isDown = false;
+
+  constructor({ clock, memory = temporaryMemory }: { clock: Clock; memory?: Memory }) {
+    this.clock = clock;
+    this.books = new AcquirerBooks(clock, memory);
+    this.plan = new OutcomePlan(memory, 'acquirer');
+  }
+
+  createQr(request: QrRequest): Promise<Outcome<QrCode>> {
+    return this.answer<QrCode>('qr', () => {
+      const merchant = this.books.merchants.get(request.acquirerMerchantId);
+      if (merchant === undefined) return { kind: 'refused', message: 'Invalid Merchant' };
+
+      const order = this.books.orders.get(request.orderReference) ?? this.openOrder(merchant, request);
+      return { kind: 'succeeded', value: { payload: order.payload, acquirerReference: order.acquirerReference } };
+    });
+  }
+
+  queryQr({ orderReference }: AcquirerOrder): Promise<Outcome<QrStatus>> {
+    return this.answer<QrStatus>('query', () => {
+      const notice = this.books.paymentFor(orderReference);
+      if (notice === undefined) return { kind: 'succeeded', value: { state: 'unpaid' } };
+      return { kind: 'succeeded', value: { state: 'paid', payment: toPayment(notice) } };
+    });
+  }
+
+  cancelQr({ orderReference }: AcquirerOrder): Promise<Outcome<null>> {
+    return this.answer('cancel', () => {
+      const order = this.books.orders.get(orderReference);
+      if (order === undefined) return { kind: 'refused', message: 'Transaction Not Found' };
+      if (order.paidBy !== null) return { kind: 'refused', message: 'Paid Bill' };
+
+      this.books.orders.set(orderReference, { ...order, cancelled: true });
+      return { kind: 'succeeded', value: null };
+    });
+  }
+
+  readNotice(call: IncomingCall): Notice {
+    return readStandInNotice(call);
+  }
+
+  replyToNotice(notice: Notice): Reply {
+    return { ...noticeReplies[notice.kind], headers: { 'x-timestamp': this.clock.now().toISOString() } };
+  }
+
+  /** Registers a merchant, which a real acquirer does outside its API. */
+  enrol({ name, city, postalCode, mcc, nmid = `ID10${randomDigits(11)}` }: Application): Enrolment {
+    const merchant = { acquirerMerchantId: randomDigits(10), nmid, name, city, postalCode, mcc };
+    this.books.merchants.set(merchant.acquirerMerchantId, merchant);
+    return { acquirerMerchantId: merchant.acquirerMerchantId, nmid, staticQrPayload: writeStaticQris(merchant) };
+  }
+
+  deliverTo(serverUrl: string): void {
+    this.serverUrl = serverUrl;
+  }
+
+  /** Pays a code, or throws PaymentDeclined. */
+  async pay({ issuer = 'Sample Bank', notify = true, ...scan }: PayRequest): Promise<StandInNotice> {
+    const paidAt = this.clock.now().toISOString();
+    const notice = { rrn: randomDigits(12), ...scanCode(this.books, scan), issuer, paidAt };
+    this.books.addPayment(notice);
+    if (notify) await this.sendNotice(notice);
+    return notice;
+  }
+
+  /** Signs any object, so that a malformed notice can be tried too. */
+  signNotice(notice: object): SignedNotice {
+    return signStandInNotice(notice, this.clock.now());
+  }
+
+  /** Gives the server's HTTP status. A well-formed notice is booked first, so that a later query agrees with it. */
+  async sendNotice(notice: object): Promise<number> {
+    if (this.serverUrl === null) throw new Error('Call deliverTo before sending a notice');
+
+    const payment = standInNoticeSchema.safeParse(notice);
+    if (payment.success) this.books.addPayment(payment.data);
+
+    const response = await fetch(`${this.serverUrl}${NOTICE_PATH}`, {
+      method: 'POST',
+      ...this.signNotice(notice),
+      signal: AbortSignal.timeout(NOTICE_TIMEOUT_MILLISECONDS),
+    });
+    // Reading the body frees the connection for the next notice.
+    await response.arrayBuffer();
+    return response.status;
+  }
+
+  setNextOutcome(call: GatewayCall, outcome: PlannedOutcome, message?: string): void {
+    this.plan.setNext(call, outcome, message);
+  }
+
+  nextOutcome(call: GatewayCall): PlannedOutcome {
+    return this.plan.next(call);
+  }
+
+  /** Every call times out until `comeBack`. Payers can still pay. */
+  goDown(): void {
+    this.isDown = true;
+  }
+
+  comeBack(): void {
+    this.isDown = false;
+  }
+
+  private answer<Value>(call: GatewayCall, work: () => Outcome<Value>): Promise<Outcome<Value>> {
+    return Promise.resolve(this.isDown ? { kind: 'unknown' } : this.plan.answer(call, work));
+  }
+
+  private openOrder(merchant: BookedMerchant, { orderReference, amount, expiresAt }: QrRequest): BookedOrder {
+    const order = {
+      orderReference,
+      acquirerReference: `A${randomDigits(19)}`,
+      nmid: merchant.nmid,
+      merchantName: merchant.name,
+      amount,
+      payload: writeDynamicQris(merchant, amount, orderReference),
+      expiresAt: expiresAt.toISOString(),
+      cancelled: false,
+      paidBy: null,
+    };
+    this.books.orders.set(orderReference, order);
+    return order;
+  }
+}

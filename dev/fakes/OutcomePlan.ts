@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import type { Outcome } from '../../server/src/ports/Outcome';
+import type { Collection, Memory } from './Memory';
+
+export const plannedOutcomeSchema = z.enum(['succeed', 'refuse', 'timeout', 'succeed_then_timeout']);
+export type PlannedOutcome = z.infer<typeof plannedOutcomeSchema>;
+
+const planSchema = z.object({ outcome: plannedOutcomeSchema, message: z.string().optional() });
+
+const DEFAULT_REFUSAL = 'Transaction Not Permitted';
+
+/** How the next call of each kind will end. A time-out answers at once, so that nobody has to wait for it. */
+export class OutcomePlan<Call extends string> {
+  private readonly plans: Collection<z.infer<typeof planSchema>>;
+
+  constructor(memory: Memory, provider: string) {
+    this.plans = memory.collection(`${provider}.nextOutcomes`, planSchema);
+  }
+
+  setNext(call: Call, outcome: PlannedOutcome, message?: string): void {
+    this.plans.set(call, { outcome, message });
+  }
+
+  next(call: Call): PlannedOutcome {
+    return this.plans.get(call)?.outcome ?? 'succeed';
+  }
+
+  /** Ends a call as planned, which uses the plan up. `work` is what the provider does when the call reaches it. */
+  answer<Value>(call: Call, work: () => Outcome<Value>): Outcome<Value> {
+    const plan = this.plans.get(call);
+    if (plan === undefined || plan.outcome === 'succeed') return work();
+
+    this.setNext(call, 'succeed');
+    if (plan.outcome === 'refuse') return { kind: 'refused', message: plan.message ?? DEFAULT_REFUSAL };
+    if (plan.outcome === 'succeed_then_timeout') work();
+    return { kind: 'unknown' };
+  }
+}

@@ -1,0 +1,60 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { positiveRupiahSchema, requiredTextSchema, textSchema, timeSchema } from '@qris/core/api/fields';
+import { z } from 'zod';
+import { hasValidRsaSignature, signWithRsa } from '../../server/src/adapters/snap/signature';
+import { NOTICE_PATH, type Notice, type Payment } from '../../server/src/ports/PaymentGateway';
+import type { IncomingCall } from '../../server/src/ports/Webhook';
+
+const MAX_FIELD_LENGTH = 64;
+
+/** How the fake acquirer tells of a payment. One to the sticker has no `orderRef`. */
+export const standInNoticeSchema = z.object({
+  rrn: requiredTextSchema(MAX_FIELD_LENGTH),
+  nmid: requiredTextSchema(MAX_FIELD_LENGTH),
+  orderRef: textSchema(MAX_FIELD_LENGTH).nullish(),
+  amount: positiveRupiahSchema,
+  issuer: textSchema(MAX_FIELD_LENGTH).nullish(),
+  paidAt: timeSchema,
+});
+export type StandInNotice = z.infer<typeof standInNoticeSchema>;
+
+export type SignedNotice = { headers: Record<string, string>; body: string };
+
+// Making a key pair is slow, so all the fake acquirers in a process share one.
+const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+
+export function signStandInNotice(notice: object, sentAt: Date): SignedNotice {
+  const body = JSON.stringify(notice);
+  const timestamp = sentAt.toISOString();
+  const signature = signWithRsa(privateKey, { path: NOTICE_PATH, body, timestamp });
+  return { headers: { 'content-type': 'application/json', 'x-timestamp': timestamp, 'x-signature': signature }, body };
+}
+
+export function readStandInNotice(call: IncomingCall): Notice {
+  if (!hasValidRsaSignature(publicKey, call)) return { kind: 'bad_signature' };
+
+  const notice = standInNoticeSchema.safeParse(readJson(call.body));
+  return notice.success ? { kind: 'payment', payment: toPayment(notice.data) } : { kind: 'malformed' };
+}
+
+export function toPayment(notice: StandInNotice): Payment {
+  return {
+    reference: notice.rrn,
+    rrn: notice.rrn,
+    nmid: notice.nmid,
+    acquirerMerchantId: null,
+    orderReference: notice.orderRef ?? null,
+    amount: notice.amount,
+    issuer: notice.issuer ?? null,
+    paidAt: new Date(notice.paidAt),
+  };
+}
+
+/** Null if the bytes aren't JSON. */
+function readJson(body: Buffer): unknown {
+  try {
+    return JSON.parse(body.toString());
+  } catch {
+    return null;
+  }
+}
