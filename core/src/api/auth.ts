@@ -25,7 +25,7 @@ export type Account = z.infer<typeof accountSchema>;
 const codeSentSchema = z.object({ phone: z.string(), expiresAt: timeSchema, resendAt: timeSchema });
 export type CodeSent = z.infer<typeof codeSentSchema>;
 
-const signInSchema = accountSchema.extend({ token: z.string() });
+export const signInSchema = accountSchema.extend({ token: z.string() });
 export type SignIn = z.infer<typeof signInSchema>;
 
 export const requestCodeRoute = {

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import type { Device, Flag } from '../device/Device';
+import { createFlag } from '../device/createFlag';
+import { readValue, writeValue, type StoredValue } from '../offline/storedValues';
+
+/** A smaller change is the network's delay, and following it would make countdowns stutter. */
+const CLOCK_TOLERANCE_MILLISECONDS = 2_000;
+
+const storedClockOffset: StoredValue<number> = { key: 'clockOffset', schema: z.number(), initial: 0 };
+
+/** What the replies so far say about the server: whether it can be reached, and what its time is. */
+export type Connection = {
+  offline: Flag;
+  serverNow: () => number;
+  noteReply: (serverTime: string) => void;
+  noteNoReply: (sentAt: number) => void;
+};
+
+export async function restoreConnection({ clock, database }: Device): Promise<Connection> {
+  const offline = createFlag(false);
+  let clockOffset = await readValue(database, storedClockOffset);
+  let lastReplyAt = 0;
+
+  return {
+    offline,
+    serverNow: () => clock.now() + clockOffset,
+    noteReply(serverTime) {
+      lastReplyAt = clock.now();
+      const offset = Date.parse(serverTime) - lastReplyAt;
+      if (Math.abs(offset - clockOffset) > CLOCK_TOLERANCE_MILLISECONDS) {
+        clockOffset = offset;
+        void writeValue(database, storedClockOffset, offset);
+      }
+      offline.set(false);
+    },
+    noteNoReply(sentAt) {
+      // An old request that times out says nothing new, if another has been answered since.
+      if (sentAt >= lastReplyAt) {
+        offline.set(true);
+      }
+    },
+  };
+}

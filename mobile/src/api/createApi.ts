@@ -1,0 +1,89 @@
+import { refusalSchema } from '@qris/core/api/refusals';
+import { SERVER_TIME_HEADER } from '@qris/core/api/route';
+import type { Device } from '../device/Device';
+import type { Connection } from './connection';
+import { NetworkError, Refusal } from './errors';
+import { pathOf, type ApiRequest, type TypedRoute, type UrlFields } from './request';
+
+/** Longer than the server waits for a provider, so that its "still being prepared" arrives in time. */
+const TIMEOUT_MILLISECONDS = 20_000;
+
+export type Api = {
+  call: <Reply, Params extends UrlFields = never, Query extends UrlFields = never, Body = never>(
+    route: TypedRoute<Reply, Params, Query, Body>,
+    request?: NoInfer<ApiRequest<Params, Query, Body>>,
+  ) => Promise<Reply>;
+  /** The server's time, in milliseconds since 1970. */
+  now: () => number;
+  connection: Connection;
+};
+
+type Credentials = {
+  token: () => string | undefined;
+  onSessionEnded: () => void;
+};
+
+type HttpRequest = { method: string; headers: Record<string, string>; body: string | undefined };
+type HttpReply = { status: number; text: string; serverTime: string };
+
+export function createApi(device: Device, connection: Connection, credentials: Credentials): Api {
+  async function send(path: string, request: HttpRequest): Promise<HttpReply> {
+    const sentAt = device.clock.now();
+    try {
+      const reply = await fetchInTime(device, path, request);
+      connection.noteReply(reply.serverTime);
+      return reply;
+    } catch (cause) {
+      connection.noteNoReply(sentAt);
+      throw new NetworkError(cause);
+    }
+  }
+
+  return {
+    connection,
+    now: connection.serverNow,
+    async call(route, request = {}) {
+      const token = credentials.token();
+      const reply = await send(pathOf(route.url, request), httpRequestOf(route.method, token, request.body));
+      if (reply.status === 200) {
+        return route.schema.response[200].parse(JSON.parse(reply.text));
+      }
+      if (reply.status >= 500) {
+        throw new Error(`${route.method} ${route.url} answered ${reply.status}`);
+      }
+
+      const refusal = new Refusal(refusalSchema.parse(JSON.parse(reply.text)));
+      // A slow refusal of an earlier session's token must not end the present session.
+      if (refusal.code === 'signed_out' && token === credentials.token()) {
+        credentials.onSessionEnded();
+      }
+      throw refusal;
+    },
+  };
+}
+
+function httpRequestOf(method: string, token: string | undefined, body: unknown): HttpRequest {
+  const headers: Record<string, string> = {};
+  if (token !== undefined) {
+    headers.authorization = `Bearer ${token}`;
+  }
+  if (body !== undefined) {
+    headers['content-type'] = 'application/json';
+  }
+  return { method, headers, body: JSON.stringify(body) };
+}
+
+async function fetchInTime(device: Device, path: string, request: HttpRequest): Promise<HttpReply> {
+  const timeout = new AbortController();
+  const stopTimer = device.clock.after(TIMEOUT_MILLISECONDS, () => timeout.abort());
+  try {
+    const response = await fetch(device.serverUrl + path, { ...request, signal: timeout.signal });
+    const serverTime = response.headers.get(SERVER_TIME_HEADER);
+    if (serverTime === null) {
+      throw new Error("A proxy or a Wi-Fi's sign-in page answered in the server's place");
+    }
+    return { status: response.status, text: await response.text(), serverTime };
+  } finally {
+    stopTimer();
+  }
+}

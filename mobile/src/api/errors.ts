@@ -1,0 +1,22 @@
+import type { RefusalBody } from '@qris/core/api/refusals';
+
+// A call fails in one of three ways: with one of these two errors, or with any other, which is a bug.
+
+/** No reply came. The server may have done what was asked all the same. */
+export class NetworkError extends Error {
+  constructor(cause?: unknown) {
+    super('The server could not be reached', { cause });
+  }
+}
+
+/** The server said no, and why. */
+export class Refusal extends Error {
+  readonly code: string;
+  readonly retryAt: string | undefined;
+
+  constructor(body: RefusalBody) {
+    super(body.message);
+    this.code = body.code;
+    this.retryAt = body.retryAt;
+  }
+}

@@ -1,0 +1,47 @@
+import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
+import type { z } from 'zod';
+import type { Database } from '../device/Device';
+import { deleteSavedReplies, loadSavedReplies, saveReply } from '../offline/savedReplies';
+
+/** Server data, in TanStack Query and in SQLite. Each reply has its own row, so saving one never rewrites the rest. */
+export type ReplyCache = {
+  queryClient: QueryClient;
+  /** The reply last saved, unless an older release gave it a shape that the schema refuses. */
+  restore: <Data>(queryKey: QueryKey, schema: z.ZodType<Data>) => Data | undefined;
+  savedAt: (queryKey: QueryKey) => number | undefined;
+  clear: () => Promise<void>;
+};
+
+export async function openReplyCache(database: Database): Promise<ReplyCache> {
+  const saved = await loadSavedReplies(database);
+  // Requests go out whatever the network flag says, and the stream prompts the retries.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success') {
+      const { queryHash, state } = event.query;
+      const reply = { key: queryHash, json: JSON.stringify(state.data), savedAt: state.dataUpdatedAt };
+      saved.set(reply.key, reply);
+      void saveReply(database, reply);
+    }
+  });
+
+  return {
+    queryClient,
+    restore(queryKey, schema) {
+      const reply = saved.get(hashKey(queryKey));
+      return reply && schema.safeParse(JSON.parse(reply.json)).data;
+    },
+    savedAt: (queryKey) => saved.get(hashKey(queryKey))?.savedAt,
+    async clear() {
+      saved.clear();
+      queryClient.clear();
+      await deleteSavedReplies(database);
+    },
+  };
+}

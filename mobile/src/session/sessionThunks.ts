@@ -1,0 +1,48 @@
+import { signInSchema, type SignIn } from '@qris/core/api/auth';
+import { storedStreamCursor } from '../api/streamCursor';
+import type { Keychain } from '../device/Device';
+import { writeValue } from '../offline/storedValues';
+import { sessionEnded, sessionSaved, type SessionEnd } from '../store/sessionSlice';
+import type { AppThunk } from '../store/store';
+
+const KEYCHAIN_KEY = 'session';
+
+export function restoreSession(): AppThunk {
+  return async (dispatch, _getState, { device }) => {
+    const session = await readSession(device.keychain);
+    if (session !== null) {
+      dispatch(sessionSaved(session));
+    }
+  };
+}
+
+/** Starts from an empty cache and cursor, since the last session may have been another shop's. */
+export function startSession(session: SignIn): AppThunk {
+  return async (dispatch, _getState, { device, replyCache }) => {
+    await replyCache.clear();
+    await writeValue(device.database, storedStreamCursor, null);
+    await device.keychain.write(KEYCHAIN_KEY, JSON.stringify(session));
+    dispatch(sessionSaved(session));
+  };
+}
+
+export function endSession(end: SessionEnd): AppThunk {
+  return async (dispatch, getState, { device, replyCache }) => {
+    // The stream and each request under way may all report the same end.
+    if (getState().session.current === null) {
+      return;
+    }
+    dispatch(sessionEnded(end));
+    await Promise.all([device.keychain.remove(KEYCHAIN_KEY), replyCache.clear()]);
+  };
+}
+
+async function readSession(keychain: Keychain): Promise<SignIn | null> {
+  try {
+    const json = await keychain.read(KEYCHAIN_KEY);
+    return json === null ? null : signInSchema.parse(JSON.parse(json));
+  } catch {
+    // Android can lose the key to an entry, as after a restore from backup. Signing in again replaces it.
+    return null;
+  }
+}

@@ -1,0 +1,31 @@
+import {
+  combineSlices,
+  configureStore,
+  type Action,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+} from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+import type { ReplyCache } from '../api/replyCache';
+import type { Device } from '../device/Device';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionSlice } from './sessionSlice';
+
+const reducer = combineSlices(sessionSlice, preferencesSlice);
+
+type AppState = ReturnType<typeof reducer>;
+type ThunkServices = { device: Device; replyCache: ReplyCache };
+type AppDispatch = ThunkDispatch<AppState, ThunkServices, Action>;
+export type AppThunk = ThunkAction<Promise<void>, AppState, ThunkServices, Action>;
+export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+
+export function createStore(services: ThunkServices): AppStore {
+  return configureStore({
+    reducer,
+    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: services } }),
+  });
+}
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<AppState>();
