@@ -1,0 +1,70 @@
+import { captureRef } from 'react-native-view-shot';
+import chimeUrl from '../../mobile/assets/sounds/chime.wav?url';
+import type { Device, Flag } from '../../mobile/src/device/Device';
+import { systemClock } from '../../mobile/src/native/systemClock';
+import { openTabDatabase } from './openTabDatabase';
+
+/** As long as Android shows a long toast. */
+const TOAST_MILLISECONDS = 3_500;
+
+/** A browser tab as a phone. It stores everything for that tab alone, so two tabs can be an owner and a cashier. */
+export async function createBrowserDevice(): Promise<Device> {
+  return {
+    serverUrl: `${location.origin}/backend`,
+    locale: navigator.language,
+    newId: () => crypto.randomUUID(),
+    clock: systemClock,
+    keychain: {
+      read: async (key) => sessionStorage.getItem(`keychain.${key}`),
+      write: async (key, value) => sessionStorage.setItem(`keychain.${key}`, value),
+      remove: async (key) => sessionStorage.removeItem(`keychain.${key}`),
+    },
+    database: await openTabDatabase(),
+    toast,
+    chime: () => new Audio(chimeUrl).play(),
+    notifications: {
+      requestPermission: async () => (await Notification.requestPermission()) === 'granted',
+      show: async ({ title, body, sound }) => {
+        new Notification(title, { body, silent: !sound });
+      },
+    },
+    captureView: (view) => captureRef(view, { format: 'png', result: 'data-uri' }),
+    shareText: async (text) => download('shared.txt', `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`),
+    shareImage: async (uri) => download('shared.png', uri),
+    gallery: {
+      requestPermission: async () => true,
+      save: async (uri) => download('saved.png', uri),
+    },
+    connected: browserFlag(() => navigator.onLine, ['online', 'offline']),
+    foreground: browserFlag(() => !document.hidden, ['visibilitychange']),
+    // A computer's screen needs no holding awake.
+    keepAwake: () => () => {},
+  };
+}
+
+function toast(title: string): void {
+  const bubble = document.createElement('p');
+  bubble.textContent = title;
+  document.getElementById('toasts')?.append(bubble);
+  setTimeout(() => bubble.remove(), TOAST_MILLISECONDS);
+}
+
+function download(fileName: string, uri: string): void {
+  const link = document.createElement('a');
+  link.download = fileName;
+  link.href = uri;
+  link.click();
+}
+
+function browserFlag(get: () => boolean, eventNames: string[]): Flag {
+  return {
+    get,
+    subscribe(listener) {
+      const subscription = new AbortController();
+      for (const eventName of eventNames) {
+        window.addEventListener(eventName, listener, { signal: subscription.signal });
+      }
+      return () => subscription.abort();
+    },
+  };
+}
