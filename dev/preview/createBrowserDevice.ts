@@ -1,7 +1,7 @@
 import { captureRef } from 'react-native-view-shot';
 import chimeUrl from '../../mobile/assets/sounds/chime.wav?url';
 import type { Device, Flag } from '../../mobile/src/device/Device';
-import { systemClock } from '../../mobile/src/native/systemClock';
+import { systemClock } from '../../mobile/src/device/systemClock';
 import { openTabDatabase } from './openTabDatabase';
 
 /** As long as Android shows a long toast. */

@@ -1,5 +1,5 @@
 import initSqlJs from 'sql.js';
-import wasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { Database } from '../../mobile/src/device/Device';
 
 const STORAGE_KEY = 'sqlite';

@@ -1,4 +1,4 @@
-import type { Clock } from '../device/Device';
+import type { Clock } from './Device';
 
 export const systemClock: Clock = {
   now: () => Date.now(),

@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** The number under which Metro registers the file. */
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,38 @@
+import { randomUUID } from 'expo-crypto';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import type { Device } from '../device/Device';
+import { systemClock } from '../device/systemClock';
+import { loadChime } from './chime';
+import { openDatabase } from './database';
+import { foreground, watchConnection } from './flags';
+import { gallery } from './gallery';
+import { keepAwake } from './keepAwake';
+import { keychain } from './keychain';
+import { createNotifications } from './notifications';
+import { toast } from './toast';
+
+export function createPhoneDevice({ serverUrl }: { serverUrl: string }): Device {
+  const { locale } = Intl.DateTimeFormat().resolvedOptions();
+  return {
+    serverUrl,
+    locale,
+    newId: randomUUID,
+    clock: systemClock,
+    keychain,
+    database: openDatabase(),
+    toast,
+    chime: loadChime(),
+    notifications: createNotifications(locale),
+    captureView: (view) => captureRef(view, { format: 'png', result: 'tmpfile' }),
+    shareText: async (message) => {
+      await Share.share({ message });
+    },
+    shareImage: (uri) => shareAsync(uri, { mimeType: 'image/png' }),
+    gallery,
+    connected: watchConnection(),
+    foreground,
+    keepAwake,
+  };
+}
