@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import { onTestFinished } from 'vitest';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const SMALL_PHONE = { width: 360, height: 740 };
+
+/** Opens the address in a new Chromium, the size of a small phone, which closes when the test ends. */
+export async function openPage(url: string, options: BrowserContextOptions = {}): Promise<Page> {
+  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? findChromiumOnPath() });
+  onTestFinished(() => browser.close());
+
+  const page = await browser.newPage({ viewport: SMALL_PHONE, locale: 'en-US', ...options });
+  await page.goto(url);
+  return page;
+}
+
+function findChromiumOnPath(): string {
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const candidates = CHROMIUM_NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
+  const found = candidates.find((candidate) => existsSync(candidate));
+  if (found === undefined) {
+    throw new Error('Browser tests need Chromium. Put it on PATH, or name it in CHROMIUM_PATH.');
+  }
+  return found;
+}
