@@ -7,7 +7,7 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  DynamicQr: undefined;
+  DynamicQr: { amount: number; note: string } | undefined;
   QrOrder: { orderId: string };
   Receipt: { transactionId: string };
 };

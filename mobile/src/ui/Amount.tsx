@@ -14,7 +14,7 @@ export function Amount({ value, size = 'amount', color, centered }: Props): Reac
   const { width, fontScale } = useWindowDimensions();
   const text = formatRupiah(value);
   const variant = size === 'row' ? 'figure' : size;
-  const largestThatFits = (width - 2 * space.margin) / (text.length * DIGIT_WIDTH * fontScale);
+  const largestThatFits = (width - 2 * space.xxl) / (text.length * DIGIT_WIDTH * fontScale);
   const fontSize = Math.min(typeScale[variant].fontSize, largestThatFits);
 
   return (

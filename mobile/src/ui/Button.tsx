@@ -8,13 +8,15 @@ import { useSinglePress, type PressHandler } from './useSinglePress';
 
 export type Action = { label: string; onPress: PressHandler };
 
-type Variant = 'primary' | 'secondary' | 'plain';
+type Variant = 'primary' | 'secondary' | 'plain' | 'primaryOnPaid' | 'secondaryOnPaid';
 type Look = { text: ColorName; ground?: ColorName; border?: ColorName };
 
-const looks: Record<Variant, { enabled: Look; disabled: Look }> = {
-  primary: { enabled: { text: 'onBrand', ground: 'brand' }, disabled: { text: 'muted', ground: 'line' } },
-  secondary: { enabled: { text: 'ink', border: 'outline' }, disabled: { text: 'muted', border: 'line' } },
-  plain: { enabled: { text: 'brand' }, disabled: { text: 'muted' } },
+const looks: Record<Variant, Look> = {
+  primary: { text: 'onBrand', ground: 'brand' },
+  secondary: { text: 'ink', border: 'outline' },
+  plain: { text: 'brand' },
+  primaryOnPaid: { text: 'paid', ground: 'paper' },
+  secondaryOnPaid: { text: 'paper', border: 'paper' },
 };
 
 type Props = Action & { variant?: Variant; icon?: LucideIcon; busy?: boolean; disabled?: boolean };
@@ -31,7 +33,8 @@ export function Button({
   const colors = useColors();
   const { press, isRunning } = useSinglePress(onPress);
   const isBusy = busy || isRunning;
-  const look = disabled ? looks[variant].disabled : looks[variant].enabled;
+  const look = disabled ? greyedOut(looks[variant]) : looks[variant];
+  const isMain = look.ground !== undefined;
 
   return (
     <Pressable
@@ -42,7 +45,7 @@ export function Button({
       onPress={() => void press()}
       style={({ pressed }) => [
         styles.button,
-        variant === 'primary' && styles.primary,
+        isMain && styles.main,
         look.ground && { backgroundColor: colors[look.ground] },
         look.border && { borderWidth: 1, borderColor: colors[look.border] },
         pressed && styles.pressed,
@@ -50,11 +53,15 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[look.text]} />}
       {!isBusy && icon && <Icon icon={icon} color={look.text} size={20} />}
-      <Text variant={variant === 'primary' ? 'heading' : 'label'} color={look.text} centered style={styles.label}>
+      <Text variant={isMain ? 'heading' : 'label'} color={look.text} centered style={styles.label}>
         {label}
       </Text>
     </Pressable>
   );
+}
+
+function greyedOut({ ground, border }: Look): Look {
+  return { text: 'muted', ground: ground && 'line', border: border && 'line' };
 }
 
 const styles = StyleSheet.create({
@@ -68,7 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.box,
   },
-  primary: { minHeight: 56 },
+  main: { minHeight: 56 },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1 },
 });

@@ -9,6 +9,8 @@ const en = {
   close: 'Close',
   done: 'Done',
   deleteDigit: 'Delete last digit',
+  qrisCode: 'QRIS code',
+  shareImage: 'Share image',
 };
 
 const id: typeof en = {
@@ -22,6 +24,8 @@ const id: typeof en = {
   close: 'Tutup',
   done: 'Selesai',
   deleteDigit: 'Hapus angka terakhir',
+  qrisCode: 'Kode QRIS',
+  shareImage: 'Bagikan gambar',
 };
 
 export const common = { en, id };

@@ -1,0 +1,67 @@
+import type { Transaction } from '@qris/core/api/transactions';
+import { formatTime } from '@qris/core/rules/jakartaTime';
+import { useIsFocused } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../i18n/useLanguage';
+import { Amount } from '../../ui/Amount';
+import { Button } from '../../ui/Button';
+import { Guilloche } from '../../ui/Guilloche';
+import { Icon } from '../../ui/Icon';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { space, useIsDark } from '../../ui/theme';
+import { useOpenReceipt } from '../receipt/useOpenReceipt';
+import { Oddities } from '../transactions/Oddities';
+
+/** Fills the screen, to be read from the other side of the counter. */
+export function PaidOrder({ payment, onDone }: { payment: Transaction; onDone: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const openReceipt = useOpenReceipt();
+  const isFocused = useIsFocused();
+  const isDark = useIsDark();
+  const source = [payment.payerIssuer, formatTime(payment.createdAt, language)].filter(Boolean).join(' · ');
+
+  return (
+    <Screen
+      ground="paid"
+      edges={['top', 'bottom']}
+      footer={
+        <>
+          <Button variant="secondaryOnPaid" label={t('receipt.title')} onPress={() => openReceipt(payment)} />
+          <Button variant="primaryOnPaid" label={t('common.done')} onPress={onDone} />
+        </>
+      }
+    >
+      {isFocused && <StatusBar barStyle={isDark ? 'dark-content' : 'light-content'} />}
+      <View style={styles.note}>
+        <Guilloche color="paper" height={56} />
+        <View accessible role="alert" aria-live="assertive" style={styles.words}>
+          <Icon icon={CircleCheck} color="paper" size={96} />
+          <Text variant="amount" color="paper">
+            {t('qr.paid')}
+          </Text>
+          <Amount size="hero" color="paper" value={payment.gross} />
+          {payment.note !== null && (
+            <Text variant="label" color="paper" centered>
+              {payment.note}
+            </Text>
+          )}
+          <Text color="paper" centered>
+            {source}
+          </Text>
+        </View>
+        <Guilloche color="paper" height={56} />
+      </View>
+      <Oddities transaction={payment} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexGrow: 1, justifyContent: 'center', gap: space.xxl, marginHorizontal: -space.margin },
+  words: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.margin },
+});

@@ -1,0 +1,53 @@
+import type { Merchant } from '@qris/core/api/merchant';
+import type { Transaction } from '@qris/core/api/transactions';
+import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
+import type { Language } from '@qris/core/rules/language';
+import { formatRupiah } from '@qris/core/rules/rupiah';
+import type { TFunction } from 'i18next';
+import type { FactProps } from '../../ui/Fact';
+import type { Tone } from '../../ui/theme';
+
+/** What the customer may see, so never the fee. The image and the text are both made from it. */
+export type Receipt = {
+  shopName: string;
+  city: string;
+  status: { tone: Tone; label: string };
+  amount: number;
+  facts: FactProps[];
+};
+
+export function receiptOf(t: TFunction, language: Language, merchant: Merchant, transaction: Transaction): Receipt {
+  const facts = [
+    { label: t('receipt.method'), value: t(`transactions.type.${transaction.type}`) },
+    { label: t('receipt.paidWith'), value: transaction.payerIssuer },
+    { label: t('receipt.time'), value: formatDayAndTime(transaction.createdAt, language) },
+    { label: t('receipt.reference'), value: transaction.rrn },
+    { label: t('receipt.note'), value: transaction.note },
+  ];
+  return {
+    shopName: merchant.businessName,
+    city: merchant.city,
+    status: statusOf(t, transaction),
+    amount: transaction.gross,
+    facts: facts.flatMap(({ label, value }) => (value ? [{ label, value }] : [])),
+  };
+}
+
+export function receiptText(t: TFunction, receipt: Receipt): string {
+  return [
+    receipt.shopName,
+    receipt.city,
+    '',
+    `${receipt.status.label}: ${formatRupiah(receipt.amount)}`,
+    ...receipt.facts.map(({ label, value }) => `${label}: ${value}`),
+    '',
+    t('receipt.thanks'),
+  ].join('\n');
+}
+
+function statusOf(t: TFunction, { status, oddities }: Transaction): Receipt['status'] {
+  if (status === 'failed') return { tone: 'failed', label: t('transactions.status.failed') };
+  if (status === 'pending') return { tone: 'waiting', label: t('transactions.status.pending') };
+  if (oddities.includes('underpaid')) return { tone: 'waiting', label: t('transactions.oddity.underpaid') };
+  return { tone: 'paid', label: t('transactions.status.success') };
+}
