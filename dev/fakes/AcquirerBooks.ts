@@ -27,7 +27,7 @@ const bookedOrderSchema = z.object({
 });
 export type BookedOrder = z.infer<typeof bookedOrderSchema>;
 
-type OrderState = 'open' | 'paid' | 'cancelled' | 'expired';
+export type OrderState = 'open' | 'paid' | 'cancelled' | 'expired';
 
 /** What the fake acquirer knows. It shares nothing with the server's tables, so the two can disagree, as in life. */
 export class AcquirerBooks {
@@ -51,9 +51,15 @@ export class AcquirerBooks {
 
   /** The orders that can be paid now, newest first. */
   openOrders(): BookedOrder[] {
-    return [...this.orders.values()]
-      .filter((order) => this.stateOf(order) === 'open')
-      .sort((first, second) => second.expiresAt.localeCompare(first.expiresAt));
+    return this.latestOrders().filter((order) => this.stateOf(order) === 'open');
+  }
+
+  closedOrders(): BookedOrder[] {
+    return this.latestOrders().filter((order) => this.stateOf(order) !== 'open');
+  }
+
+  latestPayments(): StandInNotice[] {
+    return [...this.payments.values()].sort((first, second) => Date.parse(second.paidAt) - Date.parse(first.paidAt));
   }
 
   /** Books a payment once, by its RRN. The first that covers an order's amount settles the order. */
@@ -70,5 +76,11 @@ export class AcquirerBooks {
   paymentFor(orderReference: string): StandInNotice | undefined {
     const rrn = this.orders.get(orderReference)?.paidBy;
     return typeof rrn === 'string' ? this.payments.get(rrn) : undefined;
+  }
+
+  private latestOrders(): BookedOrder[] {
+    return [...this.orders.values()].sort(
+      (first, second) => Date.parse(second.expiresAt) - Date.parse(first.expiresAt),
+    );
   }
 }

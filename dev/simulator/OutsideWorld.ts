@@ -1,0 +1,12 @@
+import type { FakeClock } from '../fakes/FakeClock';
+import type { FakeGateway } from '../fakes/FakeGateway';
+import type { FakeOtpSender } from '../fakes/FakeOtpSender';
+
+/** What the simulator drives: the stand-ins that the server was given. */
+export type OutsideWorld = {
+  clock: FakeClock;
+  gateway: FakeGateway;
+  otpSender: FakeOtpSender;
+  /** Runs the server's timed work now, without waiting for its timer. */
+  runDueWork: () => Promise<void>;
+};

@@ -1,0 +1,20 @@
+import { fieldProblems, isFieldProblem } from '@qris/core/api/fields';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { PaymentDeclined } from '../fakes/scanCode';
+
+/** Answers with `{code, message}`, as the server does. The reader is a developer, so even a bug gives its message. */
+export function explainFailure(error: FastifyError, _request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  if (error instanceof PaymentDeclined) {
+    return reply.code(422).send({ code: 'payment_declined', message: error.message });
+  }
+
+  const [invalid] = error.validation ?? [];
+  if (invalid !== undefined) {
+    const { instancePath, message = '' } = invalid;
+    const field = instancePath.slice(1) || 'body';
+    const problem = isFieldProblem(message) ? fieldProblems[message] : message;
+    return reply.code(400).send({ code: 'invalid_request', message: `${field}: ${problem}` });
+  }
+
+  return reply.code(error.statusCode ?? 500).send({ code: 'failed', message: error.message });
+}

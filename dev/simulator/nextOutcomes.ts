@@ -1,0 +1,30 @@
+import { requiredTextSchema } from '@qris/core/api/fields';
+import { z } from 'zod';
+import { GATEWAY_CALLS } from '../fakes/FakeGateway';
+import { plannedOutcomeSchema, type PlannedOutcome } from '../fakes/OutcomePlan';
+import type { OutsideWorld } from './OutsideWorld';
+
+/** As much as SNAP's `responseMessage` holds. */
+export const MAX_REFUSAL_LENGTH = 150;
+
+export const CALLS = [...GATEWAY_CALLS, 'otp'] as const;
+export type Call = (typeof CALLS)[number];
+
+export const nextOutcomeSchema = z.object({
+  call: z.enum(CALLS),
+  outcome: plannedOutcomeSchema,
+  message: requiredTextSchema(MAX_REFUSAL_LENGTH).optional(),
+});
+type NextOutcome = z.infer<typeof nextOutcomeSchema>;
+
+export function setNextOutcome(world: OutsideWorld, { call, outcome, message }: NextOutcome): void {
+  if (call === 'otp') {
+    world.otpSender.setNextOutcome(outcome, message);
+  } else {
+    world.gateway.setNextOutcome(call, outcome, message);
+  }
+}
+
+export function nextOutcome(world: OutsideWorld, call: Call): PlannedOutcome {
+  return call === 'otp' ? world.otpSender.nextOutcome() : world.gateway.nextOutcome(call);
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import type { PlannedOutcome } from '../../fakes/OutcomePlan';
+import { CALLS, MAX_REFUSAL_LENGTH, nextOutcome, type Call } from '../nextOutcomes';
+import type { OutsideWorld } from '../OutsideWorld';
+import { Choice, Field, Form, LiveList, Row, Section } from './parts';
+
+const callLabels: Record<Call, string> = {
+  qr: 'Make a code',
+  query: 'Check a code',
+  cancel: 'Cancel a code',
+  otp: 'Send a sign-in code',
+};
+
+const outcomeLabels: Record<PlannedOutcome, string> = {
+  refuse: 'Is refused',
+  timeout: 'Times out',
+  succeed_then_timeout: 'Works, but times out',
+  succeed: 'Works',
+};
+
+export function NextCall({ world }: { world: OutsideWorld }): ReactElement {
+  const failingCalls = CALLS.filter((call) => nextOutcome(world, call) !== 'succeed');
+  return (
+    <Section title="Make a call fail" hint="Choose how the server's next call to a provider ends. Later calls work.">
+      <Form action="/next-outcome" done="The next call will end that way">
+        <Choice label="Call" name="call" options={callLabels} />
+        <Choice label="Outcome" name="outcome" options={outcomeLabels} />
+        <Field label="A refusal's words (optional)" name="message" maxLength={MAX_REFUSAL_LENGTH} />
+        <button>Set</button>
+      </Form>
+      <LiveList id="next-outcomes" whenEmpty="Every call will work.">
+        {failingCalls.map((call) => (
+          <Row key={call} title={callLabels[call]} detail={outcomeLabels[nextOutcome(world, call)]}>
+            <Form action="/next-outcome" fixed={{ call, outcome: 'succeed' }} done="The next call will work">
+              <button>Undo</button>
+            </Form>
+          </Row>
+        ))}
+      </LiveList>
+    </Section>
+  );
+}

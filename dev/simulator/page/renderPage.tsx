@@ -1,0 +1,62 @@
+import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
+import type { ReactElement } from 'react';
+import { renderToStaticMarkup } from 'react-dom/server';
+import type { OutsideWorld } from '../OutsideWorld';
+import { ClockControls } from './ClockControls';
+import { DynamicCodes } from './DynamicCodes';
+import { NextCall } from './NextCall';
+import { Payments } from './Payments';
+import { ScanOrPaste } from './ScanOrPaste';
+import { SignInCodes } from './SignInCodes';
+import { Stickers } from './Stickers';
+
+/** `public/forms.js` posts this page's forms as JSON, and `public/live.js` keeps each `data-live` part up to date. */
+export function renderPage(world: OutsideWorld): string {
+  return `<!doctype html>${renderToStaticMarkup(<Page world={world} />)}`;
+}
+
+function Page({ world }: { world: OutsideWorld }): ReactElement {
+  const { books } = world.gateway;
+  return (
+    <html lang="en">
+      <head>
+        <meta charSet="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>Simulator · QRIS Merchant</title>
+        <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="/style.css" />
+        <script defer src="/decoder.js" />
+        <script type="module" src="/forms.js" />
+        <script type="module" src="/scan.js" />
+      </head>
+      <body>
+        <header>
+          <div>
+            <h1>Simulator</h1>
+            <p>Plays the payer, the acquirer and WhatsApp for QRIS Merchant. No real money moves.</p>
+          </div>
+          <p id="now" className="now" data-live>
+            {formatDayAndTime(world.clock.now(), 'en')}
+          </p>
+        </header>
+        <p id="stopped" role="alert" hidden>
+          The simulator has stopped. Start it again with <code>npm run dev</code>.
+        </p>
+        <main>
+          <div>
+            <DynamicCodes books={books} />
+            <Stickers books={books} />
+            <ScanOrPaste />
+            <Payments books={books} />
+          </div>
+          <div>
+            <SignInCodes otpSender={world.otpSender} />
+            <ClockControls />
+            <NextCall world={world} />
+          </div>
+        </main>
+        <output id="result" />
+      </body>
+    </html>
+  );
+}
