@@ -13,7 +13,7 @@ import type { IncomingCall, Reply } from '../../server/src/ports/Webhook';
 import { AcquirerBooks, type BookedMerchant, type BookedOrder } from './AcquirerBooks';
 import { temporaryMemory, type Memory } from './Memory';
 import { OutcomePlan, type PlannedOutcome } from './OutcomePlan';
-import { randomDigits } from './randomDigits';
+import { randomDigits, randomNmid } from './randomIds';
 import { scanCode, type Scan } from './scanCode';
 import {
   readStandInNotice,
@@ -99,7 +99,7 @@ export class FakeGateway implements PaymentGateway {
   }
 
   /** Registers a merchant, which a real acquirer does outside its API. */
-  enrol({ name, city, postalCode, mcc, nmid = `ID10${randomDigits(11)}` }: Application): Enrolment {
+  enrol({ name, city, postalCode, mcc, nmid = randomNmid() }: Application): Enrolment {
     const merchant = { acquirerMerchantId: randomDigits(10), nmid, name, city, postalCode, mcc };
     this.books.merchants.set(merchant.acquirerMerchantId, merchant);
     return { acquirerMerchantId: merchant.acquirerMerchantId, nmid, staticQrPayload: writeStaticQris(merchant) };

@@ -67,3 +67,13 @@ async function relayNotice(world: OutsideWorld, notice: object, reply: FastifyRe
   reply.code(status);
   return status === 200 ? notice : { code: 'notice_refused', message: `The server answered the notice with ${status}` };
 }
+
+/** The page sends an amount as it was typed, such as `50.000`. */
+function readTypedAmount(amount: unknown, context: z.RefinementCtx): unknown {
+  if (typeof amount !== 'string') return amount;
+
+  const parsed = parseRupiah(amount);
+  if (parsed.ok) return parsed.amount;
+  context.addIssue({ code: 'custom', message: parsed.problem });
+  return z.NEVER;
+}
