@@ -98,9 +98,9 @@ export class FakeGateway implements PaymentGateway {
     return { ...noticeReplies[notice.kind], headers: { 'x-timestamp': this.clock.now().toISOString() } };
   }
 
-  /** Registers a merchant, which a real acquirer does outside its API. */
+  /** Registers a merchant, which a real acquirer does outside its API. One NMID always gets the same id. */
   enrol({ name, city, postalCode, mcc, nmid = randomNmid() }: Application): Enrolment {
-    const merchant = { acquirerMerchantId: randomDigits(10), nmid, name, city, postalCode, mcc };
+    const merchant = { acquirerMerchantId: nmid.replace('ID', ''), nmid, name, city, postalCode, mcc };
     this.books.merchants.set(merchant.acquirerMerchantId, merchant);
     return { acquirerMerchantId: merchant.acquirerMerchantId, nmid, staticQrPayload: writeStaticQris(merchant) };
   }

@@ -6,7 +6,7 @@ export function randomDigits(count: number): string {
 
 /** `ID` and 13 digits: an entity type, a century, a year, a sequence and a check digit. */
 export function randomNmid(): string {
-  const digits = `1025${randomDigits(8)}`;
+  const digits = `10${randomDigits(10)}`;
   return `ID${digits}${luhnCheckDigit(digits)}`;
 }
 

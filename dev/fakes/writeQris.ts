@@ -15,6 +15,7 @@ type Payee = { acquirerMerchantId: string; nmid: string; name: string; city: str
 const ACQUIRER_DOMAIN = 'COM.EXAMPLE.WWW';
 /** `93600` and an institution's code. No bank or wallet is known to have 000, so these codes route no real money. */
 const ACQUIRER_NUMBER = '93600000';
+const PAN_MERCHANT_DIGITS = 10;
 const NATIONAL_DOMAIN = 'ID.CO.QRIS.WWW';
 const MICRO_MERCHANT = 'UMI';
 const MAX_NAME_LENGTH = 25;
@@ -36,7 +37,7 @@ export function writeDynamicQris(payee: Payee, amount: number, reference: string
 function payeeFields(payee: Payee): Field[] {
   const acquirerAccount = writeFields([
     [accountTags.domain, ACQUIRER_DOMAIN],
-    [accountTags.pan, ACQUIRER_NUMBER + payee.acquirerMerchantId],
+    [accountTags.pan, ACQUIRER_NUMBER + payee.acquirerMerchantId.slice(-PAN_MERCHANT_DIGITS)],
     [accountTags.merchantId, payee.acquirerMerchantId],
     [accountTags.criteria, MICRO_MERCHANT],
   ]);
