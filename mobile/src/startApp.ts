@@ -3,7 +3,6 @@ import { restoreConnection } from './api/connection';
 import { createApi, type Api } from './api/createApi';
 import { openReplyCache, type ReplyCache } from './api/replyCache';
 import type { Device } from './device/Device';
-import { createI18n, languageOf } from './i18n/createI18n';
 import { migrate } from './offline/migrate';
 import { migrations } from './offline/migrations';
 import { readValue } from './offline/storedValues';
@@ -11,10 +10,10 @@ import { endSession, restoreSession } from './session/sessionThunks';
 import { preferencesSaved, storedPreferences } from './store/preferencesSlice';
 import { createStore, type AppStore } from './store/store';
 
-export type AppServices = { api: Api; replyCache: ReplyCache; store: AppStore; i18n: I18n };
+export type AppServices = { api: Api; replyCache: ReplyCache; store: AppStore };
 
 /** Wires the app from what the phone has stored. It makes no request, so the app opens as fast with no signal. */
-export async function startApp(device: Device): Promise<AppServices> {
+export async function startApp(device: Device, i18n: I18n): Promise<AppServices> {
   await migrate(device.database, migrations);
   const [replyCache, connection, preferences] = await Promise.all([
     openReplyCache(device.database),
@@ -25,11 +24,13 @@ export async function startApp(device: Device): Promise<AppServices> {
   const store = createStore({ device, replyCache });
   store.dispatch(preferencesSaved(preferences));
   await store.dispatch(restoreSession());
+  if (preferences.language !== null) {
+    await i18n.changeLanguage(preferences.language);
+  }
 
   const api = createApi(device, connection, {
     token: () => store.getState().session.current?.token,
     onSessionEnded: () => void store.dispatch(endSession('expired')),
   });
-  const i18n = createI18n(preferences.language ?? languageOf(device.locale));
-  return { api, replyCache, store, i18n };
+  return { api, replyCache, store };
 }

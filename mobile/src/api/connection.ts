@@ -3,7 +3,7 @@ import type { Device, Flag } from '../device/Device';
 import { createFlag } from '../device/createFlag';
 import { readValue, writeValue, type StoredValue } from '../offline/storedValues';
 
-/** A smaller change is the network's delay, and following it would make countdowns stutter. */
+/** A smaller change is put down to the network's delay. A larger one means that a clock was reset. */
 const CLOCK_TOLERANCE_MILLISECONDS = 2_000;
 
 const storedClockOffset: StoredValue<number> = { key: 'clockOffset', schema: z.number(), initial: 0 };
@@ -11,7 +11,8 @@ const storedClockOffset: StoredValue<number> = { key: 'clockOffset', schema: z.n
 /** What the replies so far say about the server: whether it can be reached, and what its time is. */
 export type Connection = {
   offline: Flag;
-  serverNow: () => number;
+  /** What the server's clock read when the phone's read `phoneTime`. */
+  toServerTime: (phoneTime: number) => number;
   noteReply: (serverTime: string) => void;
   noteNoReply: (sentAt: number) => void;
 };
@@ -23,13 +24,16 @@ export async function restoreConnection({ clock, database }: Device): Promise<Co
 
   return {
     offline,
-    serverNow: () => clock.now() + clockOffset,
+    toServerTime: (phoneTime) => phoneTime + clockOffset,
     noteReply(serverTime) {
       lastReplyAt = clock.now();
       const offset = Date.parse(serverTime) - lastReplyAt;
       if (Math.abs(offset - clockOffset) > CLOCK_TOLERANCE_MILLISECONDS) {
         clockOffset = offset;
         void writeValue(database, storedClockOffset, offset);
+      } else {
+        // Delay only ever makes the server's clock look behind, so the larger offset is the truer one.
+        clockOffset = Math.max(clockOffset, offset);
       }
       offline.set(false);
     },

@@ -41,7 +41,7 @@ export function createApi(device: Device, connection: Connection, credentials: C
 
   return {
     connection,
-    now: connection.serverNow,
+    now: () => connection.toServerTime(device.clock.now()),
     async call(route, request = {}) {
       const token = credentials.token();
       const reply = await send(pathOf(route.url, request), httpRequestOf(route.method, token, request.body));

@@ -1,4 +1,4 @@
-import type { RefusalBody } from '@qris/core/api/refusals';
+import type { RefusalBody, RefusalCode } from '@qris/core/api/refusals';
 
 // A call fails in one of three ways: with one of these two errors, or with any other, which is a bug.
 
@@ -19,4 +19,8 @@ export class Refusal extends Error {
     this.code = body.code;
     this.retryAt = body.retryAt;
   }
+}
+
+export function isRefusal(error: unknown, code: RefusalCode): error is Refusal {
+  return error instanceof Refusal && error.code === code;
 }

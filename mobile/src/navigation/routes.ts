@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 export type TabParams = {
   Home: undefined;
@@ -6,8 +7,20 @@ export type TabParams = {
 };
 
 export type StackParams = {
+  SignIn: undefined;
+  SignInCode: { phone: string; resendAt: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  DynamicQr: { amount: number; note: string } | undefined;
+  DynamicQr: undefined;
   QrOrder: { orderId: string };
   Receipt: { transactionId: string };
+  Settings: undefined;
 };
+
+export const Stack = createNativeStackNavigator<StackParams>();
+
+type StackNavigator = typeof Stack;
+
+declare module '@react-navigation/core' {
+  // Gives `useNavigation()` the names and parameters above.
+  interface RootNavigator extends StackNavigator {}
+}

@@ -1,6 +1,11 @@
+export { alerts } from './alerts';
 export { common } from './common';
+export { home } from './home';
+export { offline } from './offline';
 export { problems } from './problems';
 export { qr } from './qr';
 export { receipt } from './receipt';
 export { refusals } from './refusals';
+export { settings } from './settings';
+export { signIn } from './signIn';
 export { transactions } from './transactions';

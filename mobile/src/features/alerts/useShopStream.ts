@@ -1,0 +1,59 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useApi } from '../../api/ApiContext';
+import { followStream, type StreamUpdate } from '../../api/followStream';
+import { storedStreamCursor } from '../../api/streamCursor';
+import { useDevice } from '../../device/DeviceContext';
+import { readValue, writeValue } from '../../offline/storedValues';
+import { endSession } from '../../session/sessionThunks';
+import { useSession } from '../../session/useSession';
+import { useAppDispatch } from '../../store/store';
+import { useAnnouncer } from './useAnnouncer';
+
+/** Follows the shop's events: it announces each payment, and keeps whatever is on screen up to date. */
+export function useShopStream(): void {
+  const device = useDevice();
+  const { connection } = useApi();
+  const queryClient = useQueryClient();
+  const dispatch = useAppDispatch();
+  const { token } = useSession();
+  const announce = useAnnouncer();
+
+  const onUpdate = useEffectEvent(({ events, cursor, serverTime, afterGap }: StreamUpdate) => {
+    if (afterGap) {
+      // Only the answer to the hello is known to be fresh. A later message may have lain unread on a sleeping phone.
+      connection.noteReply(serverTime);
+    }
+    if (afterGap || events.length > 0) {
+      void writeValue(device.database, storedStreamCursor, cursor);
+      void refetchFromScratch(queryClient);
+      const payments = events.flatMap((event) => (event.type === 'payment' ? event.transaction : []));
+      announce({ payments, afterGap });
+    } else if (connection.offline.get()) {
+      void testConnection(queryClient);
+    }
+  });
+
+  useEffect(() => {
+    const listener = {
+      onUpdate: (update: StreamUpdate) => onUpdate(update),
+      onLost: () => void testConnection(queryClient),
+      onSessionEnded: () => void dispatch(endSession('expired')),
+    };
+    const following = readValue(device.database, storedStreamCursor).then((cursor) =>
+      followStream(device, { token, cursor }, listener),
+    );
+    return () => void following.then((stop) => stop());
+  }, [device, dispatch, queryClient, token]);
+}
+
+/** A request already under way may have been answered before the event, so it is dropped. */
+async function refetchFromScratch(queryClient: QueryClient): Promise<void> {
+  await queryClient.cancelQueries();
+  await queryClient.invalidateQueries();
+}
+
+/** Whether these requests get through decides if the app shows as offline. */
+async function testConnection(queryClient: QueryClient): Promise<void> {
+  await queryClient.invalidateQueries({}, { cancelRefetch: false });
+}

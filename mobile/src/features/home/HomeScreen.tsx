@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import Calculator from 'lucide-react-native/icons/calculator';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { errorText } from '../../api/errorText';
+import { LastUpdated } from '../../api/LastUpdated';
+import { useHome } from '../../api/useHome';
+import { useMerchant } from '../../api/useMerchant';
+import { NoteStatusBar } from '../../navigation/NoteStatusBar';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { ErrorState } from '../../ui/ErrorState';
+import { LoadingState } from '../../ui/LoadingState';
+import { Screen } from '../../ui/Screen';
+import { useSinglePress } from '../../ui/useSinglePress';
+import { Balance } from './Balance';
+import { HomeHead } from './HomeHead';
+import { LatestTransactions } from './LatestTransactions';
+import { Shortcuts } from './Shortcuts';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const merchant = useMerchant();
+  const home = useHome();
+  const refresh = useSinglePress(() => Promise.all([merchant.refetch(), home.refetch()]));
+  const status = merchant.data?.status;
+  const isActive = status === 'active';
+
+  return (
+    <>
+      <Screen
+        edges={[]}
+        head={<HomeHead shopName={merchant.data?.businessName} home={home.data} isUpdating={home.isRefetching} />}
+        footer={
+          isActive && (
+            <Button icon={Calculator} label={t('home.charge')} onPress={() => navigation.navigate('DynamicQr')} />
+          )
+        }
+        onRefresh={refresh.press}
+        refreshing={refresh.isRunning}
+      >
+        {home.data?.balance !== undefined && <Balance value={home.data.balance} />}
+        {home.data && <LastUpdated query={home} />}
+        {status !== undefined && !isActive && <Banner tone="waiting" message={t(`home.status.${status}`)} />}
+        {isActive && <Shortcuts />}
+        {home.data && <LatestTransactions transactions={home.data.latest} />}
+        {home.isPending && <LoadingState />}
+        {home.isLoadingError && <ErrorState message={errorText(t, home.error)} onRetry={refresh.press} />}
+      </Screen>
+      <NoteStatusBar />
+    </>
+  );
+}

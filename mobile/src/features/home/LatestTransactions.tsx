@@ -1,0 +1,28 @@
+import type { Transaction } from '@qris/core/api/transactions';
+import { useNavigation } from '@react-navigation/native';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../ui/EmptyState';
+import { Section } from '../../ui/Section';
+import { TransactionRow } from '../transactions/TransactionRow';
+
+export function LatestTransactions({ transactions }: { transactions: Transaction[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (transactions.length === 0) {
+    return <EmptyState icon={ReceiptText} title={t('home.emptyTitle')} message={t('home.emptyMessage')} />;
+  }
+  return (
+    <Section title={t('home.latest')}>
+      {transactions.map((transaction) => (
+        <TransactionRow
+          key={transaction.id}
+          transaction={transaction}
+          onPress={() => navigation.navigate('Receipt', { transactionId: transaction.id })}
+        />
+      ))}
+    </Section>
+  );
+}

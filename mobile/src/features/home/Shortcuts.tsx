@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { radius, space, useColors } from '../../ui/theme';
+
+export function Shortcuts(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.grid}>
+      <Shortcut
+        icon={QrCode}
+        label={t('home.showQr')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'StaticQr' })}
+      />
+    </View>
+  );
+}
+
+type ShortcutProps = { icon: LucideIcon; label: string; onPress: () => void };
+
+function Shortcut({ icon, label, onPress }: ShortcutProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.tile, { backgroundColor: pressed ? colors.line : colors.wash }]}
+    >
+      <Icon icon={icon} />
+      <Text variant="label" centered>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.box,
+  },
+});

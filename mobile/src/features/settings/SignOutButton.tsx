@@ -1,0 +1,27 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSignOut } from '../../session/useSignOut';
+import { Button } from '../../ui/Button';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  const [isAsking, setIsAsking] = useState(false);
+
+  return (
+    <>
+      <Button variant="secondary" icon={LogOut} label={t('settings.signOut')} onPress={() => setIsAsking(true)} />
+      <ConfirmSheet
+        visible={isAsking}
+        title={t('settings.signOutTitle')}
+        message={t('settings.signOutMessage')}
+        confirmLabel={t('settings.signOutConfirm')}
+        cancelLabel={t('common.cancel')}
+        onConfirm={signOut}
+        onCancel={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

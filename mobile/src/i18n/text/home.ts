@@ -1,0 +1,37 @@
+const en = {
+  tab: 'Home',
+  balance: 'Balance',
+  incomeToday: "Today's income",
+  incomeOn: 'Income on {{day}}',
+  count_one: '{{count}} transaction',
+  count_other: '{{count}} transactions',
+  showQr: 'Shop QR',
+  charge: 'Charge an amount',
+  latest: 'Latest transactions',
+  emptyTitle: 'No transactions yet',
+  emptyMessage: 'Each payment shows here as soon as it arrives.',
+  status: {
+    pending_review: 'Your shop is being reviewed. You can take QRIS once it is approved.',
+    suspended: "Your shop is suspended, so it can't show QR codes. Payments to your printed code still reach you.",
+  },
+};
+
+const id: typeof en = {
+  tab: 'Beranda',
+  balance: 'Saldo',
+  incomeToday: 'Pemasukan hari ini',
+  incomeOn: 'Pemasukan {{day}}',
+  count_one: '{{count}} transaksi',
+  count_other: '{{count}} transaksi',
+  showQr: 'QR Toko',
+  charge: 'Terima pembayaran',
+  latest: 'Transaksi terakhir',
+  emptyTitle: 'Belum ada transaksi',
+  emptyMessage: 'Setiap pembayaran langsung muncul di sini.',
+  status: {
+    pending_review: 'Usaha Anda sedang ditinjau. QRIS bisa dipakai setelah disetujui.',
+    suspended: 'Usaha Anda ditangguhkan, jadi kode QR tidak bisa ditampilkan. Pembayaran ke QR cetak tetap masuk.',
+  },
+};
+
+export const home = { en, id };

@@ -1,0 +1,25 @@
+const en = {
+  title: 'Settings',
+  role: { owner: 'Owner', cashier: 'Cashier' },
+  paymentSound: 'Payment sound',
+  alertsNeedApp: 'Alerts come only while the app is running.',
+  language: 'Language',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutConfirm: 'Yes, sign out',
+  signOutMessage: "This phone will stop announcing payments, and you'll need a new code to sign in.",
+};
+
+const id: typeof en = {
+  title: 'Pengaturan',
+  role: { owner: 'Pemilik', cashier: 'Kasir' },
+  paymentSound: 'Suara pembayaran',
+  alertsNeedApp: 'Notifikasi hanya muncul selama aplikasi berjalan.',
+  language: 'Bahasa',
+  signOut: 'Keluar',
+  signOutTitle: 'Keluar dari akun?',
+  signOutConfirm: 'Ya, keluar',
+  signOutMessage: 'HP ini tidak lagi memberi tahu pembayaran masuk, dan Anda perlu kode baru untuk masuk lagi.',
+};
+
+export const settings = { en, id };

@@ -1,0 +1,21 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { NotRegisteredScreen } from '../features/signIn/NotRegisteredScreen';
+import { useAppSelector } from '../store/store';
+import { useNavigationTheme } from './navigationLook';
+import { ShopNavigator } from './ShopNavigator';
+import { SignInNavigator } from './SignInNavigator';
+
+export function RootNavigator(): ReactElement {
+  const theme = useNavigationTheme();
+  const session = useAppSelector((state) => state.session.current);
+
+  return (
+    <NavigationContainer theme={theme}>
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      {session === null && <SignInNavigator />}
+      {session !== null && (session.member === null ? <NotRegisteredScreen /> : <ShopNavigator />)}
+    </NavigationContainer>
+  );
+}

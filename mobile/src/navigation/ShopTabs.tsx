@@ -1,0 +1,38 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HomeScreen } from '../features/home/HomeScreen';
+import { Icon } from '../ui/Icon';
+import { typeScale, useColors } from '../ui/theme';
+import type { TabParams } from './routes';
+
+const TAB_BAR_HEIGHT = 58;
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function ShopTabs(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: typeScale.caption,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
+      }}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} options={tab(t('home.tab'), House)} />
+    </Tabs.Navigator>
+  );
+}
+
+function tab(title: string, icon: LucideIcon): BottomTabNavigationOptions {
+  return { title, tabBarIcon: ({ focused }) => <Icon icon={icon} color={focused ? 'brand' : 'muted'} /> };
+}
