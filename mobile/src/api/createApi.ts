@@ -33,9 +33,9 @@ export function createApi(device: Device, connection: Connection, credentials: C
       const reply = await fetchInTime(device, path, request);
       connection.noteReply(reply.serverTime);
       return reply;
-    } catch (cause) {
+    } catch {
       connection.noteNoReply(sentAt);
-      throw new NetworkError(cause);
+      throw new NetworkError();
     }
   }
 

@@ -4,8 +4,8 @@ import type { RefusalBody, RefusalCode } from '@qris/core/api/refusals';
 
 /** No reply came. The server may have done what was asked all the same. */
 export class NetworkError extends Error {
-  constructor(cause?: unknown) {
-    super('The server could not be reached', { cause });
+  constructor() {
+    super('The server could not be reached');
   }
 }
 

@@ -1,10 +1,12 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { StaticQrScreen } from '../features/qr/StaticQrScreen';
 import { Icon } from '../ui/Icon';
 import { typeScale, useColors } from '../ui/theme';
 import type { TabParams } from './routes';
@@ -29,6 +31,7 @@ export function ShopTabs(): ReactElement {
       }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} options={tab(t('home.tab'), House)} />
+      <Tabs.Screen name="StaticQr" component={StaticQrScreen} options={tab(t('qr.tab'), QrCode)} />
     </Tabs.Navigator>
   );
 }

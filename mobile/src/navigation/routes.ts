@@ -10,7 +10,7 @@ export type StackParams = {
   SignIn: undefined;
   SignInCode: { phone: string; resendAt: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  DynamicQr: undefined;
+  DynamicQr: { amount: number; note: string } | undefined;
   QrOrder: { orderId: string };
   Receipt: { transactionId: string };
   Settings: undefined;
