@@ -18,7 +18,7 @@ export function StaticQrScreen(): ReactElement {
     return <StaticCode payload={staticQrPayload} payee={payeeOf(staticQrPayload, merchant.data)} />;
   }
 
-  const reason = status === 'suspended' ? t('qr.suspended') : t('qr.pending_review');
+  const reason = status === 'suspended' ? t('home.status.suspended') : t('home.status.pending_review');
   return (
     <Screen edges={['top']}>
       <EmptyState icon={Store} title={t('qr.unavailable')} message={reason} />

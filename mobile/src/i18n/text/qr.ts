@@ -7,8 +7,6 @@ const en = {
   noPayments: 'No payments yet. Each one shows here as soon as it arrives.',
   offline: "You're offline. Customers can still pay, but payments can't be confirmed now.",
   unavailable: 'No QR code for now',
-  pending_review: 'Your shop is being reviewed. Its QR code will be here once it is approved.',
-  suspended: "Your shop is suspended, so it can't show QR codes. You can still take cash.",
   posterHowToPay: 'Scan with any bank or e-wallet app.\nCheck the name, then pay.',
 
   dynamicTitle: 'Charge an amount',
@@ -50,11 +48,9 @@ const id: typeof en = {
   noPayments: 'Belum ada pembayaran. Setiap pembayaran langsung tampil di sini.',
   offline: 'Anda sedang offline. Pembeli tetap bisa membayar, tetapi pembayarannya belum bisa dipastikan.',
   unavailable: 'Kode QR belum tersedia',
-  pending_review: 'Usaha Anda sedang ditinjau. Kode QR tampil di sini setelah disetujui.',
-  suspended: 'Usaha Anda ditangguhkan, jadi kode QR tidak bisa ditampilkan. Anda tetap bisa menerima tunai.',
   posterHowToPay: 'Pindai dengan aplikasi bank atau dompet digital.\nPeriksa nama, lalu bayar.',
 
-  dynamicTitle: 'QR dengan nominal',
+  dynamicTitle: 'Terima pembayaran',
   amount: 'Nominal',
   amountRequired: 'Masukkan minimal Rp1',
   note: 'Catatan (opsional)',
