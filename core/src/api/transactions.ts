@@ -2,11 +2,15 @@ import { z } from 'zod';
 import { idParamsSchema, idSchema, timeSchema } from './fields';
 import type { Route } from './route';
 
-const transactionTypeSchema = z.enum(['qris_in', 'invoice_in', 'cash_in', 'topup', 'withdrawal', 'fee']);
+export const TRANSACTION_TYPES = ['qris_in', 'invoice_in', 'cash_in', 'topup', 'withdrawal', 'fee'] as const;
+const transactionTypeSchema = z.enum(TRANSACTION_TYPES);
 export type TransactionType = z.infer<typeof transactionTypeSchema>;
 
+/** Money that came by QRIS. */
+export const QRIS_TYPES: readonly TransactionType[] = ['qris_in', 'invoice_in'];
+
 /** The types that count as income. They are also the only ones that a cashier sees. */
-export const INCOME_TYPES: readonly TransactionType[] = ['qris_in', 'invoice_in', 'cash_in'];
+export const INCOME_TYPES: readonly TransactionType[] = [...QRIS_TYPES, 'cash_in'];
 
 /** What is odd about a payment. The money is credited all the same. */
 const odditySchema = z.enum(['late', 'extra', 'underpaid', 'overpaid']);

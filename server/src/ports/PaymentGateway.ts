@@ -14,7 +14,8 @@ export type Payment = {
   orderReference: string | null;
   amount: number;
   issuer: string | null;
-  paidAt: Date;
+  /** Null when the acquirer doesn't say. The time of arrival is then used. */
+  paidAt: Date | null;
 };
 
 export type Notice =

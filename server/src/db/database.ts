@@ -1,0 +1,46 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+export type Database = Kysely<Tables>;
+
+/** A database transaction. It is named for how it ends, since "transaction" here means a merchant's. */
+export type Commit = Transaction<Tables>;
+
+const POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 10_000;
+/** Locks are held for milliseconds. A longer wait is a fault, and must not stall everything behind it. */
+const LOCK_TIMEOUT_MS = 5_000;
+/** Frees the locks of a process that froze or lost its network in the middle of a commit. */
+const IDLE_COMMIT_TIMEOUT_MS = 30_000;
+
+export function openDatabase(url: string, log: FastifyBaseLogger): Database {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, parseExactInteger);
+  types.setTypeParser(pg.types.builtins.NUMERIC, parseExactInteger); // What sum() of a bigint gives.
+  types.setTypeParser(pg.types.builtins.DATE, (day: string) => day);
+
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    lock_timeout: LOCK_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_COMMIT_TIMEOUT_MS,
+  });
+  // A lost connection emits an error, which would end the process if nothing listened. The pool replaces it.
+  pool.on('connect', (client) => client.on('error', (error) => log.warn(error, 'Lost a database connection')));
+  pool.on('error', () => log.debug('Dropped an idle database connection'));
+
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+function parseExactInteger(text: string): number {
+  const value = Number(text);
+  if (!Number.isSafeInteger(value)) throw new Error(`${text} is not an integer that JavaScript holds exactly`);
+  return value;
+}

@@ -1,0 +1,30 @@
+import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
+import pg from 'pg';
+import { migrations } from './migrations';
+
+/**
+ * Brings the database up to date, in one commit. Kysely holds an advisory lock meanwhile, so processes may start
+ * together. The connection is its own, because waiting for that lock must not time out.
+ */
+export async function migrate(url: string): Promise<void> {
+  const pool = new pg.Pool({ connectionString: url, max: 1 });
+  const db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
+  try {
+    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    if (error) throw error;
+  } finally {
+    await db.destroy();
+  }
+}
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  return Object.fromEntries(Object.entries(migrations).map(([name, statements]) => [name, toMigration(statements)]));
+}
+
+function toMigration(statements: string): Migration {
+  return {
+    async up(db): Promise<void> {
+      await sql.raw(statements).execute(db);
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import type { DailyTotalsTable, EventsTable, TransactionsTable, TransfersTable } from './ledger';
+import type { CasesTable, PaymentsTable, QrOrdersTable } from './payments';
+import type { MembersTable, MerchantsTable, SessionsTable, UsersTable } from './people';
+
+/** Names are snake_case in SQL and camelCase here. */
+export type Tables = {
+  users: UsersTable;
+  merchants: MerchantsTable;
+  members: MembersTable;
+  sessions: SessionsTable;
+
+  transactions: TransactionsTable;
+  transfers: TransfersTable;
+  dailyTotals: DailyTotalsTable;
+  events: EventsTable;
+
+  qrOrders: QrOrdersTable;
+  payments: PaymentsTable;
+  cases: CasesTable;
+};

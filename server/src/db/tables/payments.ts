@@ -1,0 +1,48 @@
+import type { QrOrder } from '@qris/core/api/qrOrders';
+import type { ColumnType, Generated, Selectable } from 'kysely';
+import type { Claimable } from './claimable';
+
+export type QrOrdersTable = Claimable & {
+  merchantId: string;
+  /** Our name for the order at the acquirer. */
+  reference: string;
+  acquirerMerchantId: string;
+  acquirerReference: string | null;
+  amount: number;
+  note: string | null;
+  payload: string | null;
+  /** May still say open after the deadline. Read it through `statusAt`. */
+  status: QrOrder['status'];
+  confirmedUnpaid: Generated<boolean>;
+  refusalMessage: string | null;
+  transactionId: string | null;
+  expiresAt: Date;
+  createdBy: string;
+  createdAt: Date;
+};
+export type QrOrderRow = Selectable<QrOrdersTable>;
+
+/** Every payment reference ever taken. Its primary key is what makes a payment count once. */
+export type PaymentsTable = {
+  reference: string;
+  nmid: string | null;
+  acquirerMerchantId: string | null;
+  qrOrderId: string | null;
+  amount: number;
+  paidAt: Date | null;
+  /** Null for a payment that became a case. */
+  transactionId: string | null;
+  receivedAt: Date;
+};
+
+export type CaseKind = 'unknown_merchant' | 'other_merchants_order' | 'reference_reused';
+
+export type CasesTable = {
+  id: string;
+  kind: CaseKind;
+  /** What the case is about. There is one case for each kind and subject. */
+  subject: string;
+  merchantId: string | null;
+  details: ColumnType<unknown, string, never>;
+  createdAt: Date;
+};

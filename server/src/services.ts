@@ -1,0 +1,22 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from './db/database';
+import type { Clock } from './ports/Clock';
+import type { OtpSender } from './ports/OtpSender';
+import type { PaymentGateway } from './ports/PaymentGateway';
+
+/** All that the server needs from outside. An entry point builds it, and operations take it first. */
+export type Services = {
+  db: Database;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  gateway: PaymentGateway;
+  otpSender: OtpSender;
+  settings: {
+    /** The address behind `db`, for the one connection that listens for events. */
+    databaseUrl: string;
+    /** Every key is derived from it. */
+    secret: string;
+    /** How many proxies stand in front of the server, and so may name the caller's address. */
+    proxyCount: number;
+  };
+};
