@@ -1,0 +1,38 @@
+import type { LedgerAccount, TransactionRow } from '../db/tables/ledger';
+
+export type Transfer = {
+  merchantId: string;
+  transactionId: string;
+  fromAccount: LedgerAccount;
+  toAccount: LedgerAccount;
+  amount: number;
+};
+
+/** Where a transaction's money goes. Each transfer leaves one account and enters another, so the books balance. */
+export function transfersFor(transaction: TransactionRow): Transfer[] {
+  function move(amount: number, fromAccount: LedgerAccount, toAccount: LedgerAccount): Transfer[] {
+    if (amount === 0) return [];
+    return [{ merchantId: transaction.merchantId, transactionId: transaction.id, fromAccount, toAccount, amount }];
+  }
+
+  switch (transaction.type) {
+    case 'qris_in':
+    case 'invoice_in':
+      return [...move(transaction.net, 'acquirer', 'merchant'), ...move(transaction.fee, 'acquirer', 'fees')];
+    case 'cash_in':
+      return [];
+    case 'topup':
+      return move(transaction.gross, 'merchant', 'biller');
+    case 'withdrawal':
+      return move(transaction.gross, 'merchant', 'payouts');
+    case 'fee':
+      return move(transaction.gross, 'merchant', 'fees');
+  }
+}
+
+/** What a transfer does to the merchant's balance. */
+export function balanceChange(transfer: Transfer): number {
+  if (transfer.toAccount === 'merchant') return transfer.amount;
+  if (transfer.fromAccount === 'merchant') return -transfer.amount;
+  return 0;
+}

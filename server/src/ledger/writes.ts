@@ -1,0 +1,69 @@
+import { jakartaDay } from '@qris/core/rules/jakartaTime';
+import { sql } from 'kysely';
+import { rowsOf, type Write } from '../db/bulk';
+import type { TransactionRow } from '../db/tables/ledger';
+import { balanceChange, type Transfer } from './transfersFor';
+
+export function insertTransactions(transactions: TransactionRow[]): Write {
+  return sql`
+    insert into transactions (
+      id, merchant_id, type, status, created_at,
+      gross, fee, net, rate_basis_points,
+      rrn, payer_issuer, note, oddities,
+      source_id, qr_order_id, cashier_uid
+    )
+    select * from ${rowsOf(transactions)} as added (
+      id uuid, "merchantId" uuid, type text, status text, "createdAt" timestamptz,
+      gross bigint, fee bigint, net bigint, "rateBasisPoints" integer,
+      rrn text, "payerIssuer" text, note text, oddities text[],
+      "sourceId" uuid, "qrOrderId" uuid, "cashierUid" uuid
+    )`;
+}
+
+/** The transfers and the balances that follow from them. Both start from the old balance, so write them together. */
+export function moveMoney(transfers: Transfer[], now: Date): Write[] {
+  const changes = new Map<string, number>();
+  const rows = transfers.map((transfer) => {
+    const changeSoFar = (changes.get(transfer.merchantId) ?? 0) + balanceChange(transfer);
+    changes.set(transfer.merchantId, changeSoFar);
+    return { ...transfer, changeSoFar };
+  });
+
+  const insertTransfers = sql`
+    insert into transfers (merchant_id, transaction_id, from_account, to_account, amount, balance_after, created_at)
+    select
+      "merchantId", "transactionId", "fromAccount", "toAccount", amount,
+      (select balance + "changeSoFar" from merchants where id = "merchantId"),
+      (select greatest(balance_changed_at, ${now}) from merchants where id = "merchantId")
+    from ${rowsOf(rows)} as added (
+      "merchantId" uuid, "transactionId" uuid, "fromAccount" text, "toAccount" text, amount bigint, "changeSoFar" bigint
+    )`;
+  const updateBalances = sql`
+    update merchants
+    set balance = balance + change, balance_changed_at = greatest(balance_changed_at, ${now})
+    from unnest(${[...changes.keys()]}::uuid[], ${[...changes.values()]}::bigint[]) as changes (merchant_id, change)
+    where id = merchant_id`;
+  return [insertTransfers, updateBalances];
+}
+
+export function addToDailyTotals(transactions: TransactionRow[]): Write {
+  const rows = transactions
+    .filter((transaction) => transaction.status === 'success')
+    .map(({ merchantId, createdAt, type, gross, fee }) => ({
+      merchantId,
+      day: jakartaDay(createdAt),
+      type,
+      gross,
+      fee,
+    }));
+  return sql`
+    insert into daily_totals as totals (merchant_id, day, type, count, gross, fee, net)
+    select "merchantId", day, type, count(*), sum(gross), sum(fee), sum(gross - fee)
+    from ${rowsOf(rows)} as added ("merchantId" uuid, day date, type text, gross bigint, fee bigint)
+    group by "merchantId", day, type
+    on conflict (merchant_id, day, type) do update set
+      count = totals.count + excluded.count,
+      gross = totals.gross + excluded.gross,
+      fee = totals.fee + excluded.fee,
+      net = totals.net + excluded.net`;
+}
