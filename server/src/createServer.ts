@@ -1,0 +1,40 @@
+import { createDueWork, type DueWork } from './due-work/createDueWork';
+import { addHomeRoutes } from './features/home/routes';
+import { addMerchantRoutes } from './features/merchant/routes';
+import { followUpDueOrders } from './features/payments/followUpOrder';
+import { addNoticeWebhook } from './features/payments/noticeWebhook';
+import { addPaymentRoutes } from './features/payments/routes';
+import { addQrOrderRoutes } from './features/qr-orders/routes';
+import { addTransactionRoutes } from './features/transactions/routes';
+import type { Api } from './http/api';
+import { createHttp } from './http/createHttp';
+import { addHealthRoute } from './http/health';
+import { addOpenApi } from './http/openApi';
+import { protect } from './http/protect';
+import type { Services } from './services';
+import { enforceAccess } from './sessions/access';
+
+/** The entry point calls `http.listen` and `dueWork.start`. `http.close` stops both. */
+export type Server = { http: Api; dueWork: DueWork };
+
+export function createServer(services: Services): Server {
+  const http = createHttp(services);
+  enforceAccess(http, services);
+  addNoticeWebhook(http, services);
+  http.register((api: Api) => addAppApi(api, services));
+
+  const dueWork = createDueWork(services, [followUpDueOrders]);
+  http.addHook('onClose', dueWork.stop);
+  return { http, dueWork };
+}
+
+async function addAppApi(api: Api, services: Services): Promise<void> {
+  await protect(api, services);
+  await addOpenApi(api);
+  addHealthRoute(api, services);
+  addMerchantRoutes(api, services);
+  addHomeRoutes(api, services);
+  addQrOrderRoutes(api, services);
+  addPaymentRoutes(api, services);
+  addTransactionRoutes(api, services);
+}

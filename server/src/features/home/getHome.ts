@@ -1,0 +1,43 @@
+import type { Home } from '@qris/core/api/home';
+import { INCOME_TYPES, QRIS_TYPES } from '@qris/core/api/transactions';
+import { jakartaDay } from '@qris/core/rules/jakartaTime';
+import type { Database } from '../../db/database';
+import { inSnapshot } from '../../db/inSnapshot';
+import { latestTransactions } from '../../ledger/latestTransactions';
+import { toTransaction, typesSeenBy } from '../../ledger/transactionView';
+import type { Services } from '../../services';
+import type { Member } from '../../sessions/sessions';
+import { readMerchant, toMerchant } from '../merchant/merchant';
+
+const LATEST_TRANSACTIONS = 5;
+const LATEST_PAYMENTS = 3;
+
+export function getHome({ db, clock }: Services, { merchantId, role }: Member): Promise<Home> {
+  return inSnapshot(db, async (snapshot) => {
+    const merchant = await readMerchant(snapshot, merchantId);
+    const today = await incomeOn(snapshot, merchantId, jakartaDay(clock.now()));
+    const latest = await latestTransactions(snapshot, merchantId, typesSeenBy(role), LATEST_TRANSACTIONS);
+    const latestPayments = await latestTransactions(snapshot, merchantId, QRIS_TYPES, LATEST_PAYMENTS);
+    return {
+      balance: toMerchant(merchant, role).balance,
+      today,
+      latest: latest.map((row) => toTransaction(row, role)),
+      latestPayments: latestPayments.map((row) => toTransaction(row, role)),
+    };
+  });
+}
+
+async function incomeOn(db: Database, merchantId: string, day: string): Promise<Home['today']> {
+  const totals = await db
+    .selectFrom('dailyTotals')
+    .select(['gross', 'count'])
+    .where('merchantId', '=', merchantId)
+    .where('day', '=', day)
+    .where('type', 'in', INCOME_TYPES)
+    .execute();
+  return {
+    day,
+    total: totals.reduce((sum, { gross }) => sum + gross, 0),
+    count: totals.reduce((sum, { count }) => sum + count, 0),
+  };
+}

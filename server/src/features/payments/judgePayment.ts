@@ -1,0 +1,15 @@
+import type { QrOrder } from '@qris/core/api/qrOrders';
+import type { Oddity } from '@qris/core/api/transactions';
+
+type Verdict = { paysOrder: boolean; oddities: Oddity[] };
+
+/** What money that arrived for an order means for it. The money itself is credited whatever the answer. */
+export function judgePayment(amount: number, order: Pick<QrOrder, 'amount' | 'status'>): Verdict {
+  if (order.status === 'paid') return { paysOrder: false, oddities: ['extra'] };
+
+  const oddities: Oddity[] = [];
+  if (order.status !== 'open') oddities.push('late');
+  if (amount < order.amount) oddities.push('underpaid');
+  if (amount > order.amount) oddities.push('overpaid');
+  return { paysOrder: amount >= order.amount, oddities };
+}

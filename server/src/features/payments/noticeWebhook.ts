@@ -1,0 +1,17 @@
+import { addWebhook } from '../../http/addWebhook';
+import type { Api } from '../../http/api';
+import { NOTICE_PATH, type Payment } from '../../ports/PaymentGateway';
+import type { Services } from '../../services';
+import { recordPayments } from './recordPayments';
+import { shareCommits } from './shareCommits';
+
+export function addNoticeWebhook(api: Api, services: Services): void {
+  const record = shareCommits((payments: Payment[]) => recordPayments(services, payments));
+
+  addWebhook(api, NOTICE_PATH, async (call) => {
+    const notice = services.gateway.readNotice(call);
+    if (notice.kind === 'malformed') services.log.warn("A notice signed by the acquirer couldn't be read");
+    if (notice.kind === 'payment') await record(notice.payment);
+    return services.gateway.replyToNotice(notice);
+  });
+}

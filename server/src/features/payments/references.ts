@@ -1,0 +1,90 @@
+import { jakartaDay } from '@qris/core/rules/jakartaTime';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { rowsOf } from '../../db/bulk';
+import type { Commit } from '../../db/database';
+import type { PaymentsTable } from '../../db/tables/payments';
+import { openCase } from '../cases/openCase';
+import type { Arrival } from './findPayee';
+
+/** An arrival, with the id that its transaction gets if it is credited. */
+export type Entry = Arrival & { transactionId: string };
+
+/**
+ * Takes each payment's reference, and sorts the payments into first arrivals and repeats. A commit that is taking the
+ * same reference in another process makes this one wait, and then find a repeat.
+ */
+export async function takeReferences(
+  commit: Commit,
+  arrivals: Arrival[],
+  now: Date,
+): Promise<{ firsts: Entry[]; repeats: Entry[] }> {
+  const entries = arrivals.map((arrival) => ({ ...arrival, transactionId: randomUUID() }));
+  const rows = entries.map((entry, position) => ({ ...toRow(entry), position }));
+  const inserted = await sql<{ reference: string }>`
+    insert into payments (reference, nmid, acquirer_merchant_id, qr_order_id, amount, paid_at, transaction_id, received_at)
+    select reference, nmid, "acquirerMerchantId", "qrOrderId", amount, "paidAt", "transactionId", ${now}
+    from ${rowsOf(rows)} as arrived (
+      reference text, nmid text, "acquirerMerchantId" text, "qrOrderId" uuid, amount bigint, "paidAt" timestamptz,
+      "transactionId" uuid, position integer
+    )
+    order by reference, position
+    on conflict do nothing
+    returning reference`.execute(commit);
+
+  const unused = new Set(inserted.rows.map((row) => row.reference));
+  const firsts: Entry[] = [];
+  const repeats: Entry[] = [];
+  for (const entry of entries) {
+    const isFirst = unused.delete(entry.payment.reference);
+    (isFirst ? firsts : repeats).push(entry);
+  }
+  return { firsts, repeats };
+}
+
+/** A repeat is nearly always the same payment again. One that differs may be new money, since RRNs can recur. */
+export async function reportReusedReferences(commit: Commit, repeats: Entry[], now: Date): Promise<void> {
+  if (repeats.length === 0) return;
+  const references = repeats.map(({ payment }) => payment.reference);
+  const taken = await commit.selectFrom('payments').selectAll().where('reference', 'in', references).execute();
+
+  for (const repeat of repeats) {
+    const row = toRow(repeat);
+    if (taken.some((first) => isSamePayment(first, row))) continue;
+    const subject = [row.reference, row.nmid ?? row.acquirerMerchantId, row.amount, dayPaid(row)].join(' ');
+    const merchantId = repeat.payee?.id ?? null;
+    await openCase(commit, { kind: 'reference_reused', subject, merchantId, details: repeat.payment }, now);
+  }
+}
+
+type PaymentRow = Omit<PaymentsTable, 'receivedAt'>;
+
+function toRow({ payment, payee, orderId, transactionId }: Entry): PaymentRow {
+  const { nmid, acquirerMerchantId } = payee ?? payment;
+  return {
+    reference: payment.reference,
+    nmid,
+    acquirerMerchantId,
+    qrOrderId: orderId,
+    amount: payment.amount,
+    paidAt: payment.paidAt,
+    transactionId: payee ? transactionId : null,
+  };
+}
+
+function isSamePayment(first: PaymentRow, repeat: PaymentRow): boolean {
+  if (first.reference !== repeat.reference || first.amount !== repeat.amount) return false;
+  if (!agree(dayPaid(first), dayPaid(repeat))) return false;
+  // A notice that named the wrong merchant is a case already. Polling its order finds the same money again.
+  if (first.transactionId === null && first.qrOrderId !== null && first.qrOrderId === repeat.qrOrderId) return true;
+  return agree(first.nmid, repeat.nmid) && agree(first.acquirerMerchantId, repeat.acquirerMerchantId);
+}
+
+/** A notice, a poll and a statement each leave different things out. What one of them omits is no difference. */
+function agree(first: string | null, repeat: string | null): boolean {
+  return first === null || repeat === null || first === repeat;
+}
+
+function dayPaid({ paidAt }: PaymentRow): string | null {
+  return paidAt && jakartaDay(paidAt);
+}

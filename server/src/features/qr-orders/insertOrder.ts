@@ -1,0 +1,30 @@
+import dayjs from 'dayjs';
+import type { Commit } from '../../db/database';
+import type { QrOrderRow } from '../../db/tables/payments';
+import { claimedAt } from '../../due-work/claims';
+import { newReference } from '../../newReference';
+import { Refusal } from '../../Refusal';
+import type { ActiveMerchant } from '../merchant/merchant';
+
+const CODE_LIFETIME_MINUTES = 15;
+
+type NewOrder = Pick<QrOrderRow, 'id' | 'amount' | 'note' | 'createdBy'>;
+
+/** Stores an order with no code yet. It is claimed for the caller, who calls `prepareCode` after the commit. */
+export function insertOrder(commit: Commit, merchant: ActiveMerchant, order: NewOrder, now: Date): Promise<QrOrderRow> {
+  return commit
+    .insertInto('qrOrders')
+    .values({
+      ...order,
+      ...claimedAt(now),
+      merchantId: merchant.id,
+      acquirerMerchantId: merchant.acquirerMerchantId,
+      reference: newReference(),
+      status: 'open',
+      expiresAt: dayjs(now).add(CODE_LIFETIME_MINUTES, 'minutes').toDate(),
+      createdAt: now,
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new Refusal('id_reused'));
+}

@@ -1,0 +1,49 @@
+import type { QrOrder } from '@qris/core/api/qrOrders';
+import type { Updateable } from 'kysely';
+import type { Commit, Database } from '../../db/database';
+import type { QrOrderRow, QrOrdersTable } from '../../db/tables/payments';
+import { withMerchantLock } from '../../db/withMerchantLock';
+import { appendEvent } from '../../events/appendEvents';
+import { Refusal } from '../../Refusal';
+import type { Services } from '../../services';
+import type { Member } from '../../sessions/sessions';
+
+type OrderChange = Updateable<QrOrdersTable>;
+
+/** An order past its deadline is expired at once, whether or not anything has marked it so. */
+export function statusAt(order: Pick<QrOrderRow, 'status' | 'expiresAt'>, now: Date): QrOrder['status'] {
+  return order.status === 'open' && now >= order.expiresAt ? 'expired' : order.status;
+}
+
+export function readOrder(db: Database, id: string): Promise<QrOrderRow> {
+  return db.selectFrom('qrOrders').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+export function findOrder(db: Database, id: string): Promise<QrOrderRow | undefined> {
+  return db.selectFrom('qrOrders').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function readOwnOrder(db: Database, member: Member, id: string): Promise<QrOrderRow> {
+  const order = await findOrder(db, id);
+  if (order?.merchantId !== member.merchantId) throw new Refusal('not_found');
+  return order;
+}
+
+/** Changes an order and tells the shop's phones. The commit must hold the merchant's lock. */
+export async function changeOrder(commit: Commit, order: QrOrderRow, change: OrderChange): Promise<void> {
+  await commit.updateTable('qrOrders').set(change).where('id', '=', order.id).execute();
+  await appendEvent(commit, order.merchantId, { type: 'qr_order', id: order.id });
+}
+
+/** Changes an order only if its status is one of those given, since a payment may have arrived meanwhile. */
+export function changeOrderIf(
+  { db, clock }: Services,
+  order: QrOrderRow,
+  statuses: QrOrder['status'][],
+  change: OrderChange,
+): Promise<void> {
+  return withMerchantLock(db, order.merchantId, async (commit) => {
+    const current = await readOrder(commit, order.id);
+    if (statuses.includes(statusAt(current, clock.now()))) await changeOrder(commit, current, change);
+  });
+}

@@ -1,0 +1,17 @@
+import type { Transaction } from '@qris/core/api/transactions';
+import { toTransaction, typesSeenBy } from '../../ledger/transactionView';
+import { Refusal } from '../../Refusal';
+import type { Services } from '../../services';
+import type { Member } from '../../sessions/sessions';
+
+export async function getTransaction({ db }: Services, member: Member, id: string): Promise<Transaction> {
+  const row = await db
+    .selectFrom('transactions')
+    .selectAll()
+    .where('id', '=', id)
+    .where('merchantId', '=', member.merchantId)
+    .where('type', 'in', typesSeenBy(member.role))
+    .executeTakeFirst();
+  if (!row) throw new Refusal('not_found');
+  return toTransaction(row, member.role);
+}

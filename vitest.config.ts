@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // Jest runs the rest: mobile/ and test/acceptance/.
+    include: ['{core,server,dev,bench,test}/**/*.test.{ts,tsx}'],
+    exclude: ['**/node_modules/**', 'test/acceptance/**'],
+    globalSetup: 'test/support/globalSetup.ts',
+    // No test changes a module, so files share a process, and the server is loaded once for each worker.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 10_000 } },
+  },
+});
