@@ -5,6 +5,8 @@ import { z } from 'zod';
 import mobilePackage from '../../mobile/package.json';
 import { ROOT, runTool, type Platform } from './tools';
 
+const NATIVE_FOLDERS = { android: ['android'], ios: ['ios', 'apple'] };
+
 const reactNativeListingSchema = z.object({ dependencies: z.record(z.string(), z.unknown()) });
 const expoListingSchema = z.object({ modules: z.array(z.object({ packageName: z.string() })) });
 
@@ -33,5 +35,9 @@ async function listExpoModules(platform: Platform): Promise<string[]> {
 }
 
 function hasNativeCode(packageName: string, platform: Platform): boolean {
-  return existsSync(join(ROOT, 'node_modules', packageName, platform));
+  // burnt ships an Android folder, but uses React Native's own toast there.
+  if (packageName === 'burnt' && platform === 'android') {
+    return false;
+  }
+  return NATIVE_FOLDERS[platform].some((folder) => existsSync(join(ROOT, 'node_modules', packageName, folder)));
 }

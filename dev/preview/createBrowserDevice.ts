@@ -1,5 +1,6 @@
 import { captureRef } from 'react-native-view-shot';
 import chimeUrl from '../../mobile/assets/sounds/chime.wav?url';
+import { createFlag } from '../../mobile/src/device/createFlag';
 import type { Device, Flag } from '../../mobile/src/device/Device';
 import { systemClock } from '../../mobile/src/device/systemClock';
 import { openTabDatabase } from './openTabDatabase';
@@ -56,15 +57,10 @@ function download(fileName: string, uri: string): void {
   link.click();
 }
 
-function browserFlag(get: () => boolean, eventNames: string[]): Flag {
-  return {
-    get,
-    subscribe(listener) {
-      const subscription = new AbortController();
-      for (const eventName of eventNames) {
-        window.addEventListener(eventName, listener, { signal: subscription.signal });
-      }
-      return () => subscription.abort();
-    },
-  };
+function browserFlag(read: () => boolean, eventNames: string[]): Flag {
+  const flag = createFlag(read());
+  for (const eventName of eventNames) {
+    window.addEventListener(eventName, () => flag.set(read()));
+  }
+  return flag;
 }

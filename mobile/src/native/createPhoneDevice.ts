@@ -6,7 +6,7 @@ import type { Device } from '../device/Device';
 import { systemClock } from '../device/systemClock';
 import { loadChime } from './chime';
 import { openDatabase } from './database';
-import { foreground, watchConnection } from './flags';
+import { watchConnection, watchForeground } from './flags';
 import { gallery } from './gallery';
 import { keepAwake } from './keepAwake';
 import { keychain } from './keychain';
@@ -32,7 +32,7 @@ export function createPhoneDevice({ serverUrl }: { serverUrl: string }): Device 
     shareImage: (uri) => shareAsync(uri, { mimeType: 'image/png' }),
     gallery,
     connected: watchConnection(),
-    foreground,
+    foreground: watchForeground(),
     keepAwake,
   };
 }
