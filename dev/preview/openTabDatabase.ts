@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { Database } from '../../mobile/src/device/Device';
+import { sqlJsDatabase } from './sqlJsDatabase';
 
 const STORAGE_KEY = 'sqlite';
 
@@ -14,16 +15,5 @@ export async function openTabDatabase(): Promise<Database> {
     sessionStorage.setItem(STORAGE_KEY, Array.from(sqlite.export(), (byte) => String.fromCharCode(byte)).join(''));
   });
 
-  return {
-    async query(sql, params = []) {
-      const rows: unknown[] = [];
-      sqlite.each(
-        sql,
-        params,
-        (row) => rows.push(row),
-        () => {},
-      );
-      return rows;
-    },
-  };
+  return sqlJsDatabase(sqlite);
 }

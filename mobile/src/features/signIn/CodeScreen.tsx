@@ -5,7 +5,6 @@ import { FormikProvider, useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isRefusal } from '../../api/errors';
 import type { StackParams } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -28,7 +27,6 @@ export function CodeScreen({ route, navigation }: NativeStackScreenProps<StackPa
     validate: validateWith(formSchema),
     onSubmit: ({ code }) => entry.verify(code),
   });
-  const isWrongCode = isRefusal(entry.error, 'invalid_code');
   const mustWait = entry.secondsUntilResend > 0 && !entry.isLocked;
 
   function typeCode(code: string): void {
@@ -62,13 +60,13 @@ export function CodeScreen({ route, navigation }: NativeStackScreenProps<StackPa
             <Button variant="plain" label={t('signIn.changeNumber')} onPress={navigation.goBack} />
           </View>
         </View>
-        {entry.error && !isWrongCode && <SignInProblem error={entry.error} />}
+        {entry.error && <SignInProblem error={entry.error} />}
         {entry.wasResent && <Banner tone="neutral" message={t('signIn.resent')} />}
         <FormField
           name="code"
           label={t('signIn.code')}
           hint={t('signIn.codeHint')}
-          error={isWrongCode ? t('refusals.invalid_code') : undefined}
+          error={form.values.code === entry.wrongCode ? t('refusals.invalid_code') : undefined}
           onChangeText={typeCode}
           editable={!entry.isLocked}
           inputMode="numeric"

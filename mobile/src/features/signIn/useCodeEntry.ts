@@ -2,6 +2,7 @@ import { verifyCodeRoute } from '@qris/core/api/auth';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApi } from '../../api/ApiContext';
+import { isRefusal } from '../../api/errors';
 import { useNow } from '../../api/useNow';
 import { startSession } from '../../session/sessionThunks';
 import { useAppDispatch } from '../../store/store';
@@ -16,7 +17,9 @@ type CodeEntry = {
   wasResent: boolean;
   secondsUntilResend: number;
   isLocked: boolean;
-  /** From the latest attempt to verify or resend. */
+  /** The code last tried, if it was refused as wrong. */
+  wrongCode: string | undefined;
+  /** Any other failure of the latest attempt to verify or resend. */
   error: Error | null;
 };
 
@@ -37,6 +40,7 @@ export function useCodeEntry(phone: string, firstResendAt: string): CodeEntry {
     onSuccess: (sent) => setResendAt(sent.resendAt),
   });
   const error = verification.error ?? resending.error;
+  const isWrongCode = isRefusal(error, 'invalid_code');
 
   return {
     verify(code) {
@@ -54,6 +58,7 @@ export function useCodeEntry(phone: string, firstResendAt: string): CodeEntry {
     wasResent: resending.isSuccess,
     secondsUntilResend: secondsUntil(resendAt, now),
     isLocked: secondsUntil(retryAtOf(error, 'sign_in_locked'), now) > 0,
-    error,
+    wrongCode: isWrongCode ? verification.variables : undefined,
+    error: isWrongCode ? null : error,
   };
 }

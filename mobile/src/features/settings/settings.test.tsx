@@ -1,0 +1,33 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openApp, phone, renderApp, restartApp, shop } from '../../../test/app';
+import { eventually, press, see } from '../../../test/user';
+
+test("the app speaks the phone's language", async () => {
+  phone.locale = 'id-ID';
+
+  renderApp();
+
+  expect(await see('Kirim kode')).toBeVisible();
+});
+
+test('a chosen language applies at once and outlives a restart', async () => {
+  await openApp();
+  await press('Settings');
+
+  await press('Bahasa Indonesia', 'radio');
+  await see('Suara pembayaran');
+  restartApp();
+
+  expect(await see('Pemasukan hari ini')).toBeVisible();
+});
+
+test('with the sound off, a payment gets a toast and no chime', async () => {
+  await openApp();
+  await press('Settings');
+  fireEvent(await screen.findByLabelText('Payment sound'), 'valueChange', false);
+
+  await shop.paySticker(50_000);
+
+  await eventually(() => expect(phone.toasts).toEqual(['Rp50.000 received']));
+  expect(phone.chimes).toBe(0);
+});

@@ -1,0 +1,44 @@
+import type { Clock, Stop } from '../src/device/Device';
+
+type Timer = { dueAt: number; callback: () => void };
+
+/** Runs at the pace of real time, and can jump ahead. */
+export class PhoneClock implements Clock {
+  private offset = 0;
+  private readonly timers = new Map<Timer, NodeJS.Timeout>();
+
+  now(): number {
+    return Date.now() + this.offset;
+  }
+
+  after(milliseconds: number, callback: () => void): Stop {
+    const timer = { dueAt: this.now() + milliseconds, callback };
+    this.arm(timer);
+    return () => this.disarm(timer);
+  }
+
+  /** Timers that fall due fire at once. Those that they set count from the end of the jump. */
+  advanceSeconds(seconds: number): void {
+    this.offset += seconds * 1_000;
+    for (const timer of [...this.timers.keys()]) {
+      if (this.timers.has(timer)) {
+        this.disarm(timer);
+        if (timer.dueAt <= this.now()) timer.callback();
+        else this.arm(timer);
+      }
+    }
+  }
+
+  private arm(timer: Timer): void {
+    const fire = () => {
+      this.disarm(timer);
+      timer.callback();
+    };
+    this.timers.set(timer, setTimeout(fire, timer.dueAt - this.now()).unref());
+  }
+
+  private disarm(timer: Timer): void {
+    clearTimeout(this.timers.get(timer));
+    this.timers.delete(timer);
+  }
+}

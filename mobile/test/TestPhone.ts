@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { createFlag } from '../src/device/createFlag';
+import type { Database, Device } from '../src/device/Device';
+import { openTestDatabase } from './openTestDatabase';
+import { PhoneClock } from './PhoneClock';
+import { PhoneNetwork } from './PhoneNetwork';
+
+/** A Device that keeps what its user would have seen and heard. */
+export class TestPhone implements Device {
+  locale = 'en-ID';
+  /** How the user answers when asked. */
+  readonly permissions = { notifications: true, gallery: true };
+
+  readonly toasts: string[] = [];
+  chimes = 0;
+  readonly shownNotifications: { title: string; body: string; sound: boolean }[] = [];
+  readonly sharedTexts: string[] = [];
+  readonly sharedImages: string[] = [];
+  readonly savedImages: string[] = [];
+  readonly keychainEntries = new Map<string, string>();
+  private awakeHolds = 0;
+
+  readonly clock = new PhoneClock();
+  readonly foreground = createFlag(true);
+
+  private constructor(
+    readonly serverUrl: string,
+    readonly network: PhoneNetwork,
+    readonly database: Database,
+  ) {}
+
+  static async connectTo(serverUrl: string): Promise<TestPhone> {
+    const network = new PhoneNetwork();
+    return new TestPhone(await network.start(serverUrl), network, await openTestDatabase());
+  }
+
+  get connected() {
+    return this.network.connected;
+  }
+
+  get isKeptAwake() {
+    return this.awakeHolds > 0;
+  }
+
+  newId = () => randomUUID();
+  toast = (title: string) => void this.toasts.push(title);
+  chime = async () => void (this.chimes += 1);
+  captureView = async () => `file:///cache/${randomUUID()}.png`;
+  shareText = async (text: string) => void this.sharedTexts.push(text);
+  shareImage = async (uri: string) => void this.sharedImages.push(uri);
+
+  keepAwake = () => {
+    this.awakeHolds += 1;
+    return () => void (this.awakeHolds -= 1);
+  };
+
+  keychain: Device['keychain'] = {
+    read: async (key) => this.keychainEntries.get(key) ?? null,
+    write: async (key, value) => void this.keychainEntries.set(key, value),
+    remove: async (key) => void this.keychainEntries.delete(key),
+  };
+
+  notifications: Device['notifications'] = {
+    requestPermission: async () => this.permissions.notifications,
+    show: async (notification) => {
+      if (this.permissions.notifications) this.shownNotifications.push(notification);
+    },
+  };
+
+  gallery: Device['gallery'] = {
+    requestPermission: async () => this.permissions.gallery,
+    save: async (uri) => void this.savedImages.push(uri),
+  };
+}

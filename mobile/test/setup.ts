@@ -1,0 +1,17 @@
+import { configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// A real server answers when it likes, so React is told not to expect every update inside act().
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+// The cache tidies itself minutes after its last use, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});

@@ -1,0 +1,24 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+// Testing Library looks every 50 ms by default, which would be most of a test's time.
+const OFTEN = { interval: 10 };
+
+/** Waits for text to be on screen. */
+export function see(text: string | RegExp) {
+  return screen.findByText(text, {}, OFTEN);
+}
+
+/** Waits for a button to be on screen and enabled, and presses it. */
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }, OFTEN));
+}
+
+/** Replaces a field's text. */
+export async function type(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label, {}, OFTEN), text);
+}
+
+/** Waits for an assertion to hold. */
+export function eventually(assertion: () => unknown) {
+  return waitFor(assertion, OFTEN);
+}
