@@ -8,6 +8,7 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.ts',
     // No test changes a module, so files share a process, and the server is loaded once for each worker.
     isolate: false,
+    reporters: 'dot',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },

@@ -7,14 +7,14 @@ import { openDatabase } from '../../server/src/db/database';
 import type { MerchantRow } from '../../server/src/db/tables/people';
 import { createClient } from './client';
 import { openShop, signInNewUser } from './shop';
-import { createTestDatabase, dropDatabase } from './testDatabase';
+import { borrowDatabase, giveBackDatabase } from './testDatabase';
 
 /** Mid-morning and mid-month in Jakarta, so that no test crosses a day's end by chance. */
 const START = new Date('2025-03-14T10:00:00+07:00');
 
 /** The real server on a database of its own, with stand-ins for the world outside. Due work runs only when asked. */
 export async function startWorld() {
-  const databaseUrl = await createTestDatabase();
+  const databaseUrl = await borrowDatabase();
   const log = pino({ level: 'error' });
   const clock = new FakeClock(START);
   const fakes = { clock, gateway: new FakeGateway({ clock }), otpSender: new FakeOtpSender() };
@@ -54,7 +54,7 @@ export async function startWorld() {
     },
     async stop() {
       await Promise.all(stops.map((stop) => stop()));
-      await dropDatabase(databaseUrl);
+      await giveBackDatabase(databaseUrl);
     },
   };
 }
