@@ -38,7 +38,7 @@ type PayRequest = Scan & {
 };
 
 /** As long as Midtrans waits for the answer to a notice. */
-const NOTICE_TIMEOUT_MILLISECONDS = 15_000;
+const NOTICE_TIMEOUT_MS = 15_000;
 
 const noticeReplies = {
   payment: { status: 200, body: { responseCode: '2005200', responseMessage: 'Successful' } },
@@ -133,7 +133,7 @@ export class FakeGateway implements PaymentGateway {
     const response = await fetch(`${this.serverUrl}${NOTICE_PATH}`, {
       method: 'POST',
       ...this.signNotice(notice),
-      signal: AbortSignal.timeout(NOTICE_TIMEOUT_MILLISECONDS),
+      signal: AbortSignal.timeout(NOTICE_TIMEOUT_MS),
     });
     // Reading the body frees the connection for the next notice.
     await response.arrayBuffer();

@@ -1,6 +1,6 @@
 import { formatPhone } from '@qris/core/rules/phone';
 import type { ReactElement } from 'react';
-import { DEMO_CASHIER_PHONE, DEMO_OWNER_PHONE } from '../../demo/people';
+import { DEMO_CASHIER_PHONE, DEMO_OWNER_PHONE } from '../../demo/Demo';
 import type { FakeOtpSender } from '../../fakes/FakeOtpSender';
 import { LiveList, Row, Section } from './parts';
 

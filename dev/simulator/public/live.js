@@ -1,6 +1,6 @@
-const REFRESH_MILLISECONDS = 1000;
+const REFRESH_MS = 1000;
 
-setInterval(refreshLiveParts, REFRESH_MILLISECONDS);
+setInterval(refreshLiveParts, REFRESH_MS);
 
 /** Replaces only the parts that changed, so that typing, focus and a selection elsewhere are left alone. */
 export async function refreshLiveParts() {

@@ -1,4 +1,4 @@
-const SHOWN_MILLISECONDS = 6000;
+const SHOWN_MS = 6000;
 
 const result = document.getElementById('result');
 let hideTimer;
@@ -15,5 +15,5 @@ function show(message, className) {
   result.value = message;
   result.className = className;
   clearTimeout(hideTimer);
-  hideTimer = setTimeout(() => result.replaceChildren(), SHOWN_MILLISECONDS);
+  hideTimer = setTimeout(() => result.replaceChildren(), SHOWN_MS);
 }

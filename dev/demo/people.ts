@@ -1,2 +1,0 @@
-export const DEMO_OWNER_PHONE = '081200000001';
-export const DEMO_CASHIER_PHONE = '081200000002';

@@ -1,0 +1,40 @@
+import { jakartaDay, startOfJakartaDay } from '@qris/core/rules/jakartaTime';
+import dayjs from 'dayjs';
+import { z } from 'zod';
+import type { Services } from '../../server/src/services';
+import type { FakeGateway } from '../fakes/FakeGateway';
+import type { SavedMemory } from '../SavedMemory';
+import type { Demo } from './Demo';
+import { seedPayments } from './payments';
+import { seedShop } from './shop';
+
+const HISTORY_DAYS = 35;
+
+/** In order. A part that was interrupted runs again from its start, so it must add nothing twice. */
+const parts: Record<string, (demo: Demo) => Promise<void>> = {
+  shop: seedShop,
+  payments: seedPayments,
+};
+
+/** Adds each part of the demo shop that this database doesn't have yet. */
+export async function seedDemo(services: Services, gateway: FakeGateway, memory: SavedMemory): Promise<void> {
+  const seededAt = await firstSeededAt(services, memory);
+  const openedAt = startOfJakartaDay(jakartaDay(dayjs(seededAt).subtract(HISTORY_DAYS, 'day').toDate()));
+
+  const finished = memory.collection('demo.finishedParts', z.boolean());
+  for (const [name, seedPart] of Object.entries(parts)) {
+    if (finished.get(name)) continue;
+    await seedPart({ services, gateway, openedAt, seededAt });
+    finished.set(name, true);
+    await memory.save();
+  }
+}
+
+/** Saved before anything else, so that every attempt tells the same history. */
+async function firstSeededAt({ clock }: Services, memory: SavedMemory): Promise<Date> {
+  const times = memory.collection('demo.times', z.iso.datetime());
+  const seededAt = times.get('seededAt') ?? clock.now().toISOString();
+  times.set('seededAt', seededAt);
+  await memory.save();
+  return new Date(seededAt);
+}

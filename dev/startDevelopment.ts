@@ -1,0 +1,49 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { createServer } from '../server/src/createServer';
+import { openDatabase } from '../server/src/db/database';
+import { migrate } from '../server/src/db/migrate';
+import { seedDemo } from './demo/seedDemo';
+import { FakeClock } from './fakes/FakeClock';
+import { FakeGateway } from './fakes/FakeGateway';
+import { FakeOtpSender } from './fakes/FakeOtpSender';
+import { SavedMemory } from './SavedMemory';
+import { LOOPBACK, type Settings } from './settings';
+import { createSimulator } from './simulator/createSimulator';
+
+export type Development = { serverUrl: string; simulatorUrl: string; stop: () => Promise<void> };
+
+type Output = { log: FastifyBaseLogger; printCode?: (line: string) => void };
+
+const SECRET = 'This secret guards only development data';
+
+/** Starts the server on stand-ins, with the demo shop, and the simulator that drives those stand-ins. */
+export async function startDevelopment(settings: Settings, { log, printCode }: Output): Promise<Development> {
+  const { databaseUrl } = settings;
+  await migrate(databaseUrl);
+  const db = openDatabase(databaseUrl, log);
+
+  const memory = await SavedMemory.open(db);
+  const clock = new FakeClock(undefined, memory);
+  const gateway = new FakeGateway({ clock, memory });
+  const otpSender = new FakeOtpSender({ log: printCode, memory });
+  const services = { db, clock, log, gateway, otpSender, settings: { databaseUrl, secret: SECRET, proxyCount: 0 } };
+  await seedDemo(services, gateway, memory);
+
+  const { http, dueWork } = createServer(services);
+  const serverUrl = await http.listen({ host: settings.host, port: settings.port });
+  gateway.deliverTo(serverUrl);
+  dueWork.start();
+
+  const simulator = await createSimulator({ clock, gateway, otpSender, runDueWork: () => dueWork.runNow() });
+  // Whatever the simulator has acknowledged is saved, however the process then ends.
+  simulator.addHook('onSend', () => memory.save());
+  const simulatorUrl = await simulator.listen({ host: LOOPBACK, port: settings.simulatorPort });
+
+  async function stop(): Promise<void> {
+    await simulator.close();
+    await http.close();
+    await memory.save();
+    await db.destroy();
+  }
+  return { serverUrl, simulatorUrl, stop };
+}
