@@ -5,6 +5,7 @@ import { followUpDueOrders } from './features/payments/followUpOrder';
 import { addNoticeWebhook } from './features/payments/noticeWebhook';
 import { addPaymentRoutes } from './features/payments/routes';
 import { addQrOrderRoutes } from './features/qr-orders/routes';
+import { addSignInRoutes } from './features/sign-in/routes';
 import { addTransactionRoutes } from './features/transactions/routes';
 import type { Api } from './http/api';
 import { createHttp } from './http/createHttp';
@@ -32,6 +33,7 @@ async function addAppApi(api: Api, services: Services): Promise<void> {
   await protect(api, services);
   await addOpenApi(api);
   addHealthRoute(api, services);
+  addSignInRoutes(api, services);
   addMerchantRoutes(api, services);
   addHomeRoutes(api, services);
   addQrOrderRoutes(api, services);

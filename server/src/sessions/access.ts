@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Api } from '../http/api';
 import { Refusal } from '../Refusal';
 import type { Services } from '../services';
-import { findSession, type Member, type Session } from './sessions';
+import { resumeSession, type Member, type Session } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -19,7 +19,7 @@ export function enforceAccess(api: Api, services: Services): void {
     if (access === undefined) throw new Refusal('forbidden');
 
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.session = token ? await findSession(services, token) : null;
+    request.session = token ? await resumeSession(services, token) : null;
 
     const { member } = sessionOf(request);
     if (access === 'member' && !member) throw new Refusal('forbidden');

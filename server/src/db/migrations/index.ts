@@ -1,10 +1,12 @@
 import { people } from './001-people';
 import { ledger } from './002-ledger';
 import { payments } from './003-payments';
+import { signInCodes } from './004-sign-in-codes';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
   '001-people': people,
   '002-ledger': ledger,
   '003-payments': payments,
+  '004-sign-in-codes': signInCodes,
 };

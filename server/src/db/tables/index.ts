@@ -1,6 +1,7 @@
 import type { DailyTotalsTable, EventsTable, TransactionsTable, TransfersTable } from './ledger';
 import type { CasesTable, PaymentsTable, QrOrdersTable } from './payments';
 import type { MembersTable, MerchantsTable, SessionsTable, UsersTable } from './people';
+import type { SignInCodesTable } from './signInCodes';
 
 /** Names are snake_case in SQL and camelCase here. */
 export type Tables = {
@@ -8,6 +9,7 @@ export type Tables = {
   merchants: MerchantsTable;
   members: MembersTable;
   sessions: SessionsTable;
+  signInCodes: SignInCodesTable;
 
   transactions: TransactionsTable;
   transfers: TransfersTable;
