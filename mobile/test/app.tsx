@@ -9,7 +9,7 @@ import { readValue } from '../src/offline/storedValues';
 import { TestPhone } from './TestPhone';
 import { eventually, see } from './user';
 
-/** From environment.js. */
+/** From environment.mjs. */
 declare function startWorld(): Promise<World>;
 
 const SMALL_PHONE = {
