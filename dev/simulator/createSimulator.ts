@@ -11,6 +11,7 @@ import { registerRoutes } from './routes';
 
 const LOOPBACK_NAMES = ['localhost', '127.0.0.1', '[::1]'];
 const DECODER_PATH = createRequire(import.meta.url).resolve('jsqr');
+const FONTS_FOLDER = join(import.meta.dirname, '../../mobile/assets/fonts');
 
 /** The simulator has no sign-in, and shows sign-in codes, so it must only ever listen on loopback. */
 export async function createSimulator(world: OutsideWorld): Promise<FastifyInstance> {
@@ -27,6 +28,7 @@ export async function createSimulator(world: OutsideWorld): Promise<FastifyInsta
 
   await simulator.register(staticFiles, { root: join(import.meta.dirname, 'public') });
   simulator.get('/decoder.js', (_request, reply) => reply.sendFile(basename(DECODER_PATH), dirname(DECODER_PATH)));
+  simulator.get('/serif.ttf', (_request, reply) => reply.sendFile('IBMPlexSerif-SemiBold.ttf', FONTS_FOLDER));
   simulator.get('/', (_request, reply) => reply.type('text/html; charset=utf-8').send(renderPage(world)));
   registerRoutes(simulator, world);
   return simulator;

@@ -10,7 +10,7 @@ const STEPS = [
 
 export function ClockControls(): ReactElement {
   return (
-    <Section title="Move the clock" hint="Codes expire, and work that falls due runs at once. It never goes back.">
+    <Section title="Move the clock" hint="Forward only. Codes expire, and work that falls due runs at once.">
       <Form action="/clock" done="The clock has moved" className="steps">
         {STEPS.map(({ label, minutes }) => (
           <button key={minutes} name="advanceMinutes" value={minutes}>

@@ -44,15 +44,15 @@ function Page({ world }: { world: OutsideWorld }): ReactElement {
         </p>
         <main>
           <div>
+            <SignInCodes otpSender={world.otpSender} />
             <DynamicCodes books={books} />
             <Stickers books={books} />
             <ScanOrPaste />
-            <Payments books={books} />
           </div>
           <div>
-            <SignInCodes otpSender={world.otpSender} />
             <ClockControls />
             <NextCall world={world} />
+            <Payments books={books} />
           </div>
         </main>
         <output id="result" />

@@ -16,6 +16,11 @@ document.addEventListener('submit', async (event) => {
   button.disabled = false;
 });
 
+// Paying a code reorders the list, so the second half of a double click would land on another code.
+document.addEventListener('click', (event) => {
+  if (event.detail > 1 && event.target.matches('[data-live] button')) event.preventDefault();
+});
+
 /** The form's fixed values, whatever was typed, and the pressed button's value, which is JSON. */
 function readForm(form, button) {
   const typed = [...new FormData(form)].filter(([, value]) => value.trim() !== '');

@@ -1,3 +1,9 @@
+@font-face {
+  font-family: 'IBM Plex Serif';
+  font-weight: 600;
+  src: url('/serif.ttf');
+}
+
 :root {
   color-scheme: light dark;
   --paper: light-dark(#ffffff, #171214);
@@ -16,8 +22,8 @@
   --waiting-wash: light-dark(#fff3d6, #352a0e);
   --failed: light-dark(#a83400, #ffab85);
   --failed-wash: light-dark(#ffece2, #3d1c0d);
-  --serif: 'IBM Plex Serif', ui-serif, serif;
-  --margin: max(20px, (100% - 1120px) / 2);
+  --serif: 'IBM Plex Serif', serif;
+  --margin: max(20px, (100% - 1200px) / 2);
 }
 
 * {
@@ -69,7 +75,7 @@ main {
 
 @media (width >= 960px) {
   main {
-    grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
+    grid-template-columns: minmax(0, 8fr) minmax(0, 7fr);
   }
 }
 
@@ -168,6 +174,10 @@ label {
   gap: 4px;
 }
 
+li form {
+  flex-wrap: nowrap;
+}
+
 label.wide {
   flex-basis: 100%;
 }
@@ -241,8 +251,7 @@ button.main {
 }
 
 .steps button {
-  flex: 1;
-  padding: 0;
+  flex: 1 1 112px;
 }
 
 #result:not(:empty) {
