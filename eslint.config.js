@@ -18,6 +18,10 @@ export default defineConfig(
     languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
   },
   {
+    files: ['**/public/*.js'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.strict],
     plugins: { 'react-hooks': reactHooks },
@@ -35,6 +39,16 @@ export default defineConfig(
     ignores: ['**/*.test.{ts,tsx}', '**/test/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['{core,server,mobile}/src/**/*.{ts,tsx}'],
+    ignores: ['server/src/main.ts', '**/*.test.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'process', property: 'env', message: 'Only entry points read the environment.' },
+      ],
     },
   },
 );

@@ -12,6 +12,8 @@ export async function openPage(url: string, options: BrowserContextOptions = {})
   onTestFinished(() => browser.close());
 
   const page = await browser.newPage({ viewport: SMALL_PHONE, locale: 'en-US', ...options });
+  // The test's own time limit bounds a slow first load.
+  page.setDefaultNavigationTimeout(0);
   await page.goto(url);
   return page;
 }

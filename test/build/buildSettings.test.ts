@@ -1,4 +1,5 @@
-import { readBuildSettings } from './buildSettings';
+import { expect, test } from 'vitest';
+import { readBuildSettings } from '../../mobile/buildSettings';
 
 test('a debug build talks to the development server', () => {
   expect(readBuildSettings({}, { isRelease: false }).PUBLIC_URL).toBe('http://localhost:3000');
@@ -17,7 +18,7 @@ test('a slash at the end of the address is dropped', () => {
 });
 
 test.each([undefined, '', 'pay.example.com', 'http://pay.example.com', 'https://localhost:3000', 'https://127.0.0.1'])(
-  'a release is refused with the address %p',
+  'a release is refused with the address %j',
   (address) => {
     expect(() => readBuildSettings({ PUBLIC_URL: address }, { isRelease: true })).toThrow('public https address');
   },
