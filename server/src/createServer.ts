@@ -1,4 +1,5 @@
 import { createDueWork, type DueWork } from './due-work/createDueWork';
+import { addStreamRoute } from './events/routes';
 import { addHomeRoutes } from './features/home/routes';
 import { addMerchantRoutes } from './features/merchant/routes';
 import { followUpDueOrders } from './features/payments/followUpOrder';
@@ -7,6 +8,7 @@ import { addPaymentRoutes } from './features/payments/routes';
 import { addQrOrderRoutes } from './features/qr-orders/routes';
 import { addSignInRoutes } from './features/sign-in/routes';
 import { addTransactionRoutes } from './features/transactions/routes';
+import { acceptWebSockets } from './http/acceptWebSockets';
 import type { Api } from './http/api';
 import { createHttp } from './http/createHttp';
 import { addHealthRoute } from './http/health';
@@ -20,6 +22,7 @@ export type Server = { http: Api; dueWork: DueWork };
 
 export function createServer(services: Services): Server {
   const http = createHttp(services);
+  acceptWebSockets(http);
   enforceAccess(http, services);
   addNoticeWebhook(http, services);
   http.register((api: Api) => addAppApi(api, services));
@@ -34,6 +37,7 @@ async function addAppApi(api: Api, services: Services): Promise<void> {
   await addOpenApi(api);
   addHealthRoute(api, services);
   addSignInRoutes(api, services);
+  addStreamRoute(api, services);
   addMerchantRoutes(api, services);
   addHomeRoutes(api, services);
   addQrOrderRoutes(api, services);
