@@ -29,7 +29,7 @@ export function useShopStream(): void {
       void refetchFromScratch(queryClient);
       const payments = events.flatMap((event) => (event.type === 'payment' ? event.transaction : []));
       announce({ payments, afterGap });
-    } else if (connection.offline.get()) {
+    } else if (connection.offline.get() || hasFailedQuery(queryClient)) {
       void testConnection(queryClient);
     }
   });
@@ -51,6 +51,11 @@ export function useShopStream(): void {
 async function refetchFromScratch(queryClient: QueryClient): Promise<void> {
   await queryClient.cancelQueries();
   await queryClient.invalidateQueries();
+}
+
+function hasFailedQuery(queryClient: QueryClient): boolean {
+  const queriesOnScreen = queryClient.getQueryCache().findAll({ type: 'active' });
+  return queriesOnScreen.some((query) => query.state.status === 'error');
 }
 
 /** Whether these requests get through decides if the app shows as offline. */
