@@ -42,3 +42,8 @@ body {
     15px/20px system-ui,
     sans-serif;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on, and paints the thumb teal. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

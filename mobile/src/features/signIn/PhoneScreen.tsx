@@ -52,7 +52,7 @@ export function PhoneScreen(): ReactElement {
           name="phone"
           label={t('signIn.phone')}
           hint={t('signIn.phoneHint')}
-          placeholder="0812 3456 7890"
+          placeholder="08xx xxxx xxxx"
           inputMode="tel"
           autoComplete="tel"
           onSubmitEditing={form.submitForm}
