@@ -3,12 +3,12 @@ import { test as plainTest } from 'vitest';
 import { startDevelopment } from '../../dev/startDevelopment';
 import { openDatabase } from '../../server/src/db/database';
 import { createClient, succeeding } from './client';
-import { createTestDatabase, dropDatabase } from './testDatabase';
+import { createEmptyDatabase, dropDatabase } from './testDatabase';
 
 /** A test that may ask for `development`: what `npm run dev:server` starts, on a database and ports of its own. */
 export const test = plainTest.extend('development', async ({ task }, { onCleanup }) => {
   const log = pino({ level: 'error', name: task.name });
-  const settings = { databaseUrl: await createTestDatabase(), host: '127.0.0.1', port: 0, simulatorPort: 0 };
+  const settings = { databaseUrl: await createEmptyDatabase(), host: '127.0.0.1', port: 0, simulatorPort: 0 };
   const db = openDatabase(settings.databaseUrl, log);
   let running = await startDevelopment(settings, { log });
   onCleanup(async () => {

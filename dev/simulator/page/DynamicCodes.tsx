@@ -35,7 +35,7 @@ function DynamicCode({ order, state }: { order: BookedOrder; state: OrderState }
         {isOpen ? (
           <>
             <button name="notify" value="false">
-              Pay, but lose the notice
+              Pay, no notice
             </button>
             <button className="main">Pay</button>
           </>

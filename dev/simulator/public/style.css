@@ -178,6 +178,10 @@ li form {
   flex-wrap: nowrap;
 }
 
+label:has([type='file']) {
+  flex-basis: 260px;
+}
+
 label.wide {
   flex-basis: 100%;
 }
@@ -256,6 +260,7 @@ button.main {
 
 #result:not(:empty) {
   position: fixed;
+  pointer-events: none;
   inset: auto 20px 24px;
   width: fit-content;
   margin: auto;
