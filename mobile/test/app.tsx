@@ -58,7 +58,7 @@ export async function openApp(member: Client & { token: string } = shop.owner) {
 export async function untilLive() {
   await eventually(async () => expect(await readValue(phone.database, storedStreamCursor)).not.toBeNull());
   await see(/^\d+ transa/);
-  await eventually(() => expect(screen.queryByLabelText(/^(Updating|Memperbarui)$/)).toBeNull());
+  await eventually(() => expect(screen.queryByLabelText(/^(Updating|Memperbarui)$/)).not.toBeOnTheScreen());
 }
 
 /** Moves the phone's clock and the server's, and runs the server's due work. */

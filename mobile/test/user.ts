@@ -8,6 +8,11 @@ export function see(text: string | RegExp) {
   return screen.findByText(text, {}, OFTEN);
 }
 
+/** Waits for text to leave the screen. Polling `toBeNull` would take seconds a try, to print what it found. */
+export function untilGone(text: string | RegExp) {
+  return eventually(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+}
+
 /** Waits for a button to be on screen and enabled, and presses it. */
 export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }, OFTEN));

@@ -39,7 +39,7 @@ test('signing out ends the session on the server', async () => {
   await signOut();
 
   await eventually(async () => expect((await shop.owner.get('/merchant')).status).toBe(401));
-  expect(screen.queryByText(/session has ended/)).toBeNull();
+  expect(screen.queryByText(/session has ended/)).not.toBeOnTheScreen();
 });
 
 test('signing out, even offline, leaves no token and no figures on the phone', async () => {

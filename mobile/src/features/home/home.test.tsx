@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceMinutes, openApp, phone, restartApp, shop } from '../../../test/app';
-import { eventually, press, see } from '../../../test/user';
+import { press, see, untilGone } from '../../../test/user';
 
 const MINUTES_IN_A_DAY = 24 * 60;
 
@@ -21,7 +21,7 @@ test("a cashier sees today's figures and no balance", async () => {
   await openApp(await shop.addCashier());
 
   expect(screen.getByText('1 transaction')).toBeVisible();
-  expect(screen.queryByText('Balance')).toBeNull();
+  expect(screen.queryByText('Balance')).not.toBeOnTheScreen();
 });
 
 test('a shop with no transactions is told where they will show', async () => {
@@ -39,8 +39,8 @@ test.each([
   await openApp();
 
   expect(await see(explanation)).toBeVisible();
-  expect(screen.queryByText('Charge an amount')).toBeNull();
-  expect(screen.queryByText('Shop QR')).toBeNull();
+  expect(screen.queryByText('Charge an amount')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Shop QR')).not.toBeOnTheScreen();
 });
 
 test("opened offline, Home shows its saved figures and their time by the server's clock", async () => {
@@ -82,7 +82,8 @@ test('the offline warning goes by itself when the connection returns', async () 
 
   phone.network.turnOn();
 
-  await eventually(() => expect(screen.queryByText(/You're offline/)).toBeNull());
+  await untilGone(/You're offline/);
+  expect(screen.getByText("Today's income")).toBeVisible();
 });
 
 test('a phone that wrongly believes itself offline still gets its figures', async () => {
@@ -92,7 +93,7 @@ test('a phone that wrongly believes itself offline still gets its figures', asyn
   await shop.paySticker(50_000);
 
   expect(await see('Rp49.850')).toBeVisible();
-  expect(screen.queryByText(/You're offline/)).toBeNull();
+  expect(screen.queryByText(/You're offline/)).not.toBeOnTheScreen();
 });
 
 test('offline with nothing saved, Home offers to try again and still reaches Settings', async () => {
