@@ -25,7 +25,8 @@ export function createPhoneDevice({ serverUrl }: { serverUrl: string }): Device 
     toast,
     chime: loadChime(),
     notifications: createNotifications(locale),
-    captureView: (view) => captureRef(view, { format: 'png', result: 'tmpfile' }),
+    // iOS's default way of capturing gives a blank picture of a large view, and reports success.
+    captureView: (view) => captureRef(view, { format: 'png', result: 'tmpfile', useRenderInContext: true }),
     shareText: async (message) => {
       await Share.share({ message });
     },
