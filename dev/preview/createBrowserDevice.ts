@@ -24,7 +24,10 @@ export async function createBrowserDevice(): Promise<Device> {
     toast,
     chime: () => new Audio(chimeUrl).play(),
     notifications: {
-      requestPermission: async () => (await Notification.requestPermission()) === 'granted',
+      requestPermission: async () => {
+        await Notification.requestPermission();
+      },
+      isPermitted: async () => Notification.permission === 'granted',
       show: async ({ title, body, sound }) => {
         new Notification(title, { body, silent: !sound });
       },

@@ -18,6 +18,7 @@ export class TestPhone implements Device {
   readonly sharedImages: string[] = [];
   readonly savedImages: string[] = [];
   readonly keychainEntries = new Map<string, string>();
+  private wasAskedToNotify = false;
   private awakeHolds = 0;
 
   readonly clock = new PhoneClock();
@@ -61,10 +62,9 @@ export class TestPhone implements Device {
   };
 
   notifications: Device['notifications'] = {
-    requestPermission: async () => this.permissions.notifications,
-    show: async (notification) => {
-      if (this.permissions.notifications) this.shownNotifications.push(notification);
-    },
+    requestPermission: async () => void (this.wasAskedToNotify = true),
+    isPermitted: async () => this.wasAskedToNotify && this.permissions.notifications,
+    show: async (notification) => void this.shownNotifications.push(notification),
   };
 
   gallery: Device['gallery'] = {

@@ -60,9 +60,11 @@ export type Database = {
 };
 
 type Notifications = {
-  /** Asks the user if the system still allows that, and says whether notifications may be shown. */
-  requestPermission: () => Promise<boolean>;
-  /** Shows a local notification now. Without permission, nothing appears. */
+  /** Asks the user if the system still allows that. */
+  requestPermission: () => Promise<void>;
+  /** The user can change this in the phone's settings at any time. */
+  isPermitted: () => Promise<boolean>;
+  /** Shows a local notification now. */
   show: (notification: { title: string; body: string; sound: boolean }) => Promise<void>;
 };
 

@@ -1,5 +1,6 @@
 import {
   AndroidImportance,
+  getPermissionsAsync,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -33,9 +34,9 @@ export function createNotifications(locale: string): Device['notifications'] {
   return {
     async requestPermission() {
       await channelCreated;
-      const { granted } = await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
-      return granted;
+      await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },
+    isPermitted: async () => (await getPermissionsAsync()).granted,
     async show({ title, body, sound }) {
       await channelCreated;
       await scheduleNotificationAsync({

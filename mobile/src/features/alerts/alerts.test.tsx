@@ -101,3 +101,14 @@ test('without permission to notify, a payment is announced on coming back to the
 
   await expectToasts('Rp50.000 received');
 });
+
+test("permission given later, in the phone's settings, takes effect without a restart", async () => {
+  phone.permissions.notifications = false;
+  await openApp();
+  phone.foreground.set(false);
+  phone.permissions.notifications = true;
+
+  await shop.paySticker(50_000);
+
+  await eventually(() => expect(phone.shownNotifications).toMatchObject([{ title: 'Rp50.000 received' }]));
+});

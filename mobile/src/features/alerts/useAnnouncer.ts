@@ -7,24 +7,24 @@ import { useAppSelector } from '../../store/store';
 import { alertTitles, type PaymentNews } from './alertTitles';
 
 /** Tells the merchant of payments: by toast and chime while the app is in view, and otherwise by notification. */
-export function useAnnouncer(): (news: PaymentNews) => void {
+export function useAnnouncer(): (news: PaymentNews) => Promise<void> {
   const device = useDevice();
   const api = useApi();
   const { t } = useTranslation();
   const language = useLanguage();
   const sound = useAppSelector((state) => state.preferences.paymentSound);
-  const mayNotify = useRef(false);
   // Without permission to notify, payments wait here until the app is back in view.
   const unseen = useRef<PaymentNews['payments']>([]);
 
-  function announce(news: PaymentNews): void {
+  async function announce(news: PaymentNews): Promise<void> {
+    const mayNotify = !device.foreground.get() && (await device.notifications.isPermitted());
     const titles = alertTitles(news, { t, language, now: api.now() });
     if (device.foreground.get()) {
       titles.forEach((title) => device.toast(title));
       if (sound && titles.length > 0) {
         void device.chime();
       }
-    } else if (mayNotify.current) {
+    } else if (mayNotify) {
       titles.forEach((title) => void device.notifications.show({ title, body: t('alerts.openForDetails'), sound }));
     } else {
       unseen.current = unseen.current.concat(news.payments);
@@ -34,10 +34,8 @@ export function useAnnouncer(): (news: PaymentNews) => void {
   const announceUnseen = useEffectEvent(() => announce({ payments: unseen.current.splice(0), afterGap: true }));
 
   useEffect(() => {
-    void device.notifications.requestPermission().then((isGranted) => {
-      mayNotify.current = isGranted;
-    });
-    return device.foreground.subscribe(() => announceUnseen());
+    void device.notifications.requestPermission();
+    return device.foreground.subscribe(() => void announceUnseen());
   }, [device]);
 
   return announce;

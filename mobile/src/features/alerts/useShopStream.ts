@@ -28,7 +28,7 @@ export function useShopStream(): void {
       void writeValue(device.database, storedStreamCursor, cursor);
       void refetchFromScratch(queryClient);
       const payments = events.flatMap((event) => (event.type === 'payment' ? event.transaction : []));
-      announce({ payments, afterGap });
+      void announce({ payments, afterGap });
     } else if (connection.offline.get() || hasFailedQuery(queryClient)) {
       void testConnection(queryClient);
     }
