@@ -31,7 +31,7 @@ export const timeSchema = z.iso.datetime({ offset: true });
 export const daySchema = z.iso.date();
 export const emptySchema = z.object({});
 
-export const rupiahSchema = z
+const rupiahSchema = z
   .int(problem('not_whole_rupiah'))
   .min(0, problem('amount_too_small'))
   .max(MAX_RUPIAH, problem('amount_too_large'));

@@ -3,7 +3,7 @@ import { idParamsSchema, idSchema, positiveRupiahSchema, textSchema, timeSchema 
 import type { Route } from './route';
 import { transactionSchema } from './transactions';
 
-export const MAX_NOTE_LENGTH = 140;
+const MAX_NOTE_LENGTH = 140;
 
 export const qrOrderSchema = z.object({
   id: idSchema,
