@@ -13,7 +13,7 @@ describe('Dynamic QR expiry', () => {
     await advanceMinutes(15);
 
     expect(await see('Expired')).toBeVisible();
-    expect(screen.queryByRole('img', { name: 'QRIS code' })).toBeNull();
+    expect(screen.queryByRole('img', { name: 'QRIS code' })).not.toBeOnTheScreen();
   });
 
   test('the code is still waiting after 14 minutes', async () => {

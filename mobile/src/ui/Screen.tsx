@@ -37,6 +37,9 @@ export function Screen({
   const frame = useRef<View>(null);
   // KeyboardAvoidingView knows only its place in its parent, so it is told how far down the window that begins.
   const [distanceFromTop, setDistanceFromTop] = useState(0);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const runsUnderFooter = !scrolls || Math.floor(contentHeight) > Math.ceil(visibleHeight);
 
   const safeArea = {
     paddingTop: edges.includes('top') ? insets.top : 0,
@@ -65,6 +68,8 @@ export function Screen({
         {scrolls ? (
           <ScrollView
             contentContainerStyle={styles.grow}
+            onLayout={(event) => setVisibleHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
           >
@@ -77,7 +82,9 @@ export function Screen({
             {children}
           </View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, { borderTopColor: colors[runsUnderFooter ? 'line' : ground] }]}>{footer}</View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -88,5 +95,11 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   title: { paddingHorizontal: space.margin, paddingTop: space.lg },
   content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.margin, paddingVertical: space.lg },
-  footer: { gap: space.sm, paddingHorizontal: space.margin, paddingTop: space.sm, paddingBottom: space.md },
+  footer: {
+    borderTopWidth: 1,
+    gap: space.sm,
+    paddingHorizontal: space.margin,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
 });

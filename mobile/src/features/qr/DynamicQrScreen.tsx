@@ -25,14 +25,8 @@ export function DynamicQrScreen({ navigation, route }: NativeStackScreenProps<St
 
   return (
     <FormikProvider value={form}>
-      <Screen
-        footer={
-          <>
-            {failure !== null && <Banner tone="failed" message={failure} />}
-            <Button label={t('qr.create')} onPress={form.submitForm} />
-          </>
-        }
-      >
+      <Screen footer={<Button label={t('qr.create')} onPress={form.submitForm} />}>
+        {failure !== null && <Banner tone="failed" message={failure} />}
         <View accessible aria-live="polite" style={styles.amount}>
           <Text color={isAmountMissing ? 'failed' : 'muted'}>
             {isAmountMissing ? t('qr.amountRequired') : t('qr.amount')}

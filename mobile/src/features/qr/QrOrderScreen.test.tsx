@@ -20,7 +20,7 @@ test('a payment turns the code into Paid', async () => {
 
   expect(await see('Paid')).toBeVisible();
   expect(screen.getByText('Rp25.000')).toBeVisible();
-  expect(screen.queryByRole('img', { name: 'QRIS code' })).toBeNull();
+  expect(screen.queryByRole('img', { name: 'QRIS code' })).not.toBeOnTheScreen();
 });
 
 test('Paid leads to the receipt', async () => {
@@ -51,7 +51,7 @@ test('an underpayment is shown, and the code goes on waiting', async () => {
   await world.gateway.pay({ payload, amount: 20_000 });
 
   expect(await see('Part payment: Rp20.000 of Rp25.000 received.')).toBeVisible();
-  expect(screen.queryByText('Paid')).toBeNull();
+  expect(screen.queryByText('Paid')).not.toBeOnTheScreen();
 });
 
 test('an overpayment is Paid, for the amount that arrived', async () => {
@@ -92,7 +92,7 @@ describe('Cancel', () => {
 
     expect(await see('This code was not paid.')).toBeVisible();
     expect(screen.getByText('Cancelled')).toBeVisible();
-    expect(screen.queryByRole('button', { name: 'Receipt' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Receipt' })).not.toBeOnTheScreen();
   });
 
   test('answers Paid if the customer had already paid', async () => {
@@ -120,7 +120,7 @@ describe('when time runs out', () => {
     await advanceMinutes(15);
 
     expect(await see(/can't confirm/)).toBeVisible();
-    expect(screen.queryByText(/not paid/)).toBeNull();
+    expect(screen.queryByText(/not paid/)).not.toBeOnTheScreen();
   });
 
   test('an offline phone hides the code, but leaves it to the server to say Expired', async () => {
@@ -129,8 +129,8 @@ describe('when time runs out', () => {
     await advanceMinutes(16);
 
     expect(await see('Time is up')).toBeVisible();
-    expect(screen.queryByRole('img', { name: 'QRIS code' })).toBeNull();
-    expect(screen.queryByText('Expired')).toBeNull();
+    expect(screen.queryByRole('img', { name: 'QRIS code' })).not.toBeOnTheScreen();
+    expect(screen.queryByText('Expired')).not.toBeOnTheScreen();
   });
 
   test('a late payment turns Expired into Paid', async () => {

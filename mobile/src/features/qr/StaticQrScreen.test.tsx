@@ -103,5 +103,5 @@ test('a suspended shop gets an explanation in place of its code', async () => {
 
   expect(await see('No QR code for now')).toBeVisible();
   expect(screen.getByText(/Your shop is suspended/)).toBeVisible();
-  expect(screen.queryByRole('img', { name: 'QRIS code' })).toBeNull();
+  expect(screen.queryByRole('img', { name: 'QRIS code' })).not.toBeOnTheScreen();
 });

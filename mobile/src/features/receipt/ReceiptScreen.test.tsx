@@ -56,14 +56,14 @@ test("the owner sees the fee, but the customer's copy doesn't carry it", async (
   await openReceipt();
 
   expect(screen.getByLabelText('Fee: Rp150')).toBeVisible();
-  expect(within(screen.UNSAFE_getByType(ReceiptSheet)).queryByText('Rp150')).toBeNull();
+  expect(within(screen.UNSAFE_getByType(ReceiptSheet)).queryByText('Rp150')).not.toBeOnTheScreen();
 });
 
 test('a cashier sees no fee and no net amount', async () => {
   await openReceipt(await shop.addCashier());
 
-  expect(screen.queryByText('Rp150')).toBeNull();
-  expect(screen.queryByText('Rp49.850')).toBeNull();
+  expect(screen.queryByText('Rp150')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Rp49.850')).not.toBeOnTheScreen();
 });
 
 test('the receipt of a listed payment opens offline', async () => {
@@ -83,5 +83,5 @@ test("an underpayment is marked, and can't be shared as proof of payment", async
   await press(/Rp20\.000/);
 
   expect(await see('This is less than the amount asked for.')).toBeVisible();
-  expect(screen.queryByRole('button', { name: /Share/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Share/ })).not.toBeOnTheScreen();
 });
