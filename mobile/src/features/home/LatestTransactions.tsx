@@ -1,15 +1,15 @@
 import type { Transaction } from '@qris/core/api/transactions';
-import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section } from '../../ui/Section';
+import { useOpenReceipt } from '../receipt/useOpenReceipt';
 import { TransactionRow } from '../transactions/TransactionRow';
 
 export function LatestTransactions({ transactions }: { transactions: Transaction[] }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openReceipt = useOpenReceipt();
 
   if (transactions.length === 0) {
     return <EmptyState icon={ReceiptText} title={t('home.emptyTitle')} message={t('home.emptyMessage')} />;
@@ -17,11 +17,7 @@ export function LatestTransactions({ transactions }: { transactions: Transaction
   return (
     <Section title={t('home.latest')}>
       {transactions.map((transaction) => (
-        <TransactionRow
-          key={transaction.id}
-          transaction={transaction}
-          onPress={() => navigation.navigate('Receipt', { transactionId: transaction.id })}
-        />
+        <TransactionRow key={transaction.id} transaction={transaction} onPress={() => openReceipt(transaction)} />
       ))}
     </Section>
   );
