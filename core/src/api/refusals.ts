@@ -21,6 +21,10 @@ export const refusals = {
   too_many_codes: { status: 429, message: 'Too many codes were sent to this number today' },
   code_not_sent: { status: 424, message: "The code couldn't be sent. Try again." },
 
+  payment_under_review: {
+    status: 409,
+    message: "The customer has paid, and we are checking the payment. Don't charge again.",
+  },
   merchant_not_active: { status: 403, message: 'This shop is not active' },
 } as const;
 

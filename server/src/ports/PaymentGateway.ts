@@ -42,7 +42,7 @@ export type QrStatus = { state: 'paid'; payment: Payment } | { state: 'unpaid' }
 
 export interface PaymentGateway {
   createQr(request: QrRequest): Promise<Outcome<QrCode>>;
-  /** An order that the acquirer doesn't know is unpaid. */
+  /** An order that the acquirer doesn't know is unpaid. One whose payment is under way is unknown. */
   queryQr(order: AcquirerOrder): Promise<Outcome<QrStatus>>;
   /** A refusal may mean that the code was paid, so query after one. */
   cancelQr(order: AcquirerOrder): Promise<Outcome<null>>;

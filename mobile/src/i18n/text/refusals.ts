@@ -8,6 +8,7 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   not_found: "This couldn't be found.",
   id_reused: 'This was already sent with other details. Go back and start again.',
   provider_unreachable: "The payment provider didn't answer. Try again.",
+  payment_under_review: "The customer has paid, and we are checking the payment. Don't charge again.",
 
   signed_out: 'Your session has ended. Sign in again.',
   forbidden: "This account isn't allowed to do that.",
@@ -28,6 +29,7 @@ const id: typeof en = {
   not_found: 'Data tidak ditemukan.',
   id_reused: 'Data ini sudah terkirim dengan rincian lain. Kembali, lalu ulangi.',
   provider_unreachable: 'Penyedia pembayaran tidak menjawab. Coba lagi.',
+  payment_under_review: 'Pembeli sudah membayar, dan pembayarannya sedang kami periksa. Jangan tagih lagi.',
 
   signed_out: 'Sesi Anda sudah berakhir. Silakan masuk lagi.',
   forbidden: 'Akun ini tidak punya akses untuk itu.',

@@ -35,7 +35,7 @@ export type PaymentsTable = {
   receivedAt: Date;
 };
 
-export type CaseKind = 'unknown_merchant' | 'other_merchants_order' | 'reference_reused';
+export type CaseKind = 'unknown_merchant' | 'other_merchants_order' | 'reference_reused' | 'unreadable_notice';
 
 export type CasesTable = {
   id: string;

@@ -72,3 +72,12 @@ test("another shop can't cancel an order", async ({ world, shop }) => {
   expect(status).toBe(404);
   expect(await shop.order(id)).toMatchObject({ status: 'open' });
 });
+
+test('a code that the acquirer refuses to cancel is not called unpaid', async ({ world, shop }) => {
+  const { id } = await shop.createOrder(25_000);
+  world.gateway.setNextOutcome('cancel', 'refuse');
+
+  const { body } = await shop.owner.post(`/qr-orders/${id}/cancel`);
+
+  expect(body).toMatchObject({ status: 'cancelled', confirmedUnpaid: false });
+});

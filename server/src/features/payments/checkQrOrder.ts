@@ -10,9 +10,11 @@ import { followUpOrder } from './followUpOrder';
 /** An order comes back unpaid only if the acquirer has just said so. */
 export async function checkQrOrder(services: Services, member: Member, id: string): Promise<QrOrder> {
   await readOwnOrder(services.db, member, id);
-  const answered = (await claimWhenFree(services, 'qrOrders', id)) && (await followUpOrder(services, id));
+  const claimed = await claimWhenFree(services, 'qrOrders', id);
+  const answer = claimed ? await followUpOrder(services, id) : 'unknown';
 
   const order = await getQrOrder(services, member, id);
-  if (!answered && order.status !== 'paid') throw new Refusal('provider_unreachable');
-  return order;
+  if (order.status === 'paid' || answer === 'unpaid') return order;
+  // Paid at the acquirer and not here: the payment became a case.
+  throw new Refusal(answer === 'paid' ? 'payment_under_review' : 'provider_unreachable');
 }

@@ -121,3 +121,12 @@ test('a payment dated in the future counts today', async ({ world, shop }) => {
 
   expect((await shop.owner.get('/home')).body.today).toMatchObject({ total: 50_000, count: 1 });
 });
+
+test("a signed notice that can't be read is kept as one case", async ({ world, shop }) => {
+  const notice = shop.notice({ amount: 100.5 });
+
+  await world.gateway.sendNotice(notice);
+  await world.gateway.sendNotice(notice);
+
+  expect(await world.cases()).toMatchObject([{ kind: 'unreadable_notice' }]);
+});

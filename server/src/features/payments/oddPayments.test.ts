@@ -159,6 +159,16 @@ describe('a known reference', () => {
     expect(await world.cases()).toMatchObject([{ kind: 'reference_reused', merchantId: neighbour.id }]);
   });
 
+  test('for another order of the same amount makes a case', async ({ world, shop }) => {
+    const [first, second] = [await shop.createOrder(25_000), await shop.createOrder(25_000)];
+    const { rrn } = await world.gateway.pay({ payload: first.payload });
+    const notice = await world.gateway.pay({ payload: second.payload, notify: false });
+
+    await world.gateway.sendNotice({ ...notice, rrn });
+
+    expect(await world.cases()).toMatchObject([{ kind: 'reference_reused' }]);
+  });
+
   test('with another time on the same Jakarta day is the same payment', async ({ world, shop }) => {
     const notice = shop.notice({ paidAt: '2025-03-13T17:30:00Z' });
     await world.gateway.sendNotice(notice);

@@ -90,3 +90,26 @@ describe('an order past its deadline', () => {
     expect(await shop.order(id)).toMatchObject({ status: 'expired', confirmedUnpaid: false });
   });
 });
+
+test('a payment that settles just after the deadline, with its notice lost, is still found', async ({
+  world,
+  shop,
+}) => {
+  const { id, payload } = await shop.createOrder(25_000);
+  await world.advanceMinutes(15);
+  await world.gateway.pay({ payload, late: true, notify: false });
+
+  await world.advanceMinutes(10);
+
+  expect(await shop.order(id)).toMatchObject({ status: 'paid' });
+});
+
+test("Check status doesn't call an order unpaid while its payment is with the operator", async ({ world, shop }) => {
+  const { id, payload } = await shop.createOrder(25_000);
+  const notice = await world.gateway.pay({ payload, notify: false });
+  await world.gateway.sendNotice({ ...notice, nmid: 'ID1099999999999' });
+
+  const { body } = await shop.owner.post(`/qr-orders/${id}/check`);
+
+  expect(body.code).toBe('payment_under_review');
+});

@@ -51,7 +51,9 @@ export async function reportReusedReferences(commit: Commit, repeats: Entry[], n
   for (const repeat of repeats) {
     const row = toRow(repeat);
     if (taken.some((first) => isSamePayment(first, row))) continue;
-    const subject = [row.reference, row.nmid ?? row.acquirerMerchantId, row.amount, dayPaid(row)].join(' ');
+    const subject = [row.reference, row.nmid ?? row.acquirerMerchantId, row.amount, row.qrOrderId ?? dayPaid(row)].join(
+      ' ',
+    );
     const merchantId = repeat.payee?.id ?? null;
     await openCase(commit, { kind: 'reference_reused', subject, merchantId, details: repeat.payment }, now);
   }
@@ -74,7 +76,7 @@ function toRow({ payment, payee, orderId, transactionId }: Entry): PaymentRow {
 
 function isSamePayment(first: PaymentRow, repeat: PaymentRow): boolean {
   if (first.reference !== repeat.reference || first.amount !== repeat.amount) return false;
-  if (!agree(dayPaid(first), dayPaid(repeat))) return false;
+  if (!agree(dayPaid(first), dayPaid(repeat)) || !agree(first.qrOrderId, repeat.qrOrderId)) return false;
   // A notice that named the wrong merchant is a case already. Polling its order finds the same money again.
   if (first.transactionId === null && first.qrOrderId !== null && first.qrOrderId === repeat.qrOrderId) return true;
   return agree(first.nmid, repeat.nmid) && agree(first.acquirerMerchantId, repeat.acquirerMerchantId);

@@ -1,8 +1,11 @@
+import pMap from 'p-map';
 import { Refusal } from '../../Refusal';
 
 const MAX_BATCH = 200;
 /** Past this the database is not keeping up. The acquirer is told to send the notice again later. */
 const MAX_WAITING = 5_000;
+/** Few enough that retries waiting on one lock leave most of the pool's connections free. */
+const RETRIES_AT_ONCE = 3;
 
 type Waiting<Item> = { item: Item; resolve: () => void; reject: (error: unknown) => void };
 
@@ -26,7 +29,7 @@ export function shareCommits<Item>(commit: (items: Item[]) => Promise<unknown>):
       batch.forEach(({ resolve }) => resolve());
     } catch (error) {
       // One bad item must not fail the rest, so each gets a commit of its own.
-      if (batch.length > 1) await Promise.all(batch.map((entry) => commitBatch([entry])));
+      if (batch.length > 1) await pMap(batch, (entry) => commitBatch([entry]), { concurrency: RETRIES_AT_ONCE });
       else batch.forEach(({ reject }) => reject(error));
     }
   }

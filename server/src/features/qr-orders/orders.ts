@@ -3,6 +3,7 @@ import type { Updateable } from 'kysely';
 import type { Commit, Database } from '../../db/database';
 import type { QrOrderRow, QrOrdersTable } from '../../db/tables/payments';
 import { withMerchantLock } from '../../db/withMerchantLock';
+import { release } from '../../due-work/claims';
 import { appendEvent } from '../../events/appendEvents';
 import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
@@ -46,4 +47,15 @@ export function changeOrderIf(
     const current = await readOrder(commit, order.id);
     if (statuses.includes(statusAt(current, clock.now()))) await changeOrder(commit, current, change);
   });
+}
+
+/** Gives up the claim on an order. One that was cancelled under the claim is due at once, to tell the acquirer. */
+export async function releaseOrder(
+  { db, clock }: Services,
+  claimed: QrOrderRow,
+  nextCheckAt: Date | null,
+): Promise<void> {
+  const current = await readOrder(db, claimed.id);
+  const cancelledMeanwhile = current.status === 'cancelled' && claimed.status !== 'cancelled';
+  await release(db, 'qrOrders', claimed.id, cancelledMeanwhile ? clock.now() : nextCheckAt);
 }

@@ -1,8 +1,10 @@
 import type { QrOrderRow } from '../../db/tables/payments';
 import { release } from '../../due-work/claims';
 import type { Services } from '../../services';
-import { changeOrderIf } from './orders';
+import { changeOrderIf, releaseOrder } from './orders';
 import { nextAttemptAt, nextPollAt } from './schedule';
+
+const UNPAID: QrOrderRow['status'][] = ['open', 'expired', 'cancelled'];
 
 /**
  * Asks the acquirer for a claimed order's code, always under the same reference, and releases the claim.
@@ -15,12 +17,13 @@ export async function prepareCode(services: Services, order: QrOrderRow): Promis
 
   switch (outcome.kind) {
     case 'succeeded':
-      await changeOrderIf(services, order, ['open'], outcome.value);
-      await release(db, 'qrOrders', order.id, nextPollAt(order, clock.now()));
+      // Kept even if the order has closed meanwhile, since cancelling it takes the acquirer's reference.
+      await changeOrderIf(services, order, UNPAID, outcome.value);
+      await releaseOrder(services, order, nextPollAt(order, clock.now()));
       return true;
     case 'refused':
       // Nobody has seen a code for this order, so nobody can have paid it.
-      await changeOrderIf(services, order, ['open', 'expired', 'cancelled'], {
+      await changeOrderIf(services, order, UNPAID, {
         status: 'cancelled',
         confirmedUnpaid: true,
         refusalMessage: outcome.message,
@@ -28,7 +31,7 @@ export async function prepareCode(services: Services, order: QrOrderRow): Promis
       await release(db, 'qrOrders', order.id, null);
       return true;
     case 'unknown':
-      await release(db, 'qrOrders', order.id, nextAttemptAt(order, clock.now()));
+      await releaseOrder(services, order, nextAttemptAt(order, clock.now()));
       return false;
   }
 }
