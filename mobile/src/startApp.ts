@@ -17,7 +17,7 @@ export async function startApp(device: Device, i18n: I18n): Promise<AppServices>
   await migrate(device.database, migrations);
   const [replyCache, connection, preferences] = await Promise.all([
     openReplyCache(device.database),
-    restoreConnection(device),
+    restoreConnection(device.database, () => device.clock.now()),
     readValue(device.database, storedPreferences),
   ]);
 

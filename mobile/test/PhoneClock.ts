@@ -5,6 +5,7 @@ type Timer = { dueAt: number; callback: () => void };
 /** Runs at the pace of real time, and can jump ahead. */
 export class PhoneClock implements Clock {
   private offset = 0;
+  private arePaused = false;
   private readonly timers = new Map<Timer, NodeJS.Timeout>();
 
   now(): number {
@@ -29,8 +30,14 @@ export class PhoneClock implements Clock {
     }
   }
 
+  /** As Android does to an app in the background: time passes, and no timer fires by itself. */
+  pauseTimers(): void {
+    this.arePaused = true;
+  }
+
   private arm(timer: Timer): void {
     const fire = () => {
+      if (this.arePaused) return;
       this.disarm(timer);
       timer.callback();
     };

@@ -33,8 +33,13 @@ export class PhoneNetwork {
   /** Flight mode: the phone knows, and every request fails at once. */
   turnOff(): void {
     this.state = 'off';
-    this.links.forEach((link) => this.cut(link));
+    this.dropConnections();
     this.connected.set(false);
+  }
+
+  /** Open connections close, as in a handover between masts. New ones work. */
+  dropConnections(): void {
+    this.links.forEach((link) => this.cut(link));
   }
 
   /** The phone shows a signal, but nothing gets through in either direction. */

@@ -14,7 +14,7 @@ export const streamCloseCodes = { badHello: 4400, signedOut: 4401 } as const;
 export const helloSchema = z.object({ token: z.string().max(200), cursor: z.int().min(0).nullable() });
 export type Hello = z.infer<typeof helloSchema>;
 
-export const shopEventSchema = z.discriminatedUnion('type', [
+const shopEventSchema = z.discriminatedUnion('type', [
   /** Money arrived by QRIS. This is the one event that is announced. */
   z.object({ type: z.literal('payment'), transaction: transactionSchema }),
   /** An order changed: read it again. */

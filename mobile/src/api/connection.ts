@@ -1,10 +1,7 @@
 import { z } from 'zod';
-import type { Device, Flag } from '../device/Device';
+import type { Database, Flag } from '../device/Device';
 import { createFlag } from '../device/createFlag';
 import { readValue, writeValue, type StoredValue } from '../offline/storedValues';
-
-/** A smaller change is put down to the network's delay. A larger one means that a clock was reset. */
-const CLOCK_TOLERANCE_MILLISECONDS = 2_000;
 
 const storedClockOffset: StoredValue<number> = { key: 'clockOffset', schema: z.number(), initial: 0 };
 
@@ -13,11 +10,11 @@ export type Connection = {
   offline: Flag;
   /** What the server's clock read when the phone's read `phoneTime`. */
   toServerTime: (phoneTime: number) => number;
-  noteReply: (serverTime: string) => void;
+  noteReply: (serverTime: string, sentAt: number) => void;
   noteNoReply: (sentAt: number) => void;
 };
 
-export async function restoreConnection({ clock, database }: Device): Promise<Connection> {
+export async function restoreConnection(database: Database, phoneNow: () => number): Promise<Connection> {
   const offline = createFlag(false);
   let clockOffset = await readValue(database, storedClockOffset);
   let lastReplyAt = 0;
@@ -25,15 +22,15 @@ export async function restoreConnection({ clock, database }: Device): Promise<Co
   return {
     offline,
     toServerTime: (phoneTime) => phoneTime + clockOffset,
-    noteReply(serverTime) {
-      lastReplyAt = clock.now();
-      const offset = Date.parse(serverTime) - lastReplyAt;
-      if (Math.abs(offset - clockOffset) > CLOCK_TOLERANCE_MILLISECONDS) {
+    noteReply(serverTime, sentAt) {
+      lastReplyAt = phoneNow();
+      // The server read its clock somewhere between request and reply. The offset moves only as far as that proves.
+      const least = Date.parse(serverTime) - lastReplyAt;
+      const most = Date.parse(serverTime) - sentAt;
+      const offset = Math.min(Math.max(clockOffset, least), most);
+      if (offset !== clockOffset) {
         clockOffset = offset;
         void writeValue(database, storedClockOffset, offset);
-      } else {
-        // Delay only ever makes the server's clock look behind, so the larger offset is the truer one.
-        clockOffset = Math.max(clockOffset, offset);
       }
       offline.set(false);
     },

@@ -17,7 +17,7 @@ async function callAnswered(status: number, headers: Record<string, string>, bod
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const phone = await TestPhone.connectTo(`http://127.0.0.1:${server.address().port}`);
   await migrate(phone.database, migrations);
-  const connection = await restoreConnection(phone);
+  const connection = await restoreConnection(phone.database, () => phone.clock.now());
   const api = createApi(phone, connection, { token: () => 'token', onSessionEnded: () => undefined });
 
   const outcome = await api.call(signOutRoute).catch((error) => error);

@@ -31,7 +31,7 @@ export function createApi(device: Device, connection: Connection, credentials: C
     const sentAt = device.clock.now();
     try {
       const reply = await fetchInTime(device, path, request);
-      connection.noteReply(reply.serverTime);
+      connection.noteReply(reply.serverTime, sentAt);
       return reply;
     } catch {
       connection.noteNoReply(sentAt);

@@ -3,7 +3,8 @@ import { WebSocketServer } from 'ws';
 import { TestPhone } from '../../test/TestPhone';
 import { followStream, type StreamUpdate } from './followStream';
 
-const orderChanged = { type: 'qr_order', id: '7f3a1c52-9d4e-4b6a-8c21-5e0f9a7b3d10' };
+const serverTime = '2025-03-14T03:00:00.000Z';
+const payment = { gross: 50_000, createdAt: serverTime };
 
 /** The update made of a message which the real server can't be made to send. */
 async function updateFrom(message: object) {
@@ -28,10 +29,18 @@ async function updateFrom(message: object) {
 test('an event that only a newer server knows is skipped, and the one after it arrives', async () => {
   const events = [
     { number: 1, event: { type: 'loyalty_points' } },
-    { number: 2, event: orderChanged },
+    { number: 2, event: { type: 'payment', transaction: payment } },
   ];
 
-  const update = await updateFrom({ events, cursor: 2, caughtUp: true, serverTime: '2025-03-14T03:00:00.000Z' });
+  const update = await updateFrom({ events, cursor: 2, caughtUp: true, serverTime });
 
-  expect(update).toMatchObject({ events: [orderChanged], cursor: 2 });
+  expect(update).toMatchObject({ payments: [payment], cursor: 2 });
+});
+
+test('a payment with an oddity that only a newer server knows still arrives', async () => {
+  const events = [{ number: 1, event: { type: 'payment', transaction: { ...payment, oddities: ['tipped'] } } }];
+
+  const update = await updateFrom({ events, cursor: 1, caughtUp: true, serverTime });
+
+  expect(update).toMatchObject({ payments: [payment], hasChanges: true });
 });

@@ -1,21 +1,26 @@
 import {
   HEARTBEAT_SECONDS,
-  shopEventSchema,
   STREAM_PATH,
   streamCloseCodes,
   streamMessageSchema,
   type Hello,
 } from '@qris/core/api/stream';
+import { transactionSchema } from '@qris/core/api/transactions';
 import { z } from 'zod';
 import type { Device, Stop } from '../device/Device';
 
 /** A heartbeat's interval, and time for it to cross a slow network. */
 const SILENCE_LIMIT_MILLISECONDS = (HEARTBEAT_SECONDS + 10) * 1_000;
 
-/** An event that only a newer server knows reads as null, so that it can't hold up the payments around it. */
-const messageSchema = streamMessageSchema.extend({
-  events: z.array(z.object({ event: shopEventSchema.nullable().catch(null) })),
-});
+// Only what an alert needs is read, so that nothing added by a newer server can silence one.
+const paymentSchema = transactionSchema.pick({ gross: true, createdAt: true });
+export type StreamedPayment = z.infer<typeof paymentSchema>;
+
+const eventSchema = z.union([
+  z.object({ type: z.literal('payment'), transaction: paymentSchema }),
+  z.object({ type: z.string().refine((type) => type !== 'payment') }),
+]);
+const messageSchema = streamMessageSchema.extend({ events: z.array(z.object({ event: eventSchema })) });
 export type SocketMessage = z.infer<typeof messageSchema>;
 
 type SocketListener = {

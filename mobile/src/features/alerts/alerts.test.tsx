@@ -112,3 +112,16 @@ test("permission given later, in the phone's settings, takes effect without a re
 
   await eventually(() => expect(phone.shownNotifications).toMatchObject([{ title: 'Rp50.000 received' }]));
 });
+
+test('a socket that closes in the background is reopened, although Android has paused the timers', async () => {
+  await openApp();
+  await shop.paySticker(1_000);
+  await expectToasts('Rp1.000 received');
+  phone.foreground.set(false);
+  phone.clock.pauseTimers();
+
+  phone.network.dropConnections();
+  await shop.paySticker(50_000);
+
+  await eventually(() => expect(phone.shownNotifications).toMatchObject([{ title: 'Rp50.000 received' }]));
+});

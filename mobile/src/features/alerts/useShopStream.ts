@@ -19,15 +19,14 @@ export function useShopStream(): void {
   const { token } = useSession();
   const announce = useAnnouncer();
 
-  const onUpdate = useEffectEvent(({ events, cursor, serverTime, afterGap }: StreamUpdate) => {
+  const onUpdate = useEffectEvent(({ payments, hasChanges, afterGap, cursor, serverTime, openedAt }: StreamUpdate) => {
     if (afterGap) {
-      // Only the answer to the hello is known to be fresh. A later message may have lain unread on a sleeping phone.
-      connection.noteReply(serverTime);
+      // This may be the launch's first word from the server, and a payment's age needs the right time.
+      connection.noteReply(serverTime, openedAt);
     }
-    if (afterGap || events.length > 0) {
+    if (afterGap || hasChanges) {
       void writeValue(device.database, storedStreamCursor, cursor);
       void refetchFromScratch(queryClient);
-      const payments = events.flatMap((event) => (event.type === 'payment' ? event.transaction : []));
       void announce({ payments, afterGap });
     } else if (connection.offline.get() || hasFailedQuery(queryClient)) {
       void testConnection(queryClient);

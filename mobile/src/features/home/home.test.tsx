@@ -108,3 +108,13 @@ test('offline with nothing saved, Home offers to try again and still reaches Set
   await press('Settings');
   expect(await see('Payment sound')).toBeVisible();
 });
+
+test('offline, a payment on Home still opens its receipt', async () => {
+  const { rrn } = await shop.paySticker(50_000);
+  await openApp();
+  phone.network.turnOff();
+
+  await press(/Rp50\.000/);
+
+  expect(await see(rrn)).toBeVisible();
+});
