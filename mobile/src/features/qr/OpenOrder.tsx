@@ -1,4 +1,5 @@
 import type { QrOrder } from '@qris/core/api/qrOrders';
+import { formatTime } from '@qris/core/rules/jakartaTime';
 import dayjs from 'dayjs';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -7,12 +8,14 @@ import { useAttempt } from '../../api/useAttempt';
 import { useIsOffline } from '../../api/useIsOffline';
 import { useNow } from '../../api/useNow';
 import { usePicture } from '../../device/usePicture';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { OrderCode } from './OrderCode';
 import { PartPayment } from './PartPayment';
 import { useOrderActions } from './useQrOrder';
@@ -25,11 +28,14 @@ type Props = {
 
 export function OpenOrder({ order, onTimeUp }: Props): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const isOffline = useIsOffline();
   const { attempt, failure } = useAttempt();
   const { check, cancel } = useOrderActions(order.id);
   const { subjectRef, sharePicture } = usePicture();
-  const secondsLeft = dayjs(order.expiresAt).diff(useNow(), 'second');
+  const [checkedAt, setCheckedAt] = useState<Date | null>(null);
+  const now = useNow();
+  const secondsLeft = dayjs(order.expiresAt).diff(now, 'second');
   const isTimeUp = secondsLeft <= 0;
   const showsCode = order.payload !== null && !isTimeUp;
 
@@ -37,18 +43,29 @@ export function OpenOrder({ order, onTimeUp }: Props): ReactElement {
     if (isTimeUp) onTimeUp();
   }, [isTimeUp, onTimeUp]);
 
+  async function checkNow(): Promise<void> {
+    setCheckedAt(null);
+    await check();
+    setCheckedAt(new Date(now));
+  }
+
   return (
     <Screen
       footer={
         <>
           {failure !== null && <Banner tone="failed" message={failure} />}
+          {checkedAt !== null && (
+            <Text color="waiting" role="alert" aria-live="polite" centered>
+              {t('qr.stillUnpaid', { time: formatTime(checkedAt, language) })}
+            </Text>
+          )}
           <ButtonRow>
             <CancelButton onConfirm={() => attempt(cancel)} />
             {showsCode && (
               <Button variant="secondary" label={t('common.shareImage')} onPress={() => attempt(sharePicture)} />
             )}
           </ButtonRow>
-          <Button label={t('qr.check')} onPress={() => attempt(check)} />
+          <Button label={t('qr.check')} onPress={() => attempt(checkNow)} />
         </>
       }
     >

@@ -1,3 +1,4 @@
+import type { QrOrder } from '@qris/core/api/qrOrders';
 import type { Transaction } from '@qris/core/api/transactions';
 import { formatTime } from '@qris/core/rules/jakartaTime';
 import { useIsFocused } from '@react-navigation/native';
@@ -15,9 +16,17 @@ import { Text } from '../../ui/Text';
 import { space, useIsDark } from '../../ui/theme';
 import { useOpenReceipt } from '../receipt/useOpenReceipt';
 import { Oddities } from '../transactions/Oddities';
+import { amountsOf } from './receivedFor';
+
+type Props = {
+  order: QrOrder;
+  /** The payment that made the order paid. */
+  payment: Transaction;
+  onDone: () => void;
+};
 
 /** Fills the screen, to be read from the other side of the counter. */
-export function PaidOrder({ payment, onDone }: { payment: Transaction; onDone: () => void }): ReactElement {
+export function PaidOrder({ order, payment, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const openReceipt = useOpenReceipt();
@@ -57,6 +66,7 @@ export function PaidOrder({ payment, onDone }: { payment: Transaction; onDone: (
         <Guilloche color="paper" height={56} />
       </View>
       <Oddities transaction={payment} />
+      {order.payments.length > 1 && <Banner tone="waiting" message={t('qr.paidMoreThanOnce', amountsOf(order))} />}
     </Screen>
   );
 }

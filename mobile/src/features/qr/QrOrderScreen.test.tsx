@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { advanceMinutes, openApp, phone, world } from '../../../test/app';
 import { charge } from '../../../test/charge';
-import { eventually, press, see } from '../../../test/user';
+import { press, see } from '../../../test/user';
 
 let payload: string;
 
@@ -61,6 +61,13 @@ test('an overpayment is Paid, for the amount that arrived', async () => {
   expect(screen.getByText('Rp30.000')).toBeVisible();
 });
 
+test('Paid says so when the customer has paid twice', async () => {
+  await world.gateway.pay({ payload });
+  await world.gateway.pay({ payload, late: true });
+
+  expect(await see('This code was paid more than once: Rp50.000 in all, for a charge of Rp25.000.')).toBeVisible();
+});
+
 describe('Check status', () => {
   test('finds a payment whose notice never came', async () => {
     await world.gateway.pay({ payload, notify: false });
@@ -70,10 +77,11 @@ describe('Check status', () => {
     expect(await see('Paid')).toBeVisible();
   });
 
-  test('says when nothing has been paid', async () => {
+  test('says on the screen when nothing has been paid, since a toast could linger over Paid', async () => {
     await press('Check status');
 
-    await eventually(() => expect(phone.toasts).toEqual(['Not paid yet']));
+    expect(await see('Not paid yet at 10:00 WIB')).toBeVisible();
+    expect(phone.toasts).toEqual([]);
   });
 
   test("doesn't call a code unpaid when the acquirer gives no answer", async () => {
@@ -82,7 +90,7 @@ describe('Check status', () => {
     await press('Check status');
 
     expect(await see("The payment provider didn't answer. Try again.")).toBeVisible();
-    expect(phone.toasts).toEqual([]);
+    expect(screen.queryByText(/Not paid/)).not.toBeOnTheScreen();
   });
 });
 

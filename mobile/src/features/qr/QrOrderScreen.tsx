@@ -17,7 +17,7 @@ export function QrOrderScreen({ navigation, route }: NativeStackScreenProps<Stac
   useLayoutEffect(() => navigation.setOptions({ headerShown: !isPaid }), [navigation, isPaid]);
 
   if (order === undefined) return <UnloadedScreen query={query} />;
-  if (isPaid) return <PaidOrder payment={payment} onDone={navigation.goBack} />;
+  if (isPaid) return <PaidOrder order={order} payment={payment} onDone={navigation.goBack} />;
   if (order.status === 'open') return <OpenOrder order={order} onTimeUp={query.refetch} />;
 
   const stillOwed = { amount: Math.max(order.amount - receivedFor(order), 0), note: order.note ?? '' };

@@ -1,9 +1,13 @@
-import { cancelQrOrderRoute, checkQrOrderRoute, getQrOrderRoute, type QrOrder } from '@qris/core/api/qrOrders';
+import {
+  cancelQrOrderRoute,
+  checkQrOrderRoute,
+  getQrOrderRoute,
+  qrOrderSchema,
+  type QrOrder,
+} from '@qris/core/api/qrOrders';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
 import { queryKeyOf, useRouteQuery } from '../../api/useRouteQuery';
-import { useDevice } from '../../device/DeviceContext';
 
 /** The stream brings news at once. This covers the time that it takes to notice a dead socket, with a customer waiting. */
 const REREAD_MILLISECONDS = 4_000;
@@ -12,40 +16,30 @@ export function useQrOrder(id: string): UseQueryResult<QrOrder> {
   return useRouteQuery(
     getQrOrderRoute,
     { params: { id } },
-    { refetchInterval: ({ state }) => (state.data && isUndecided(state.data) ? REREAD_MILLISECONDS : false) },
+    {
+      refetchInterval: ({ state }) => (state.data && isUndecided(state.data) ? REREAD_MILLISECONDS : false),
+      structuralSharing: (shown, arrived) =>
+        laterOf(qrOrderSchema.optional().parse(shown), qrOrderSchema.parse(arrived)),
+    },
   );
 }
 
 type OrderActions = { check: () => Promise<void>; cancel: () => Promise<void> };
 
 export function useOrderActions(id: string): OrderActions {
-  const { t } = useTranslation();
   const api = useApi();
-  const { toast } = useDevice();
   const rememberOrder = useRememberOrder();
-
-  async function check(): Promise<void> {
-    const order = await api.call(checkQrOrderRoute, { params: { id } });
-    const shown = rememberOrder(order);
-    if (shown.status === 'open') toast(t('qr.stillUnpaid'));
-  }
-
-  async function cancel(): Promise<void> {
-    rememberOrder(await api.call(cancelQrOrderRoute, { params: { id } }));
-  }
-
-  return { check, cancel };
+  return {
+    check: async () => rememberOrder(await api.call(checkQrOrderRoute, { params: { id } })),
+    cancel: async () => rememberOrder(await api.call(cancelQrOrderRoute, { params: { id } })),
+  };
 }
 
-/** Puts an order from a reply on screen, unless news of its payment overtook that reply. Gives the one now shown. */
-export function useRememberOrder(): (order: QrOrder) => QrOrder {
+/** Hands an order from a reply to the screens that show it. */
+export function useRememberOrder(): (order: QrOrder) => void {
   const queryClient = useQueryClient();
   return (order) => {
-    const queryKey = queryKeyOf(getQrOrderRoute, { params: { id: order.id } });
-    const known = queryClient.getQueryData<QrOrder>(queryKey);
-    if (known?.status === 'paid') return known;
-    queryClient.setQueryData(queryKey, order);
-    return order;
+    queryClient.setQueryData(queryKeyOf(getQrOrderRoute, { params: { id: order.id } }), order);
   };
 }
 

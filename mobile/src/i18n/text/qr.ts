@@ -5,7 +5,7 @@ const en = {
   enterAmount: 'Enter an amount',
   latestPayments: 'Latest payments',
   noPayments: 'No payments yet. Each one shows here as soon as it arrives.',
-  offline: "You're offline. Customers can still pay, but payments can't be confirmed now.",
+  offline: "You're offline. The code works, but payments can't be confirmed now.",
   unavailable: 'No QR code for now',
   posterHowToPay: 'Scan with any bank or e-wallet app.\nCheck the name, then pay.',
 
@@ -24,7 +24,7 @@ const en = {
   timeIsUp: 'Time is up',
   timeIsUpDetail: 'Checking whether this code was paid.',
   check: 'Check status',
-  stillUnpaid: 'Not paid yet',
+  stillUnpaid: 'Not paid yet at {{time}}',
   partPayment: 'Part payment: {{received}} of {{amount}} received.',
   cancelQuestion: 'Cancel this code?',
   cancelDetail: 'If the customer is already paying, wait instead. Money that does arrive is still yours.',
@@ -32,6 +32,7 @@ const en = {
   keepWaiting: 'Keep waiting',
 
   paid: 'Paid',
+  paidMoreThanOnce: 'This code was paid more than once: {{received}} in all, for a charge of {{amount}}.',
   expired: 'Expired',
   cancelled: 'Cancelled',
   notPaid: 'This code was not paid.',
@@ -46,7 +47,7 @@ const id: typeof en = {
   enterAmount: 'Masukkan nominal',
   latestPayments: 'Pembayaran terakhir',
   noPayments: 'Belum ada pembayaran. Setiap pembayaran langsung tampil di sini.',
-  offline: 'Anda sedang offline. Pembeli tetap bisa membayar, tetapi pembayarannya belum bisa dipastikan.',
+  offline: 'Anda sedang offline. Kode tetap berlaku, tetapi pembayaran belum bisa dipastikan.',
   unavailable: 'Kode QR belum tersedia',
   posterHowToPay: 'Pindai dengan aplikasi bank atau dompet digital.\nPeriksa nama, lalu bayar.',
 
@@ -65,7 +66,7 @@ const id: typeof en = {
   timeIsUp: 'Waktu habis',
   timeIsUpDetail: 'Sedang mengecek apakah kode ini sudah dibayar.',
   check: 'Cek status',
-  stillUnpaid: 'Belum dibayar',
+  stillUnpaid: 'Belum dibayar per {{time}}',
   partPayment: 'Dibayar sebagian: {{received}} dari {{amount}} sudah masuk.',
   cancelQuestion: 'Batalkan kode ini?',
   cancelDetail: 'Jika pembeli sedang membayar, tunggu dulu. Dana yang telanjur masuk tetap milik Anda.',
@@ -73,6 +74,7 @@ const id: typeof en = {
   keepWaiting: 'Tetap tunggu',
 
   paid: 'Lunas',
+  paidMoreThanOnce: 'Kode ini dibayar lebih dari sekali: total {{received}} untuk tagihan {{amount}}.',
   expired: 'Kedaluwarsa',
   cancelled: 'Dibatalkan',
   notPaid: 'Kode ini tidak dibayar.',
