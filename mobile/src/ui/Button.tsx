@@ -19,7 +19,14 @@ const looks: Record<Variant, Look> = {
   secondaryOnPaid: { text: 'paper', border: 'paper' },
 };
 
-type Props = Action & { variant?: Variant; icon?: LucideIcon; busy?: boolean; disabled?: boolean };
+type Props = Action & {
+  variant?: Variant;
+  icon?: LucideIcon;
+  busy?: boolean;
+  disabled?: boolean;
+  /** As tall as the main button, to stand beside it. */
+  tall?: boolean;
+};
 
 /** If `onPress` returns a promise, the button is busy until it settles. */
 export function Button({
@@ -29,6 +36,7 @@ export function Button({
   icon,
   busy = false,
   disabled = false,
+  tall = false,
 }: Props): ReactElement {
   const colors = useColors();
   const { press, isRunning } = useSinglePress(onPress);
@@ -45,7 +53,7 @@ export function Button({
       onPress={() => void press()}
       style={({ pressed }) => [
         styles.button,
-        isMain && styles.main,
+        (isMain || tall) && styles.tall,
         look.ground && { backgroundColor: colors[look.ground] },
         look.border && { borderWidth: 1, borderColor: colors[look.border] },
         pressed && styles.pressed,
@@ -75,7 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.box,
   },
-  main: { minHeight: 56 },
+  tall: { minHeight: 56 },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1 },
 });

@@ -16,6 +16,12 @@ export function Fact({ label, value }: FactProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, paddingVertical: space.xs },
-  value: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.lg,
+    paddingVertical: space.xs,
+  },
+  value: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

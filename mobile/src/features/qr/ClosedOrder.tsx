@@ -8,6 +8,7 @@ import { useAttempt } from '../../api/useAttempt';
 import { Amount } from '../../ui/Amount';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Icon } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -15,8 +16,10 @@ import { space } from '../../ui/theme';
 import { PartPayment } from './PartPayment';
 import { useOrderActions } from './useQrOrder';
 
+type Props = { order: QrOrder; onNewCode: () => void; onDone: () => void };
+
 /** An order that expired or was cancelled. It is called unpaid only once the acquirer has said so. */
-export function ClosedOrder({ order, onNewCode }: { order: QrOrder; onNewCode: () => void }): ReactElement {
+export function ClosedOrder({ order, onNewCode, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const { attempt, failure } = useAttempt();
   const { check } = useOrderActions(order.id);
@@ -26,12 +29,13 @@ export function ClosedOrder({ order, onNewCode }: { order: QrOrder; onNewCode: (
     <Screen
       footer={
         <>
-          {!order.confirmedUnpaid && (
-            <>
-              {failure !== null && <Banner tone="failed" message={failure} />}
+          {!order.confirmedUnpaid && failure !== null && <Banner tone="failed" message={failure} />}
+          <ButtonRow>
+            <Button variant="secondary" label={t('common.close')} onPress={onDone} />
+            {!order.confirmedUnpaid && (
               <Button variant="secondary" label={t('qr.check')} onPress={() => attempt(check)} />
-            </>
-          )}
+            )}
+          </ButtonRow>
           <Button label={t('qr.newCode')} onPress={onNewCode} />
         </>
       }

@@ -1,5 +1,6 @@
 import type { QrOrder } from '@qris/core/api/qrOrders';
 import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
+import { formatRupiah } from '@qris/core/rules/rupiah';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,8 @@ export function OrderCode({ order, secondsLeft, ref }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   if (order.payload === null) {
-    return <EmptyState icon={Hourglass} title={t('qr.preparing')} message={t('qr.preparingDetail')} />;
+    const detail = t('qr.preparingDetail', { amount: formatRupiah(order.amount) });
+    return <EmptyState icon={Hourglass} title={t('qr.preparing')} message={detail} />;
   }
 
   return (

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Amount } from '../../ui/Amount';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Guilloche } from '../../ui/Guilloche';
 import { Icon } from '../../ui/Icon';

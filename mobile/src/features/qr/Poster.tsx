@@ -1,5 +1,4 @@
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Guilloche } from '../../ui/Guilloche';
 import { Printable } from '../../ui/Printable';
@@ -15,11 +14,13 @@ const HEIGHT = 1754 / PixelRatio.get();
 /** The poster is laid out as if it were 400 points wide. */
 const SCALE = WIDTH / 400;
 
+/** Customers read the poster, so it is in Indonesian whatever the app's language. */
+const HOW_TO_PAY = 'Pindai dengan aplikasi bank atau dompet digital.\nPeriksa nama, lalu bayar.';
+
 type Props = { payload: string; payee: Payee; ref: Ref<View> };
 
 /** The picture that Save and Share give. It is drawn beside the screen, out of sight, because it is larger than one. */
 export function Poster({ payload, payee, ref }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.outOfSight}>
       <Printable ref={ref}>
@@ -36,7 +37,7 @@ export function Poster({ payload, payee, ref }: Props): ReactElement {
           </View>
           <View>
             <Line variant="figure" color="brand" text="SATU QRIS UNTUK SEMUA" />
-            <Line variant="caption" color="muted" text={t('qr.posterHowToPay')} />
+            <Line variant="caption" color="muted" text={HOW_TO_PAY} />
           </View>
         </View>
       </Printable>

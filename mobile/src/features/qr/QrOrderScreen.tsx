@@ -21,5 +21,11 @@ export function QrOrderScreen({ navigation, route }: NativeStackScreenProps<Stac
   if (order.status === 'open') return <OpenOrder order={order} onTimeUp={query.refetch} />;
 
   const stillOwed = { amount: Math.max(order.amount - receivedFor(order), 0), note: order.note ?? '' };
-  return <ClosedOrder order={order} onNewCode={() => navigation.replace('DynamicQr', stillOwed)} />;
+  return (
+    <ClosedOrder
+      order={order}
+      onNewCode={() => navigation.replace('DynamicQr', stillOwed)}
+      onDone={navigation.goBack}
+    />
+  );
 }

@@ -83,7 +83,7 @@ test("offline, the code shows from the cache, with a warning that payments can't
   await press('Shop QR');
 
   expect(await scanScreen()).toBe(shop.staticQrPayload);
-  expect(await see(/payments can't be confirmed now/)).toBeVisible();
+  expect(await see(/Payments can't be confirmed now/)).toBeVisible();
 });
 
 test('the screen stays awake only while the code is in view', async () => {

@@ -8,6 +8,7 @@ import {
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../../api/ApiContext';
 import { queryKeyOf, useRouteQuery } from '../../api/useRouteQuery';
+import { laterOf } from './laterOf';
 
 /** The stream brings news at once. This covers the time that it takes to notice a dead socket, with a customer waiting. */
 const REREAD_MILLISECONDS = 4_000;

@@ -13,6 +13,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import type { StackParams } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Fact } from '../../ui/Fact';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -36,12 +37,16 @@ export function ReceiptScreen({ route }: NativeStackScreenProps<StackParams, 'Re
   const shareButtons = (
     <>
       {failure !== null && <Banner tone="failed" message={failure} />}
-      <Button
-        variant="secondary"
-        label={t('receipt.shareText')}
-        onPress={() => attempt(() => shareText(receiptText(t, receipt)))}
-      />
-      <Button label={t('common.shareImage')} onPress={() => attempt(sharePicture)} />
+      <ButtonRow>
+        {' '}
+        <Button
+          tall
+          variant="secondary"
+          label={t('receipt.shareText')}
+          onPress={() => attempt(() => shareText(receiptText(t, receipt)))}
+        />
+        <Button label={t('common.shareImage')} onPress={() => attempt(sharePicture)} />
+      </ButtonRow>
     </>
   );
 
