@@ -9,6 +9,7 @@ export const fieldProblems = {
   unprintable: 'holds a character that cannot be stored',
   not_a_phone: 'must be an Indonesian mobile number, such as 081234567890',
   not_six_digits: 'must be 6 digits',
+  easy_pin: 'must not be all one digit, or digits in a run',
   not_whole_rupiah: 'must be a whole number of rupiah',
   amount_too_small: 'is too small',
   amount_too_large: 'has more than 13 digits',

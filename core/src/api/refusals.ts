@@ -21,6 +21,14 @@ export const refusals = {
   too_many_codes: { status: 429, message: 'Too many codes were sent to this number today' },
   code_not_sent: { status: 424, message: "The code couldn't be sent. Try again." },
 
+  pin_not_set: { status: 409, message: 'Set a PIN first' },
+  pin_already_set: { status: 409, message: 'This shop already has a PIN' },
+  /** Comes with `triesLeft`. */
+  wrong_pin: { status: 422, message: 'Wrong PIN' },
+  pin_locked: { status: 429, message: 'Too many wrong PINs. Try again later.' },
+  wrong_id_number: { status: 422, message: "This is not the owner's ID number. Ask for a new code, and try again." },
+  pin_reset_locked: { status: 429, message: 'Too many wrong ID numbers. Try again later.' },
+
   payment_under_review: {
     status: 409,
     message: "The customer has paid, and we are checking the payment. Don't charge again.",
@@ -40,5 +48,7 @@ export const refusalSchema = z.object({
   message: z.string(),
   /** When a lock or a wait ends. */
   retryAt: timeSchema.optional(),
+  /** How many more wrong PINs bring the lock. */
+  triesLeft: z.int().optional(),
 });
 export type RefusalBody = z.infer<typeof refusalSchema>;

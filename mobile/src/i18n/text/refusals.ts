@@ -19,6 +19,13 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   too_many_codes: 'Too many codes were sent to this number today.',
   code_not_sent: "The code couldn't be sent. Try again.",
 
+  pin_not_set: 'Set a PIN first.',
+  pin_already_set: 'This shop already has a PIN.',
+  wrong_pin: 'Wrong PIN.',
+  pin_locked: 'Too many wrong PINs. Try again later.',
+  wrong_id_number: "This is not the owner's ID number. Ask for a new code, and try again.",
+  pin_reset_locked: 'Too many wrong ID numbers. Try again later.',
+
   merchant_not_active: "This shop isn't active, so it can only take cash for now.",
 };
 
@@ -39,6 +46,13 @@ const id: typeof en = {
   resend_too_soon: 'Kode baru saja dikirim. Tunggu sebelum meminta lagi.',
   too_many_codes: 'Terlalu banyak kode dikirim ke nomor ini hari ini.',
   code_not_sent: 'Kode gagal dikirim. Coba lagi.',
+
+  pin_not_set: 'Buat PIN dulu.',
+  pin_already_set: 'Toko ini sudah punya PIN.',
+  wrong_pin: 'PIN salah.',
+  pin_locked: 'Terlalu banyak PIN salah. Coba lagi nanti.',
+  wrong_id_number: 'Ini bukan NIK pemilik. Minta kode baru, lalu coba lagi.',
+  pin_reset_locked: 'Terlalu banyak NIK salah. Coba lagi nanti.',
 
   merchant_not_active: 'Usaha ini tidak aktif, jadi sementara hanya bisa menerima tunai.',
 };

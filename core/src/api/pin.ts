@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { isEasyPin } from '../rules/pin';
+import { codeSchema } from './auth';
+import { problem, requiredTextSchema, timeSchema } from './fields';
+import type { Route } from './route';
+
+export const PIN_LENGTH = 6;
+
+export const pinSchema = z.string().regex(/^\d{6}$/, problem('not_six_digits'));
+export const newPinSchema = pinSchema.refine((pin) => !isEasyPin(pin), problem('easy_pin'));
+
+const pinStateSchema = z.object({
+  isSet: z.boolean(),
+  /** Three wrong PINs lock everything that takes the PIN, until this time. Null when there is no lock. */
+  lockedUntil: timeSchema.nullable(),
+  /** After a reset, no money leaves until this time. Null when there is no hold. */
+  moneyHeldUntil: timeSchema.nullable(),
+});
+export type PinState = z.infer<typeof pinStateSchema>;
+
+export const pinResetSchema = z.object({ code: codeSchema, idNumber: requiredTextSchema(40), pin: newPinSchema });
+export type PinReset = z.infer<typeof pinResetSchema>;
+
+export const getPinStateRoute = {
+  method: 'GET',
+  url: '/pin',
+  config: { access: 'owner' },
+  schema: { summary: 'Whether the PIN is set, locked or newly reset', response: { 200: pinStateSchema } },
+} satisfies Route;
+
+export const setPinRoute = {
+  method: 'POST',
+  url: '/pin',
+  config: { access: 'owner' },
+  schema: { summary: 'Set the first PIN', body: z.object({ pin: newPinSchema }), response: { 200: pinStateSchema } },
+} satisfies Route;
+
+export const changePinRoute = {
+  method: 'PUT',
+  url: '/pin',
+  config: { access: 'owner' },
+  schema: {
+    summary: 'Change the PIN',
+    body: z.object({ currentPin: pinSchema, pin: newPinSchema }),
+    response: { 200: pinStateSchema },
+  },
+} satisfies Route;
+
+export const resetPinRoute = {
+  method: 'POST',
+  url: '/pin/reset',
+  config: { access: 'owner' },
+  schema: {
+    summary: "Replace a forgotten PIN, with a fresh code from /auth/otp/request and the owner's ID number",
+    body: pinResetSchema,
+    response: { 200: pinStateSchema },
+  },
+} satisfies Route;
