@@ -13,7 +13,9 @@ import type { Device, Stop } from '../device/Device';
 const SILENCE_LIMIT_MILLISECONDS = (HEARTBEAT_SECONDS + 10) * 1_000;
 
 // Only what an alert needs is read, so that nothing added by a newer server can silence one.
-const paymentSchema = transactionSchema.pick({ gross: true, createdAt: true });
+const paymentSchema = transactionSchema
+  .pick({ gross: true, createdAt: true })
+  .extend({ oddities: z.array(z.string()) });
 export type StreamedPayment = z.infer<typeof paymentSchema>;
 
 const eventSchema = z.union([

@@ -7,7 +7,11 @@ const atHalfPastTen = (language: Language = 'en') => ({
   language,
   now: Date.parse('2025-03-01T10:30:00+07:00'),
 });
-const paid = (gross: number, time: string, day = '2025-03-01') => ({ gross, createdAt: `${day}T${time}+07:00` });
+const paid = (gross: number, time: string, day = '2025-03-01') => ({
+  gross,
+  oddities: [],
+  createdAt: `${day}T${time}+07:00`,
+});
 
 test('a payment five minutes old is still worded as just received', () => {
   const payments = [paid(50_000, '10:25:00')];
@@ -22,10 +26,10 @@ test('a payment over five minutes old is worded with its time', () => {
 });
 
 test("another day's payment is worded with its date", () => {
-  const payments = [paid(50_000, '10:29:00', '2025-02-28')];
+  const payments = [paid(50_000, '10:29:00', '2025-02-27')];
 
   expect(alertTitles({ payments, afterGap: true }, atHalfPastTen('id'))).toEqual([
-    'Rp50.000 dibayar pada 28 Feb 2025, 10.29 WIB',
+    'Rp50.000 dibayar sebelumnya, 27 Feb 2025, 10.29 WIB',
   ]);
 });
 
@@ -45,4 +49,13 @@ test('old payments that arrive with a new one share a line, apart from it', () =
     '2 earlier payments, Rp30.000 in all',
     'Rp5.000 received',
   ]);
+});
+
+test.each([
+  ['underpaid', 'Underpaid: Rp10.000 received'],
+  ['extra', 'Extra payment: Rp10.000 received'],
+])("a payment marked %s doesn't read like an ordinary one", (oddity, title) => {
+  const payments = [{ ...paid(10_000, '10:30:00'), oddities: [oddity] }];
+
+  expect(alertTitles({ payments, afterGap: false }, atHalfPastTen())).toEqual([title]);
 });

@@ -1,16 +1,16 @@
-import { formatDayAndTime, formatTime, jakartaDay } from '@qris/core/rules/jakartaTime';
-import type { Language } from '@qris/core/rules/language';
+import type { Oddity } from '@qris/core/api/transactions';
 import { formatRupiah } from '@qris/core/rules/rupiah';
-import type { TFunction } from 'i18next';
 import type { StreamedPayment } from '../../api/streamSocket';
+import { timeText, type Wording } from '../../i18n/timeText';
 
 /** An older payment must not pass for that of the customer at the counter. */
 const FRESH_MILLISECONDS = 5 * 60_000;
 
+/** Goods are handed over on an alert's word, so these are said first. */
+const WARNED_ODDITIES: Oddity[] = ['underpaid', 'extra'];
+
 /** `afterGap` says that the payments were missed when they came in. */
 export type PaymentNews = { payments: StreamedPayment[]; afterGap: boolean };
-
-type Wording = { t: TFunction; language: Language; now: number };
 
 /** A line for each payment, except that several earlier ones share a line. */
 export function alertTitles({ payments, afterGap }: PaymentNews, wording: Wording): string[] {
@@ -26,13 +26,14 @@ export function alertTitles({ payments, afterGap }: PaymentNews, wording: Wordin
   return [summary, ...current.map((payment) => paymentTitle(payment, wording))];
 }
 
-function paymentTitle(payment: StreamedPayment, { t, language, now }: Wording): string {
+function paymentTitle(payment: StreamedPayment, wording: Wording): string {
+  const { t, now } = wording;
   const amount = formatRupiah(payment.gross);
-  if (isFresh(payment, now)) {
-    return t('alerts.received', { amount });
-  }
-  const format = jakartaDay(payment.createdAt) === jakartaDay(new Date(now)) ? formatTime : formatDayAndTime;
-  return t('alerts.paidEarlier', { amount, time: format(payment.createdAt, language) });
+  const title = isFresh(payment, now)
+    ? t('alerts.received', { amount })
+    : t('alerts.paidEarlier', { amount, time: timeText(payment.createdAt, wording) });
+  const oddity = WARNED_ODDITIES.find((warned) => payment.oddities.includes(warned));
+  return oddity === undefined ? title : `${t(`transactions.oddity.${oddity}`)}: ${title}`;
 }
 
 function isFresh(payment: StreamedPayment, now: number): boolean {

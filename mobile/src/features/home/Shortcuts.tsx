@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { radius, space, useColors } from '../../ui/theme';
+import { radius, space, TOUCH_TARGET, useColors } from '../../ui/theme';
 
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation();
@@ -45,9 +45,12 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minWidth: '30%',
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    padding: space.md,
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.sm,
     borderRadius: radius.box,
   },
 });

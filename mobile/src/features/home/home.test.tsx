@@ -51,7 +51,7 @@ test("opened offline, Home shows its saved figures and their time by the server'
 
   restartApp();
 
-  expect(await see("You're offline. Last updated 14 Mar 2025, 10:00 WIB.")).toBeVisible();
+  expect(await see("You're offline. Last updated: 10:00 WIB.")).toBeVisible();
   expect(screen.getByText('Rp49.850')).toBeVisible();
 });
 

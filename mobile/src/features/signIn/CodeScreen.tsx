@@ -74,13 +74,19 @@ export function CodeScreen({ route, navigation }: NativeStackScreenProps<StackPa
           autoFocus
           style={styles.code}
         />
-        <Button
-          variant="plain"
-          label={mustWait ? t('signIn.resendIn', { seconds: entry.secondsUntilResend }) : t('signIn.resend')}
-          onPress={resend}
-          busy={entry.isResending}
-          disabled={mustWait || entry.isLocked}
-        />
+        {mustWait ? (
+          <Text color="muted" centered>
+            {t('signIn.resendIn', { seconds: entry.secondsUntilResend })}
+          </Text>
+        ) : (
+          <Button
+            variant="plain"
+            label={t('signIn.resend')}
+            onPress={resend}
+            busy={entry.isResending}
+            disabled={entry.isLocked}
+          />
+        )}
       </Screen>
     </FormikProvider>
   );

@@ -1,5 +1,4 @@
 import { INCOME_TYPES, type Transaction, type TransactionType } from '@qris/core/api/transactions';
-import { formatDayAndTime, formatTime, jakartaDay } from '@qris/core/rules/jakartaTime';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -9,13 +8,10 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../api/useNow';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useTimeText } from '../../api/useTimeText';
 import { Amount } from '../../ui/Amount';
 import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
-
-const MINUTE_MS = 60_000;
 
 const icons: Record<TransactionType, LucideIcon> = {
   qris_in: QrCode,
@@ -30,19 +26,18 @@ type Props = { transaction: Transaction; onPress: () => void };
 
 export function TransactionRow({ transaction, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const today = jakartaDay(new Date(useNow(MINUTE_MS)));
+  const timeText = useTimeText();
   const { type, gross, note, payerIssuer, createdAt, status, oddities } = transaction;
 
-  const formatWhen = jakartaDay(createdAt) === today ? formatTime : formatDayAndTime;
   const typeName = t(`transactions.type.${type}`);
-  const detail = note ?? payerIssuer;
+  const title = note ?? payerIssuer ?? typeName;
+  const details = [payerIssuer ?? typeName, timeText(createdAt)].filter((detail) => detail !== title);
 
   return (
     <ListRow
       icon={icons[type]}
-      title={detail ? `${typeName} · ${detail}` : typeName}
-      subtitle={formatWhen(createdAt, language)}
+      title={title}
+      subtitle={details.join(' · ')}
       onPress={onPress}
       trailing={
         <>

@@ -7,7 +7,7 @@ const en = {
 
 const id: typeof en = {
   received: '{{amount}} diterima',
-  paidEarlier: '{{amount}} dibayar pada {{time}}',
+  paidEarlier: '{{amount}} dibayar sebelumnya, {{time}}',
   missed: '{{payments}} pembayaran sebelumnya, total {{total}}',
   openForDetails: 'Dibayar dengan QRIS. Buka aplikasi untuk rinciannya.',
 };

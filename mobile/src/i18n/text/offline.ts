@@ -1,13 +1,13 @@
 const en = {
-  offlineSince: "You're offline. Last updated {{time}}.",
-  notRefreshed: "This couldn't be refreshed. Last updated {{time}}.",
+  offlineSince: "You're offline. Last updated: {{time}}.",
+  notRefreshed: "This couldn't be refreshed. Last updated: {{time}}.",
   updating: 'Updating',
   storageFailed: "The app couldn't open its data. Free some space on the phone, then try again.",
 };
 
 const id: typeof en = {
-  offlineSince: 'Anda sedang offline. Terakhir diperbarui {{time}}.',
-  notRefreshed: 'Data gagal diperbarui. Terakhir diperbarui {{time}}.',
+  offlineSince: 'Anda sedang offline. Terakhir diperbarui: {{time}}.',
+  notRefreshed: 'Data gagal diperbarui. Terakhir diperbarui: {{time}}.',
   updating: 'Memperbarui',
   storageFailed: 'Aplikasi gagal membuka datanya. Kosongkan sebagian memori HP, lalu coba lagi.',
 };

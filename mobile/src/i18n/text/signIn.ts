@@ -1,5 +1,5 @@
 const en = {
-  tagline: 'Take QRIS from every bank and wallet, and know the moment that it arrives.',
+  tagline: 'Take QRIS from every bank and wallet, and know the moment it arrives.',
   title: 'Sign in',
   phone: 'Phone number',
   phoneHint: "We'll send a 6-digit code to this number by WhatsApp.",

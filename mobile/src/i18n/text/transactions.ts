@@ -27,7 +27,7 @@ const id: typeof en = {
     fee: 'Biaya',
   },
   status: { pending: 'Diproses', success: 'Lunas', failed: 'Gagal' },
-  oddity: { late: 'Telat bayar', extra: 'Bayar ganda', underpaid: 'Kurang bayar', overpaid: 'Lebih bayar' },
+  oddity: { late: 'Masuk terlambat', extra: 'Bayar ganda', underpaid: 'Kurang bayar', overpaid: 'Lebih bayar' },
   oddityExplained: {
     late: 'Dibayar setelah kodenya kedaluwarsa atau dibatalkan. Dana tetap masuk.',
     extra: 'Pembayaran ganda untuk pesanan yang sudah lunas. Dana tetap masuk.',
