@@ -13,11 +13,13 @@ export class NetworkError extends Error {
 export class Refusal extends Error {
   readonly code: string;
   readonly retryAt: string | undefined;
+  readonly triesLeft: number | undefined;
 
   constructor(body: RefusalBody) {
     super(body.message);
     this.code = body.code;
     this.retryAt = body.retryAt;
+    this.triesLeft = body.triesLeft;
   }
 }
 

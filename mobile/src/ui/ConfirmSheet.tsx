@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -8,6 +9,8 @@ type Props = {
   visible: boolean;
   title: string;
   message: string;
+  /** Why confirming failed. */
+  failure?: string | null;
   confirmLabel: string;
   cancelLabel: string;
   onConfirm: PressHandler;
@@ -18,6 +21,7 @@ export function ConfirmSheet({
   visible,
   title,
   message,
+  failure = null,
   confirmLabel,
   cancelLabel,
   onConfirm,
@@ -26,6 +30,7 @@ export function ConfirmSheet({
   return (
     <Sheet visible={visible} title={title} onClose={onCancel}>
       <Text color="muted">{message}</Text>
+      {failure !== null && <Banner tone="failed" message={failure} />}
       <Button label={confirmLabel} onPress={onConfirm} />
       <Button label={cancelLabel} onPress={onCancel} variant="secondary" />
     </Sheet>

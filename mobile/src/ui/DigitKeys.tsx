@@ -1,0 +1,68 @@
+import Delete from 'lucide-react-native/icons/delete';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { radius, space, useColors } from './theme';
+
+const ONE_TO_NINE = ['1', '2', '3', '4', '5', '6', '7', '8', '9'];
+
+type Props = {
+  hasThousandKey?: boolean;
+  onDigits: (digits: string) => void;
+  onDelete: () => void;
+  /** Called when the delete key is held. */
+  onClear: () => void;
+};
+
+export function DigitKeys({ hasThousandKey = false, onDigits, onDelete, onClear }: Props): ReactElement {
+  const { t } = useTranslation();
+
+  function digitKey(digits: string): ReactElement {
+    return (
+      <Key key={digits} label={digits} onPress={() => onDigits(digits)}>
+        <Text variant="title" maxFontSizeMultiplier={1.5}>
+          {digits}
+        </Text>
+      </Key>
+    );
+  }
+
+  return (
+    <View style={styles.keypad}>
+      {ONE_TO_NINE.map(digitKey)}
+      {hasThousandKey ? digitKey('000') : <View style={styles.key} />}
+      {digitKey('0')}
+      <Key label={t('common.deleteDigit')} onPress={onDelete} onLongPress={onClear}>
+        <Icon icon={Delete} />
+      </Key>
+    </View>
+  );
+}
+
+type KeyProps = { label: string; onPress: () => void; onLongPress?: () => void; children: ReactNode };
+
+function Key({ label, ...pressableProps }: KeyProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [styles.key, { backgroundColor: pressed ? colors.line : colors.wash }]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  key: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.box,
+  },
+});
