@@ -7,7 +7,9 @@ type Work = () => Promise<void>;
 type Attempt = {
   /** Resolves when the work ends, however it ends, so a Button can wait on it. */
   attempt: (work: Work) => Promise<void>;
-  /** Why the latest attempt failed, in the user's language. */
+  /** Why the latest attempt failed. */
+  error: Error | null;
+  /** The same, in the user's language. */
   failure: string | null;
 };
 
@@ -20,6 +22,7 @@ export function useAttempt(): Attempt {
     async attempt(work) {
       await Promise.allSettled([mutateAsync(work)]);
     },
+    error,
     failure: error && errorText(t, error),
   };
 }

@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShopStream } from '../features/alerts/useShopStream';
+import { ChangePinScreen } from '../features/pin/ChangePinScreen';
+import { ResetPinScreen } from '../features/pin/ResetPinScreen';
+import { SetPinScreen } from '../features/pin/SetPinScreen';
 import { DynamicQrScreen } from '../features/qr/DynamicQrScreen';
 import { QrOrderScreen } from '../features/qr/QrOrderScreen';
 import { ReceiptScreen } from '../features/receipt/ReceiptScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { useMember } from '../session/useMember';
 import { stackOptions } from './navigationLook';
 import { Stack } from './routes';
 import { ShopTabs } from './ShopTabs';
 
 export function ShopNavigator(): ReactElement {
   const { t } = useTranslation();
+  const { role } = useMember();
   useShopStream();
 
   return (
@@ -20,6 +25,13 @@ export function ShopNavigator(): ReactElement {
       <Stack.Screen name="QrOrder" component={QrOrderScreen} options={{ title: t('qr.orderTitle') }} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} options={{ title: t('receipt.title') }} />
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />
+      {role === 'owner' && (
+        <Stack.Group>
+          <Stack.Screen name="SetPin" component={SetPinScreen} options={{ title: t('pin.set') }} />
+          <Stack.Screen name="ChangePin" component={ChangePinScreen} options={{ title: t('pin.change') }} />
+          <Stack.Screen name="ResetPin" component={ResetPinScreen} options={{ title: t('pin.reset') }} />
+        </Stack.Group>
+      )}
     </Stack.Navigator>
   );
 }

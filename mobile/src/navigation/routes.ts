@@ -14,6 +14,9 @@ export type StackParams = {
   QrOrder: { orderId: string };
   Receipt: { transactionId: string };
   Settings: undefined;
+  SetPin: undefined;
+  ChangePin: undefined;
+  ResetPin: undefined;
 };
 
 export const Stack = createNativeStackNavigator<StackParams>();

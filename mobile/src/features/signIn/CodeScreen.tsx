@@ -13,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space, typeScale } from '../../ui/theme';
 import { validateWith } from '../../ui/validateWith';
+import { ResendCode } from './ResendCode';
 import { SignInProblem } from './SignInProblem';
 import { useCodeEntry } from './useCodeEntry';
 
@@ -27,7 +28,6 @@ export function CodeScreen({ route, navigation }: NativeStackScreenProps<StackPa
     validate: validateWith(formSchema),
     onSubmit: ({ code }) => entry.verify(code),
   });
-  const mustWait = entry.secondsUntilResend > 0 && !entry.isLocked;
 
   function typeCode(code: string): void {
     void form.setFieldValue('code', code);
@@ -74,19 +74,7 @@ export function CodeScreen({ route, navigation }: NativeStackScreenProps<StackPa
           autoFocus
           style={styles.code}
         />
-        {mustWait ? (
-          <Text color="muted" centered>
-            {t('signIn.resendIn', { seconds: entry.secondsUntilResend })}
-          </Text>
-        ) : (
-          <Button
-            variant="plain"
-            label={t('signIn.resend')}
-            onPress={resend}
-            busy={entry.isResending}
-            disabled={entry.isLocked}
-          />
-        )}
+        {!entry.isLocked && <ResendCode resendAt={entry.resendAt} onPress={resend} busy={entry.isResending} />}
       </Screen>
     </FormikProvider>
   );

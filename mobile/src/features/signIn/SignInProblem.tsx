@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Refusal } from '../../api/errors';
 import { useNow } from '../../api/useNow';
+import { retryAtOf, secondsUntil } from '../../api/waits';
 import { refusalText } from '../../i18n/refusalText';
 import { Banner } from '../../ui/Banner';
-import { retryAtOf, secondsUntil } from './waits';
 
 /** Why signing in failed. A lockout counts down, and goes when it is over. */
 export function SignInProblem({ error }: { error: Error }): ReactElement | null {

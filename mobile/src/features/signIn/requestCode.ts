@@ -1,6 +1,6 @@
 import { requestCodeRoute } from '@qris/core/api/auth';
 import type { Api } from '../../api/createApi';
-import { retryAtOf } from './waits';
+import { retryAtOf } from '../../api/waits';
 
 /** Makes sure that a code is on its way, and says when another may be asked for. */
 export async function requestCode(api: Api, phone: string): Promise<{ resendAt: string }> {

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useApi } from '../../api/ApiContext';
 import { isRefusal } from '../../api/errors';
 import { useNow } from '../../api/useNow';
+import { retryAtOf, secondsUntil } from '../../api/waits';
 import { startSession } from '../../session/sessionThunks';
 import { useAppDispatch } from '../../store/store';
 import { requestCode } from './requestCode';
-import { retryAtOf, secondsUntil } from './waits';
 
 type CodeEntry = {
   verify: (code: string) => void;
@@ -15,7 +15,7 @@ type CodeEntry = {
   resend: () => void;
   isResending: boolean;
   wasResent: boolean;
-  secondsUntilResend: number;
+  resendAt: string;
   isLocked: boolean;
   /** The code last tried, if it was refused as wrong. */
   wrongCode: string | undefined;
@@ -56,7 +56,7 @@ export function useCodeEntry(phone: string, firstResendAt: string): CodeEntry {
     },
     isResending: resending.isPending,
     wasResent: resending.isSuccess,
-    secondsUntilResend: secondsUntil(resendAt, now),
+    resendAt,
     isLocked: secondsUntil(retryAtOf(error, 'sign_in_locked'), now) > 0,
     wrongCode: isWrongCode ? verification.variables : undefined,
     error: isWrongCode ? null : error,

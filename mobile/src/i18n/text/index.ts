@@ -2,6 +2,7 @@ export { alerts } from './alerts';
 export { common } from './common';
 export { home } from './home';
 export { offline } from './offline';
+export { pin } from './pin';
 export { problems } from './problems';
 export { qr } from './qr';
 export { receipt } from './receipt';

@@ -1,6 +1,9 @@
 const en = {
   title: 'Settings',
   role: { owner: 'Owner', cashier: 'Cashier' },
+  shop: 'Shop',
+  security: 'Security',
+  thisPhone: 'This phone',
   paymentSound: 'Payment sound',
   alertsNeedApp: 'Alerts come only while the app is running.',
   language: 'Language',
@@ -13,6 +16,9 @@ const en = {
 const id: typeof en = {
   title: 'Pengaturan',
   role: { owner: 'Pemilik', cashier: 'Kasir' },
+  shop: 'Usaha',
+  security: 'Keamanan',
+  thisPhone: 'HP ini',
   paymentSound: 'Suara pembayaran',
   alertsNeedApp: 'Notifikasi hanya muncul selama aplikasi berjalan.',
   language: 'Bahasa',
