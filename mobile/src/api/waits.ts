@@ -1,5 +1,5 @@
 import type { RefusalCode } from '@qris/core/api/refusals';
-import { isRefusal } from '../../api/errors';
+import { isRefusal } from './errors';
 
 /** When the wait ends, if the error is that refusal. */
 export function retryAtOf(error: unknown, code: RefusalCode): string | undefined {
