@@ -5,6 +5,7 @@ import { migrate } from '../server/src/db/migrate';
 import { seedDemo } from './demo/seedDemo';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeGateway } from './fakes/FakeGateway';
+import { FakeMailer } from './fakes/FakeMailer';
 import { FakeOtpSender } from './fakes/FakeOtpSender';
 import { SavedMemory } from './SavedMemory';
 import { LOOPBACK, type Settings } from './settings';
@@ -26,7 +27,16 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
   const clock = new FakeClock(undefined, memory);
   const gateway = new FakeGateway({ clock, memory });
   const otpSender = new FakeOtpSender({ log: printCode, memory });
-  const services = { db, clock, log, gateway, otpSender, settings: { databaseUrl, secret: SECRET, proxyCount: 0 } };
+  const mailer = new FakeMailer(memory);
+  const services = {
+    db,
+    clock,
+    log,
+    gateway,
+    otpSender,
+    mailer,
+    settings: { databaseUrl, secret: SECRET, proxyCount: 0 },
+  };
   await seedDemo(services, gateway, memory);
 
   const { http, dueWork } = createServer(services);
@@ -34,7 +44,7 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
   gateway.deliverTo(serverUrl);
   dueWork.start();
 
-  const simulator = await createSimulator({ clock, gateway, otpSender, runDueWork: () => dueWork.runNow() });
+  const simulator = await createSimulator({ clock, gateway, otpSender, mailer, runDueWork: () => dueWork.runNow() });
   // Whatever the simulator has acknowledged is saved, however the process then ends.
   simulator.addHook('onSend', () => memory.save());
   const simulatorUrl = await simulator.listen({ host: LOOPBACK, port: settings.simulatorPort });

@@ -1,5 +1,6 @@
 import type { FakeClock } from '../fakes/FakeClock';
 import type { FakeGateway } from '../fakes/FakeGateway';
+import type { FakeMailer } from '../fakes/FakeMailer';
 import type { FakeOtpSender } from '../fakes/FakeOtpSender';
 
 /** What the simulator drives: the stand-ins that the server was given. */
@@ -7,6 +8,7 @@ export type OutsideWorld = {
   clock: FakeClock;
   gateway: FakeGateway;
   otpSender: FakeOtpSender;
+  mailer: FakeMailer;
   /** Runs the server's timed work now, without waiting for its timer. */
   runDueWork: () => Promise<void>;
 };

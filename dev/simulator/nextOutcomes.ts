@@ -7,7 +7,7 @@ import type { OutsideWorld } from './OutsideWorld';
 /** As much as SNAP's `responseMessage` holds. */
 export const MAX_REFUSAL_LENGTH = 150;
 
-export const CALLS = [...GATEWAY_CALLS, 'otp'] as const;
+export const CALLS = [...GATEWAY_CALLS, 'otp', 'mail'] as const;
 export type Call = (typeof CALLS)[number];
 
 export const nextOutcomeSchema = z.object({
@@ -20,11 +20,15 @@ type NextOutcome = z.infer<typeof nextOutcomeSchema>;
 export function setNextOutcome(world: OutsideWorld, { call, outcome, message }: NextOutcome): void {
   if (call === 'otp') {
     world.otpSender.setNextOutcome(outcome, message);
+  } else if (call === 'mail') {
+    world.mailer.setNextOutcome(outcome, message);
   } else {
     world.gateway.setNextOutcome(call, outcome, message);
   }
 }
 
 export function nextOutcome(world: OutsideWorld, call: Call): PlannedOutcome {
-  return call === 'otp' ? world.otpSender.nextOutcome() : world.gateway.nextOutcome(call);
+  if (call === 'otp') return world.otpSender.nextOutcome();
+  if (call === 'mail') return world.mailer.nextOutcome();
+  return world.gateway.nextOutcome(call);
 }

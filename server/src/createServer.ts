@@ -14,6 +14,7 @@ import { createHttp } from './http/createHttp';
 import { addHealthRoute } from './http/health';
 import { addOpenApi } from './http/openApi';
 import { protect } from './http/protect';
+import { sendDueMail } from './mail/sendDueMail';
 import type { Services } from './services';
 import { enforceAccess } from './sessions/access';
 
@@ -27,7 +28,7 @@ export function createServer(services: Services): Server {
   addNoticeWebhook(http, services);
   http.register((api: Api) => addAppApi(api, services));
 
-  const dueWork = createDueWork(services, [followUpDueOrders]);
+  const dueWork = createDueWork(services, [followUpDueOrders, sendDueMail]);
   http.addHook('onClose', dueWork.stop);
   return { http, dueWork };
 }

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './db/database';
 import type { Clock } from './ports/Clock';
+import type { Mailer } from './ports/Mailer';
 import type { OtpSender } from './ports/OtpSender';
 import type { PaymentGateway } from './ports/PaymentGateway';
 
@@ -11,6 +12,7 @@ export type Services = {
   log: FastifyBaseLogger;
   gateway: PaymentGateway;
   otpSender: OtpSender;
+  mailer: Mailer;
   settings: {
     /** The address behind `db`, for the one connection that listens for events. */
     databaseUrl: string;

@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeGateway } from '../../dev/fakes/FakeGateway';
+import { FakeMailer } from '../../dev/fakes/FakeMailer';
 import { FakeOtpSender } from '../../dev/fakes/FakeOtpSender';
 import { createServer } from '../../server/src/createServer';
 import { openDatabase } from '../../server/src/db/database';
@@ -17,7 +18,12 @@ export async function startWorld() {
   const databaseUrl = await borrowDatabase();
   const log = pino({ level: 'error' });
   const clock = new FakeClock(START);
-  const fakes = { clock, gateway: new FakeGateway({ clock }), otpSender: new FakeOtpSender() };
+  const fakes = {
+    clock,
+    gateway: new FakeGateway({ clock }),
+    otpSender: new FakeOtpSender(),
+    mailer: new FakeMailer(),
+  };
   const settings = { databaseUrl, secret: 'a secret for tests, and for nothing else', proxyCount: 0 };
   const stops: (() => Promise<void>)[] = [];
 

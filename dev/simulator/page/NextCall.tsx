@@ -9,6 +9,7 @@ const callLabels: Record<Call, string> = {
   query: 'Check a code',
   cancel: 'Cancel a code',
   otp: 'Send a sign-in code',
+  mail: 'Send a mail',
 };
 
 const outcomeLabels: Record<PlannedOutcome, string> = {

@@ -4,6 +4,7 @@ import { renderToStaticMarkup } from 'react-dom/server';
 import type { OutsideWorld } from '../OutsideWorld';
 import { ClockControls } from './ClockControls';
 import { DynamicCodes } from './DynamicCodes';
+import { Inbox } from './Inbox';
 import { NextCall } from './NextCall';
 import { Payments } from './Payments';
 import { ScanOrPaste } from './ScanOrPaste';
@@ -48,6 +49,7 @@ function Page({ world }: { world: OutsideWorld }): ReactElement {
             <DynamicCodes books={books} />
             <Stickers books={books} />
             <ScanOrPaste />
+            <Inbox mailer={world.mailer} />
           </div>
           <div>
             <ClockControls />

@@ -269,3 +269,9 @@ button.main {
   border-radius: 6px;
   font-weight: 600;
 }
+
+.mail-text {
+  margin-top: 8px;
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}

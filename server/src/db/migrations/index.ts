@@ -2,6 +2,7 @@ import { people } from './001-people';
 import { ledger } from './002-ledger';
 import { payments } from './003-payments';
 import { signInCodes } from './004-sign-in-codes';
+import { mail } from './005-mail';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -9,4 +10,5 @@ export const migrations: Record<string, string> = {
   '002-ledger': ledger,
   '003-payments': payments,
   '004-sign-in-codes': signInCodes,
+  '005-mail': mail,
 };

@@ -1,4 +1,5 @@
 import type { DailyTotalsTable, EventsTable, TransactionsTable, TransfersTable } from './ledger';
+import type { OutgoingMailTable } from './mail';
 import type { CasesTable, PaymentsTable, QrOrdersTable } from './payments';
 import type { MembersTable, MerchantsTable, SessionsTable, UsersTable } from './people';
 import type { SignInCodesTable } from './signInCodes';
@@ -19,4 +20,6 @@ export type Tables = {
   qrOrders: QrOrdersTable;
   payments: PaymentsTable;
   cases: CasesTable;
+
+  outgoingMail: OutgoingMailTable;
 };
