@@ -1,21 +1,9 @@
-import { useField } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { problemText } from '../i18n/problemText';
 import { TextField, type TextFieldProps } from './TextField';
+import { useFormField } from './useFormField';
 
-/** A text field of the enclosing Formik form. Its problem shows once it has been left, or the form submitted. */
+/** A text field of the enclosing Formik form. */
 export function FormField({ name, error, ...fieldProps }: TextFieldProps & { name: string }): ReactElement {
-  const { t } = useTranslation();
-  const [{ value }, { touched, error: problem }, { setValue, setTouched }] = useField<string>(name);
-
-  return (
-    <TextField
-      value={value}
-      onChangeText={(text) => void setValue(text)}
-      onBlur={() => void setTouched(true)}
-      error={touched && problem !== undefined ? problemText(t, problem) : error}
-      {...fieldProps}
-    />
-  );
+  const { value, change, leave, problem } = useFormField<string>(name);
+  return <TextField value={value} onChangeText={change} onBlur={leave} error={problem ?? error} {...fieldProps} />;
 }

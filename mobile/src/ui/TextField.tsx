@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { Text } from './Text';
-import { radius, space, typeScale, useColors } from './theme';
+import { TextInput, type TextInputProps } from 'react-native';
+import { fieldBox, FieldFrame } from './FieldFrame';
+import { typeScale, useColors } from './theme';
 
 export type TextFieldProps = TextInputProps & { label: string; hint?: string; error?: string; ref?: Ref<TextInput> };
 
@@ -9,12 +9,10 @@ export function TextField({ label, hint, error, style, onFocus, onBlur, ...input
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorder = isFocused ? colors.brand : colors.outline;
+  const borderColor = error ? colors.failed : restingBorder;
 
   return (
-    <View style={styles.field}>
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
+    <FieldFrame label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
@@ -29,34 +27,12 @@ export function TextField({ label, hint, error, style, onFocus, onBlur, ...input
           onBlur?.(event);
         }}
         style={[
-          styles.input,
-          { color: colors.ink, backgroundColor: colors.wash, borderColor: error ? colors.failed : restingBorder },
+          fieldBox,
+          { fontSize: typeScale.body.fontSize, color: colors.ink, backgroundColor: colors.wash, borderColor },
           style,
         ]}
         {...inputProps}
       />
-      {error !== undefined && (
-        <Text variant="caption" color="failed" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      )}
-      {error === undefined && hint !== undefined && (
-        <Text variant="caption" color="muted">
-          {hint}
-        </Text>
-      )}
-    </View>
+    </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: space.xs },
-  input: {
-    minHeight: 52,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderWidth: 1,
-    borderRadius: radius.box,
-    fontSize: typeScale.body.fontSize,
-  },
-});
