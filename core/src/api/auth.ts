@@ -63,3 +63,10 @@ export const signOutRoute = {
   config: { access: 'signedIn' },
   schema: { summary: 'End this session and its stream', response: { 200: emptySchema } },
 } satisfies Route;
+
+export const signOutOthersRoute = {
+  method: 'POST',
+  url: '/auth/sign-out-others',
+  config: { access: 'signedIn' },
+  schema: { summary: "End this number's sessions on all other phones", response: { 200: emptySchema } },
+} satisfies Route;

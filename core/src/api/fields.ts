@@ -8,6 +8,7 @@ export const fieldProblems = {
   too_long: 'is too long',
   unprintable: 'holds a character that cannot be stored',
   not_a_phone: 'must be an Indonesian mobile number, such as 081234567890',
+  not_an_email: 'must be an email address',
   not_six_digits: 'must be 6 digits',
   easy_pin: 'must not be all one digit, or digits in a run',
   not_whole_rupiah: 'must be a whole number of rupiah',
@@ -31,6 +32,14 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const timeSchema = z.iso.datetime({ offset: true });
 export const daySchema = z.iso.date();
 export const emptySchema = z.object({});
+export const languageSchema = z.enum(['id', 'en']);
+
+export type List<Item> = { items: Item[]; nextCursor: string | null };
+
+/** One page of a list. `nextCursor` is null on the last. */
+export function listOf<Item>(item: z.ZodType<Item, Item>): z.ZodType<List<Item>, List<Item>> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
 
 const rupiahSchema = z
   .int(problem('not_whole_rupiah'))
@@ -66,3 +75,10 @@ export function textSchema(maxLength: number): z.ZodString {
 export function requiredTextSchema(maxLength: number): z.ZodString {
   return textSchema(maxLength).min(1, problem('required'));
 }
+
+export function isEmail(text: string): boolean {
+  return z.regexes.email.test(text);
+}
+
+/** One address, or empty. */
+export const emailSchema = textSchema(254).refine((text) => text === '' || isEmail(text), problem('not_an_email'));

@@ -21,6 +21,12 @@ export const refusals = {
   too_many_codes: { status: 429, message: 'Too many codes were sent to this number today' },
   code_not_sent: { status: 424, message: "The code couldn't be sent. Try again." },
 
+  already_in_shop: { status: 409, message: 'This number already belongs to a shop' },
+  already_staff: { status: 409, message: 'This number is already in your shop' },
+  too_many_staff: { status: 422, message: 'A shop can have 100 cashiers and open invitations' },
+  too_many_invitations: { status: 429, message: 'A shop can send 100 invitations a day' },
+  invitation_closed: { status: 409, message: 'This invitation is no longer open' },
+
   pin_not_set: { status: 409, message: 'Set a PIN first' },
   pin_already_set: { status: 409, message: 'This shop already has a PIN' },
   /** Comes with `triesLeft`. */

@@ -19,6 +19,12 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   too_many_codes: 'Too many codes were sent to this number today.',
   code_not_sent: "The code couldn't be sent. Try again.",
 
+  already_in_shop: 'This number already belongs to a shop.',
+  already_staff: 'This number is already in your shop.',
+  too_many_staff: 'A shop can have 100 cashiers and open invitations. Remove one first.',
+  too_many_invitations: 'A shop can send 100 invitations a day. Try again tomorrow.',
+  invitation_closed: 'This invitation is no longer open.',
+
   pin_not_set: 'Set a PIN first.',
   pin_already_set: 'This shop already has a PIN.',
   wrong_pin: 'Wrong PIN.',
@@ -46,6 +52,12 @@ const id: typeof en = {
   resend_too_soon: 'Kode baru saja dikirim. Tunggu sebelum meminta lagi.',
   too_many_codes: 'Terlalu banyak kode dikirim ke nomor ini hari ini.',
   code_not_sent: 'Kode gagal dikirim. Coba lagi.',
+
+  already_in_shop: 'Nomor ini sudah terdaftar di sebuah toko.',
+  already_staff: 'Nomor ini sudah ada di toko Anda.',
+  too_many_staff: 'Satu toko paling banyak punya 100 kasir dan undangan. Hapus salah satu dulu.',
+  too_many_invitations: 'Satu toko paling banyak mengirim 100 undangan sehari. Coba lagi besok.',
+  invitation_closed: 'Undangan ini sudah tidak berlaku.',
 
   pin_not_set: 'Buat PIN dulu.',
   pin_already_set: 'Toko ini sudah punya PIN.',
