@@ -6,6 +6,7 @@ import { followUpDueOrders } from './features/payments/followUpOrder';
 import { addNoticeWebhook } from './features/payments/noticeWebhook';
 import { addPaymentRoutes } from './features/payments/routes';
 import { addQrOrderRoutes } from './features/qr-orders/routes';
+import { forgetOldCodes } from './features/sign-in/forgetOldCodes';
 import { addSignInRoutes } from './features/sign-in/routes';
 import { addTransactionRoutes } from './features/transactions/routes';
 import { acceptWebSockets } from './http/acceptWebSockets';
@@ -17,6 +18,7 @@ import { protect } from './http/protect';
 import { sendDueMail } from './mail/sendDueMail';
 import type { Services } from './services';
 import { enforceAccess } from './sessions/access';
+import { forgetEndedSessions } from './sessions/forgetEndedSessions';
 
 /** The entry point calls `http.listen` and `dueWork.start`. `http.close` stops both. */
 export type Server = { http: Api; dueWork: DueWork };
@@ -28,7 +30,7 @@ export function createServer(services: Services): Server {
   addNoticeWebhook(http, services);
   http.register((api: Api) => addAppApi(api, services));
 
-  const dueWork = createDueWork(services, [followUpDueOrders, sendDueMail]);
+  const dueWork = createDueWork(services, [followUpDueOrders, sendDueMail, forgetOldCodes, forgetEndedSessions]);
   http.addHook('onClose', dueWork.stop);
   return { http, dueWork };
 }

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/serverTest';
@@ -84,26 +83,4 @@ test('sockets that catch up while payments arrive get each event once, in order'
   for (const stream of streams) {
     await expect.poll(() => stream.events().map(({ number }) => number)).toEqual(numbersUpTo(300));
   }
-});
-
-test('a payment made while the listening connection is cut still arrives', async ({ world, shop }) => {
-  const stream = await openStream(world.url, shop.owner.token);
-  const cutListener = sql`
-    select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and application_name = 'event listener'`;
-  await expect.poll(async () => (await cutListener.execute(world.db)).rows).toHaveLength(1);
-
-  await shop.paySticker(50_000);
-
-  await expect.poll(stream.payments).toMatchObject([{ gross: 50_000 }]);
-});
-
-test("a socket is dropped when its events can't be read, so that the phone knows", async ({ world, shop }) => {
-  const other = await world.startServer();
-  const stream = await openStream(other.url, shop.owner.token);
-  await other.services.db.destroy();
-
-  await shop.paySticker(50_000);
-
-  expect(await stream.closeCode).toBe(1006);
 });

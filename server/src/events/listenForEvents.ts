@@ -5,8 +5,8 @@ import { EVENTS_CHANNEL } from './appendEvents';
 import type { Feed } from './createFeed';
 
 /** A connection that only listens can die in silence, so it is asked something this often. */
-const PROBE_INTERVAL_MS = 5_000;
-const ANSWER_TIMEOUT_MS = 5_000;
+const PROBE_INTERVAL_MS = 2_000;
+const ANSWER_TIMEOUT_MS = 3_000;
 const RECONNECT_DELAY_MS = 250;
 
 /** Wakes the feed for each shop that PostgreSQL names, on a connection of its own. Resolves once it is stopped. */

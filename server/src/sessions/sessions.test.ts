@@ -61,3 +61,13 @@ test("the account names a cashier's shop and role", async ({ shop }) => {
 
   expect(body).toEqual({ uid: cashier.uid, phone: cashier.phone, member: { merchantId: shop.id, role: 'cashier' } });
 });
+
+test('an ended session is forgotten, and a live one kept', async ({ world }) => {
+  await world.signInNewUser();
+  world.clock.advanceMinutes(MINUTES_A_DAY);
+  const { uid } = await world.signInNewUser();
+
+  await world.advanceMinutes(29 * MINUTES_A_DAY);
+
+  expect(await world.db.selectFrom('sessions').select('uid').execute()).toEqual([{ uid }]);
+});

@@ -44,4 +44,5 @@ create table sessions (
   created_at timestamptz not null
 );
 create index sessions_by_user on sessions (uid);
+create index sessions_by_last_use on sessions (last_used_at);
 `;

@@ -7,4 +7,5 @@ create table sign_in_codes (
   failure_count integer not null default 0,
   locked_until timestamptz
 );
+create index sign_in_codes_by_age on sign_in_codes (sent_at);
 `;

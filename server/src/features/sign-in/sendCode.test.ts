@@ -124,3 +124,13 @@ test('one address can have codes sent to 120 numbers in a minute, and no more', 
 
   expect(tally(replies)).toEqual({ ok: 120, too_many_requests: 1 });
 });
+
+test('a number is forgotten 24 hours after its last code, and no sooner', async ({ world }) => {
+  await atSignIn(world, '081234560001').receiveCode();
+  world.clock.advanceMinutes(60);
+  await atSignIn(world, '081234560002').receiveCode();
+
+  await world.advanceMinutes(23 * 60);
+
+  expect(await world.db.selectFrom('signInCodes').select('phone').execute()).toEqual([{ phone: '+6281234560002' }]);
+});
