@@ -1,3 +1,4 @@
+import { addBackOffice } from './back-office/addBackOffice';
 import { createDueWork, type DueWork } from './due-work/createDueWork';
 import { addStreamRoute } from './events/routes';
 import { addHomeRoutes } from './features/home/routes';
@@ -19,6 +20,7 @@ import { sendDueMail } from './mail/sendDueMail';
 import type { Services } from './services';
 import { enforceAccess } from './sessions/access';
 import { forgetEndedSessions } from './sessions/forgetEndedSessions';
+import { addAssets } from './web/servePages';
 
 /** The entry point calls `http.listen` and `dueWork.start`. `http.close` stops both. */
 export type Server = { http: Api; dueWork: DueWork };
@@ -29,6 +31,8 @@ export function createServer(services: Services): Server {
   enforceAccess(http, services);
   addNoticeWebhook(http, services);
   http.register((api: Api) => addAppApi(api, services));
+  http.register((office: Api) => addBackOffice(office, services));
+  http.register(addAssets);
 
   const dueWork = createDueWork(services, [followUpDueOrders, sendDueMail, forgetOldCodes, forgetEndedSessions]);
   http.addHook('onClose', dueWork.stop);

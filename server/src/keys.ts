@@ -1,6 +1,7 @@
 import { hkdfSync } from 'node:crypto';
 
-type KeyPurpose = 'sign-in codes';
+type KeyPurpose =
+  'sign-in codes' | 'operator passwords' | 'operator codes' | 'back-office cookies' | 'back-office forms';
 
 /** A key of its own for each purpose, so that what one of them reveals is no use against another. */
 export function keyFor(secret: string, purpose: KeyPurpose): Buffer {

@@ -8,7 +8,7 @@ export type Api = FastifyInstance<Server, IncomingMessage, ServerResponse, Fasti
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Who may call the route. A `provider` route checks the provider's signature itself. */
-    access?: Access | 'provider';
+    /** Who may call the route. A `provider` route checks a signature itself, and the back office checks `operator`. */
+    access?: Access | 'provider' | 'operator';
   }
 }

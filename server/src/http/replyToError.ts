@@ -15,7 +15,7 @@ export function replyToError(error: FastifyError, request: FastifyRequest, reply
 }
 
 /** Null for an error that is ours, and not the caller's. */
-function toRefusal(error: FastifyError): Refusal | null {
+export function toRefusal(error: FastifyError): Refusal | null {
   if (error instanceof Refusal) return error;
   if (error.validation) {
     const problems = error.validation.slice(0, MAX_PROBLEMS_NAMED).map(describeProblem);

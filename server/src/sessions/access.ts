@@ -15,7 +15,7 @@ export function enforceAccess(api: Api, services: Services): void {
   api.decorateRequest('session', null);
   api.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
-    if (request.is404 || access === 'anyone' || access === 'provider') return;
+    if (request.is404 || access === 'anyone' || access === 'provider' || access === 'operator') return;
     if (access === undefined) throw new Refusal('forbidden');
 
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

@@ -1,9 +1,10 @@
 import type { Role } from '@qris/core/api/auth';
 import dayjs from 'dayjs';
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Database } from '../db/database';
 import { wakeStreams } from '../events/wakeStreams';
 import type { Services } from '../services';
+import { hashToken, newToken } from './tokens';
 
 export type Member = { uid: string; sessionId: string; merchantId: string; role: Role };
 export type Session = { id: string; uid: string; phone: string; member: Member | null };
@@ -14,7 +15,7 @@ const RECORD_USE_MINUTES = 5;
 
 /** Returns the token, which is not stored. */
 export async function startSession(db: Database, uid: string, now: Date): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await db
     .insertInto('sessions')
     .values({ id: randomUUID(), uid, tokenHash: hashToken(token), lastUsedAt: now, createdAt: now })
@@ -54,9 +55,4 @@ export async function endSession(db: Database, session: Session): Promise<void> 
 /** A session that hasn't been used since this time has ended. */
 export function sessionCutoff(now: Date): Date {
   return dayjs(now).subtract(MAX_UNUSED_DAYS, 'days').toDate();
-}
-
-/** Needs no key or salt, since a token is 256 random bits. */
-function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
 }

@@ -3,6 +3,7 @@ import { ledger } from './002-ledger';
 import { payments } from './003-payments';
 import { signInCodes } from './004-sign-in-codes';
 import { mail } from './005-mail';
+import { operators } from './006-operators';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -11,4 +12,5 @@ export const migrations: Record<string, string> = {
   '003-payments': payments,
   '004-sign-in-codes': signInCodes,
   '005-mail': mail,
+  '006-operators': operators,
 };

@@ -1,4 +1,5 @@
 import type { DailyTotalsTable, EventsTable, TransactionsTable, TransfersTable } from './ledger';
+import type { AuditLogTable, OperatorAttemptsTable, OperatorRow, OperatorSessionsTable } from './operators';
 import type { OutgoingMailTable } from './mail';
 import type { CasesTable, PaymentsTable, QrOrdersTable } from './payments';
 import type { MembersTable, MerchantsTable, SessionsTable, UsersTable } from './people';
@@ -22,4 +23,9 @@ export type Tables = {
   cases: CasesTable;
 
   outgoingMail: OutgoingMailTable;
+
+  operators: OperatorRow;
+  operatorSessions: OperatorSessionsTable;
+  operatorAttempts: OperatorAttemptsTable;
+  auditLog: AuditLogTable;
 };

@@ -1,0 +1,24 @@
+import type { Api } from '../http/api';
+import { Refusal } from '../Refusal';
+import type { Services } from '../services';
+import { servePages } from '../web/servePages';
+import { forOperators, guardBackOffice } from './access';
+import { addOperatorRoutes } from './operators/routes';
+import { BACK_OFFICE_PATH, paths } from './paths';
+import { showError } from './showError';
+
+/** The operator's pages. `office` is a scope of their own, so its cookies and hooks never touch the app's API. */
+export async function addBackOffice(office: Api, services: Services): Promise<void> {
+  await servePages(office, services);
+  await guardBackOffice(office, services);
+  office.setErrorHandler(showError);
+
+  for (const start of [BACK_OFFICE_PATH, `${BACK_OFFICE_PATH}/`]) {
+    office.get(start, { config: forOperators }, (_request, reply) => reply.redirect(paths.review, 303));
+  }
+  office.get(`${BACK_OFFICE_PATH}/*`, { config: forOperators }, () => {
+    throw new Refusal('not_found');
+  });
+
+  addOperatorRoutes(office, services);
+}

@@ -1,0 +1,15 @@
+export const BACK_OFFICE_PATH = '/back-office';
+
+export const paths = {
+  signIn: `${BACK_OFFICE_PATH}/sign-in`,
+  signOut: `${BACK_OFFICE_PATH}/sign-out`,
+  review: `${BACK_OFFICE_PATH}/review`,
+  merchants: `${BACK_OFFICE_PATH}/merchants`,
+  cases: `${BACK_OFFICE_PATH}/cases`,
+  programs: `${BACK_OFFICE_PATH}/programs`,
+  audit: `${BACK_OFFICE_PATH}/audit`,
+};
+
+export function merchantPath(id: string): string {
+  return `${paths.merchants}/${id}`;
+}

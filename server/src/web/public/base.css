@@ -1,0 +1,219 @@
+:root {
+  color-scheme: light dark;
+  --paper: light-dark(#ffffff, #171214);
+  --wash: light-dark(#f7f2f3, #251e21);
+  --line: light-dark(#e4dadd, #3b3135);
+  --outline: #8c7e83;
+  --ink: light-dark(#21161a, #f6eff1);
+  --muted: light-dark(#66585d, #b9abb0);
+  --brand: light-dark(#a3123f, #ff9db6);
+  --on-brand: light-dark(#ffffff, #3d0416);
+  --brand-wash: light-dark(#fbe9ee, #3f1623);
+  --note: light-dark(#8e0f37, #5e0c26);
+  --on-note: #ffffff;
+  --paid: light-dark(#0b6b3f, #74d9a3);
+  --paid-wash: light-dark(#e3f4ea, #12301f);
+  --waiting: light-dark(#7a5200, #f2c661);
+  --waiting-wash: light-dark(#fff3d6, #352a0e);
+  --failed: light-dark(#a83400, #ffab85);
+  --failed-wash: light-dark(#ffece2, #3d1c0d);
+  --serif: 'IBM Plex Serif', ui-serif, serif;
+  --margin: max(20px, (100% - 1200px) / 2);
+}
+
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+
+:focus-visible {
+  outline: 2px solid var(--brand);
+  outline-offset: 2px;
+}
+
+body {
+  background: var(--paper);
+  color: var(--ink);
+  font:
+    16px/22px system-ui,
+    sans-serif;
+  overflow-wrap: break-word;
+}
+
+h1 {
+  font: 600 32px/40px var(--serif);
+  overflow-wrap: anywhere;
+}
+
+h2,
+.figure {
+  font: 600 22px/28px var(--serif);
+  font-variant-numeric: lining-nums tabular-nums;
+}
+
+a {
+  color: var(--brand);
+  font-weight: 600;
+  text-underline-offset: 3px;
+}
+
+section,
+form {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+  gap: 12px;
+}
+
+.muted,
+label,
+dt,
+th {
+  color: var(--muted);
+  font-size: 14px;
+  font-weight: 400;
+}
+
+.problem {
+  color: var(--failed);
+  font-size: 14px;
+}
+
+.empty,
+.banner {
+  padding: 16px;
+  border-radius: 6px;
+}
+
+.chip {
+  display: inline-block;
+  padding: 0 12px;
+  border-radius: 999px;
+  font:
+    600 13px/24px system-ui,
+    sans-serif;
+  white-space: nowrap;
+}
+
+.empty,
+.neutral {
+  background: var(--wash);
+  color: var(--muted);
+}
+
+.paid {
+  background: var(--paid-wash);
+  color: var(--paid);
+}
+
+.waiting {
+  background: var(--waiting-wash);
+  color: var(--waiting);
+}
+
+.failed {
+  background: var(--failed-wash);
+  color: var(--failed);
+}
+
+dl div {
+  display: grid;
+  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+  gap: 16px;
+  padding: 10px 0;
+  border-bottom: 1px solid var(--line);
+}
+
+.table {
+  overflow-x: auto;
+}
+
+table {
+  width: 100%;
+  border-collapse: collapse;
+}
+
+th,
+td {
+  max-width: 420px;
+  padding: 12px 20px 12px 0;
+  border-bottom: 1px solid var(--line);
+  text-align: left;
+  vertical-align: baseline;
+}
+
+:is(th, td):last-child {
+  padding-right: 0;
+}
+
+.numeric {
+  font-variant-numeric: tabular-nums;
+  text-align: right;
+  white-space: nowrap;
+}
+
+.field {
+  display: grid;
+  gap: 4px;
+}
+
+input,
+select,
+textarea,
+button,
+.button {
+  min-height: 48px;
+  padding: 12px;
+  border: 1px solid var(--outline);
+  border-radius: 6px;
+  color: var(--ink);
+  font: inherit;
+}
+
+input,
+select,
+textarea {
+  width: 100%;
+  min-width: 0;
+  background: var(--wash);
+}
+
+textarea {
+  resize: vertical;
+}
+
+.payload {
+  font:
+    13px/18px ui-monospace,
+    monospace;
+  word-break: break-all;
+}
+
+[aria-invalid='true'] {
+  border: 2px solid var(--failed);
+}
+
+button,
+.button {
+  justify-self: start;
+  padding: 12px 20px;
+  background: var(--paper);
+  font-weight: 600;
+  text-decoration: none;
+  white-space: nowrap;
+  cursor: pointer;
+}
+
+:is(button, .button):hover {
+  background: var(--wash);
+}
+
+:is(button, .button):is(:active, :disabled) {
+  opacity: 0.7;
+}
+
+:is(button, .button).main {
+  border-color: var(--brand);
+  background: var(--brand);
+  color: var(--on-brand);
+}
