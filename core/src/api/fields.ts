@@ -9,6 +9,11 @@ export const fieldProblems = {
   unprintable: 'holds a character that cannot be stored',
   not_a_phone: 'must be an Indonesian mobile number, such as 081234567890',
   not_an_email: 'must be an email address',
+  not_an_id_number: 'must be the 16-digit NIK on an identity card',
+  not_a_tax_id: 'must be an NPWP of 15 or 16 digits',
+  not_a_postal_code: 'must be 5 digits',
+  not_a_category: 'must be one of the listed category codes',
+  consent_required: 'must be given',
   not_six_digits: 'must be 6 digits',
   easy_pin: 'must not be all one digit, or digits in a run',
   not_whole_rupiah: 'must be a whole number of rupiah',
@@ -74,6 +79,11 @@ export function textSchema(maxLength: number): z.ZodString {
 
 export function requiredTextSchema(maxLength: number): z.ZodString {
   return textSchema(maxLength).min(1, problem('required'));
+}
+
+/** Required, and on one line: a pasted line break or a run of spaces becomes one space. */
+export function nameSchema(maxLength: number): z.ZodString {
+  return requiredTextSchema(maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
 }
 
 export function isEmail(text: string): boolean {

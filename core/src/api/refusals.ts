@@ -21,6 +21,9 @@ export const refusals = {
   too_many_codes: { status: 429, message: 'Too many codes were sent to this number today' },
   code_not_sent: { status: 424, message: "The code couldn't be sent. Try again." },
 
+  unknown_partner_program: { status: 422, message: 'No partner program has this code' },
+  application_not_sent_back: { status: 409, message: 'An application can be changed only after it is sent back' },
+
   already_in_shop: { status: 409, message: 'This number already belongs to a shop' },
   already_staff: { status: 409, message: 'This number is already in your shop' },
   too_many_staff: { status: 422, message: 'A shop can have 100 cashiers and open invitations' },

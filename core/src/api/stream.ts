@@ -19,6 +19,8 @@ const shopEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('payment'), transaction: transactionSchema }),
   /** An order changed: read it again. */
   z.object({ type: z.literal('qr_order'), id: idSchema }),
+  /** The shop's status, profile, pricing or staff changed: read them again. */
+  z.object({ type: z.literal('merchant') }),
 ]);
 export type ShopEvent = z.infer<typeof shopEventSchema>;
 

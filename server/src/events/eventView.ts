@@ -8,6 +8,7 @@ export function eventAsSeenBy(role: Role, event: ShopEvent): ShopEvent | null {
     case 'payment':
       return { ...event, transaction: asSeenBy(role, event.transaction) };
     case 'qr_order':
+    case 'merchant':
       return event;
   }
 }

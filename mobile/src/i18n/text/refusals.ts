@@ -19,6 +19,9 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   too_many_codes: 'Too many codes were sent to this number today.',
   code_not_sent: "The code couldn't be sent. Try again.",
 
+  unknown_partner_program: 'No partner program has this code. Check it, or leave it empty.',
+  application_not_sent_back: "This application has already been sent, and can't be changed now.",
+
   already_in_shop: 'This number already belongs to a shop.',
   already_staff: 'This number is already in your shop.',
   too_many_staff: 'A shop can have 100 cashiers and open invitations. Remove one first.',
@@ -52,6 +55,9 @@ const id: typeof en = {
   resend_too_soon: 'Kode baru saja dikirim. Tunggu sebelum meminta lagi.',
   too_many_codes: 'Terlalu banyak kode dikirim ke nomor ini hari ini.',
   code_not_sent: 'Kode gagal dikirim. Coba lagi.',
+
+  unknown_partner_program: 'Kode program mitra tidak ditemukan. Periksa lagi, atau kosongkan.',
+  application_not_sent_back: 'Pendaftaran ini sudah terkirim dan tidak bisa diubah sekarang.',
 
   already_in_shop: 'Nomor ini sudah terdaftar di sebuah toko.',
   already_staff: 'Nomor ini sudah ada di toko Anda.',

@@ -4,6 +4,7 @@ import { payments } from './003-payments';
 import { signInCodes } from './004-sign-in-codes';
 import { mail } from './005-mail';
 import { operators } from './006-operators';
+import { onboarding } from './007-onboarding';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -13,4 +14,5 @@ export const migrations: Record<string, string> = {
   '004-sign-in-codes': signInCodes,
   '005-mail': mail,
   '006-operators': operators,
+  '007-onboarding': onboarding,
 };

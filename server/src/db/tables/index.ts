@@ -2,13 +2,14 @@ import type { DailyTotalsTable, EventsTable, TransactionsTable, TransfersTable }
 import type { AuditLogTable, OperatorAttemptsTable, OperatorRow, OperatorSessionsTable } from './operators';
 import type { OutgoingMailTable } from './mail';
 import type { CasesTable, PaymentsTable, QrOrdersTable } from './payments';
-import type { MembersTable, MerchantsTable, SessionsTable, UsersTable } from './people';
+import type { MembersTable, MerchantsTable, PartnerProgramsTable, SessionsTable, UsersTable } from './people';
 import type { SignInCodesTable } from './signInCodes';
 
 /** Names are snake_case in SQL and camelCase here. */
 export type Tables = {
   users: UsersTable;
   merchants: MerchantsTable;
+  partnerPrograms: PartnerProgramsTable;
   members: MembersTable;
   sessions: SessionsTable;
   signInCodes: SignInCodesTable;
