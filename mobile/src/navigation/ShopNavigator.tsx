@@ -8,6 +8,8 @@ import { DynamicQrScreen } from '../features/qr/DynamicQrScreen';
 import { QrOrderScreen } from '../features/qr/QrOrderScreen';
 import { ReceiptScreen } from '../features/receipt/ReceiptScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { InviteCashierScreen } from '../features/staff/InviteCashierScreen';
+import { StaffScreen } from '../features/staff/StaffScreen';
 import { useMember } from '../session/useMember';
 import { stackOptions } from './navigationLook';
 import { Stack } from './routes';
@@ -27,6 +29,8 @@ export function ShopNavigator(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />
       {role === 'owner' && (
         <Stack.Group>
+          <Stack.Screen name="Staff" component={StaffScreen} options={{ title: t('staff.title') }} />
+          <Stack.Screen name="InviteCashier" component={InviteCashierScreen} options={{ title: t('staff.invite') }} />
           <Stack.Screen name="SetPin" component={SetPinScreen} options={{ title: t('pin.set') }} />
           <Stack.Screen name="ChangePin" component={ChangePinScreen} options={{ title: t('pin.change') }} />
           <Stack.Screen name="ResetPin" component={ResetPinScreen} options={{ title: t('pin.reset') }} />

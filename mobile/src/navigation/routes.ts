@@ -14,6 +14,8 @@ export type StackParams = {
   QrOrder: { orderId: string };
   Receipt: { transactionId: string };
   Settings: undefined;
+  Staff: undefined;
+  InviteCashier: undefined;
   SetPin: undefined;
   ChangePin: undefined;
   ResetPin: undefined;

@@ -9,4 +9,5 @@ export { receipt } from './receipt';
 export { refusals } from './refusals';
 export { settings } from './settings';
 export { signIn } from './signIn';
+export { staff } from './staff';
 export { transactions } from './transactions';

@@ -7,6 +7,14 @@ const en = {
   paymentSound: 'Payment sound',
   alertsNeedApp: 'Alerts come only while the app is running.',
   language: 'Language',
+  others: {
+    signOut: 'Sign out on other phones',
+    title: 'Sign out on other phones?',
+    message:
+      'Do this if a phone was lost or lent. Your number stays signed in here only. Other numbers are not affected.',
+    confirm: 'Yes, sign them out',
+    done: 'Signed out on all other phones',
+  },
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutConfirm: 'Yes, sign out',
@@ -22,6 +30,14 @@ const id: typeof en = {
   paymentSound: 'Suara pembayaran',
   alertsNeedApp: 'Notifikasi hanya muncul selama aplikasi berjalan.',
   language: 'Bahasa',
+  others: {
+    signOut: 'Keluar dari HP lain',
+    title: 'Keluar dari HP lain?',
+    message:
+      'Lakukan ini jika HP hilang atau dipinjam. Nomor Anda hanya tetap masuk di HP ini. Nomor lain tidak terpengaruh.',
+    confirm: 'Ya, keluarkan',
+    done: 'Sudah keluar dari semua HP lain',
+  },
   signOut: 'Keluar',
   signOutTitle: 'Keluar dari akun?',
   signOutConfirm: 'Ya, keluar',

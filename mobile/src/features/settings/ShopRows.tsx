@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LinkRow } from '../../ui/LinkRow';
+import { Section } from '../../ui/Section';
+
+/** For the owner only. */
+export function ShopRows(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Section title={t('settings.shop')}>
+      <LinkRow
+        icon={UsersRound}
+        title={t('staff.title')}
+        subtitle={t('staff.summary')}
+        onPress={() => navigation.navigate('Staff')}
+      />
+    </Section>
+  );
+}
