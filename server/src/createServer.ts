@@ -3,6 +3,7 @@ import { createDueWork, type DueWork } from './due-work/createDueWork';
 import { addStreamRoute } from './events/routes';
 import { addHomeRoutes } from './features/home/routes';
 import { addMerchantRoutes } from './features/merchant/routes';
+import { addOnboardingRoutes } from './features/onboarding/routes';
 import { followUpDueOrders } from './features/payments/followUpOrder';
 import { addNoticeWebhook } from './features/payments/noticeWebhook';
 import { addPaymentRoutes } from './features/payments/routes';
@@ -45,6 +46,7 @@ async function addAppApi(api: Api, services: Services): Promise<void> {
   addHealthRoute(api, services);
   addSignInRoutes(api, services);
   addStreamRoute(api, services);
+  addOnboardingRoutes(api, services);
   addMerchantRoutes(api, services);
   addHomeRoutes(api, services);
   addQrOrderRoutes(api, services);

@@ -1,7 +1,12 @@
 import { hkdfSync } from 'node:crypto';
 
 type KeyPurpose =
-  'sign-in codes' | 'operator passwords' | 'operator codes' | 'back-office cookies' | 'back-office forms';
+  | 'sign-in codes'
+  | 'identity numbers'
+  | 'operator passwords'
+  | 'operator codes'
+  | 'back-office cookies'
+  | 'back-office forms';
 
 /** A key of its own for each purpose, so that what one of them reveals is no use against another. */
 export function keyFor(secret: string, purpose: KeyPurpose): Buffer {

@@ -10,13 +10,15 @@ export function withMerchantLock<Result>(
   merchantId: string,
   work: (commit: Commit, merchant: MerchantRow) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (commit) => {
-    const merchant = await commit
-      .selectFrom('merchants')
-      .selectAll()
-      .where('id', '=', merchantId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
-    return work(commit, merchant);
-  });
+  return db.transaction().execute(async (commit) => work(commit, await lockMerchant(commit, merchantId)));
+}
+
+/** Takes the same lock, in a commit that is already open. */
+export function lockMerchant(commit: Commit, merchantId: string): Promise<MerchantRow> {
+  return commit
+    .selectFrom('merchants')
+    .selectAll()
+    .where('id', '=', merchantId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
 }

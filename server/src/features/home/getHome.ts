@@ -7,7 +7,7 @@ import { latestTransactions } from '../../ledger/latestTransactions';
 import { toTransaction, typesSeenBy } from '../../ledger/transactionView';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
-import { readMerchant, toMerchant } from '../merchant/merchant';
+import { readMerchant } from '../merchant/merchant';
 
 const LATEST_TRANSACTIONS = 5;
 const LATEST_PAYMENTS = 3;
@@ -19,7 +19,7 @@ export function getHome({ db, clock }: Services, { merchantId, role }: Member): 
     const latest = await latestTransactions(snapshot, merchantId, typesSeenBy(role), LATEST_TRANSACTIONS);
     const latestPayments = await latestTransactions(snapshot, merchantId, QRIS_TYPES, LATEST_PAYMENTS);
     return {
-      balance: toMerchant(merchant, role).balance,
+      balance: role === 'owner' ? merchant.balance : undefined,
       today,
       latest: latest.map((row) => toTransaction(row, role)),
       latestPayments: latestPayments.map((row) => toTransaction(row, role)),

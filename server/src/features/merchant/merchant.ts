@@ -1,8 +1,10 @@
 import type { Role } from '@qris/core/api/auth';
 import type { Merchant } from '@qris/core/api/merchant';
+import { maskNumber } from '@qris/core/rules/identity';
 import type { Database } from '../../db/database';
 import type { MerchantRow } from '../../db/tables/people';
 import { Refusal } from '../../Refusal';
+import { readIdentity } from './identity';
 
 export type ActiveMerchant = MerchantRow & { acquirerMerchantId: string };
 
@@ -16,8 +18,8 @@ export function requireActive(merchant: MerchantRow): ActiveMerchant {
   return { ...merchant, acquirerMerchantId };
 }
 
-export function toMerchant(row: MerchantRow, role: Role): Merchant {
-  return {
+export function toMerchant(secret: string, row: MerchantRow, role: Role): Merchant {
+  const shop = {
     id: row.id,
     ownerUid: row.ownerUid,
     businessName: row.businessName,
@@ -26,7 +28,21 @@ export function toMerchant(row: MerchantRow, role: Role): Merchant {
     status: row.status,
     nmid: row.nmid,
     staticQrPayload: row.staticQrPayload,
-    balance: role === 'owner' ? row.balance : undefined,
     createdAt: row.createdAt.toISOString(),
+  };
+  if (role !== 'owner') return shop;
+
+  const { idNumber, taxId } = readIdentity(secret, row);
+  return {
+    ...shop,
+    balance: row.balance,
+    withdrawalFee: row.withdrawalFee,
+    rate: { basisPoints: row.rateBasisPoints, freeUpTo: row.rateFreeUpTo },
+    statusReason: row.statusReason,
+    ownerName: row.ownerName,
+    postalCode: row.postalCode,
+    idNumber: idNumber && maskNumber(idNumber),
+    taxId: taxId && maskNumber(taxId),
+    partnerProgram: row.partnerProgram,
   };
 }
