@@ -1,7 +1,9 @@
 import type { FastifyBaseLogger } from 'fastify';
+import { BACK_OFFICE_PATH } from '../server/src/back-office/paths';
 import { createServer } from '../server/src/createServer';
 import { openDatabase } from '../server/src/db/database';
 import { migrate } from '../server/src/db/migrate';
+import { demoOperatorCredentials } from './demo/operator';
 import { seedDemo } from './demo/seedDemo';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeGateway } from './fakes/FakeGateway';
@@ -44,7 +46,15 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
   gateway.deliverTo(serverUrl);
   dueWork.start();
 
-  const simulator = await createSimulator({ clock, gateway, otpSender, mailer, runDueWork: () => dueWork.runNow() });
+  const backOffice = { url: serverUrl + BACK_OFFICE_PATH, credentials: await demoOperatorCredentials(services) };
+  const simulator = await createSimulator({
+    clock,
+    gateway,
+    otpSender,
+    mailer,
+    backOffice,
+    runDueWork: dueWork.runNow,
+  });
   // Whatever the simulator has acknowledged is saved, however the process then ends.
   simulator.addHook('onSend', () => memory.save());
   const simulatorUrl = await simulator.listen({ host: LOOPBACK, port: settings.simulatorPort });

@@ -5,6 +5,7 @@ import type { Services } from '../../server/src/services';
 import type { FakeGateway } from '../fakes/FakeGateway';
 import type { SavedMemory } from '../SavedMemory';
 import type { Demo } from './Demo';
+import { seedOperator } from './operator';
 import { seedPayments } from './payments';
 import { seedShop } from './shop';
 
@@ -12,6 +13,7 @@ const HISTORY_DAYS = 35;
 
 /** In order. A part that was interrupted runs again from its start, so it must add nothing twice. */
 const parts: Record<string, (demo: Demo) => Promise<void>> = {
+  operator: seedOperator,
   shop: seedShop,
   payments: seedPayments,
 };

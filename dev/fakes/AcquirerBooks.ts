@@ -24,6 +24,8 @@ const bookedOrderSchema = z.object({
   cancelled: z.boolean(),
   /** The RRN of the payment that settled it. */
   paidBy: z.string().nullable(),
+  /** The RRN of the latest payment that fell short. */
+  underpaidBy: z.string().optional(),
 });
 export type BookedOrder = z.infer<typeof bookedOrderSchema>;
 
@@ -68,14 +70,15 @@ export class AcquirerBooks {
     this.payments.set(payment.rrn, payment);
 
     const order = this.orders.get(payment.orderRef ?? '');
-    if (order?.paidBy === null && order.nmid === payment.nmid && payment.amount >= order.amount) {
-      this.orders.set(order.orderReference, { ...order, paidBy: payment.rrn });
-    }
+    if (order?.paidBy !== null || order.nmid !== payment.nmid) return;
+    const change = payment.amount >= order.amount ? { paidBy: payment.rrn } : { underpaidBy: payment.rrn };
+    this.orders.set(order.orderReference, { ...order, ...change });
   }
 
   paymentFor(orderReference: string): StandInNotice | undefined {
-    const rrn = this.orders.get(orderReference)?.paidBy;
-    return typeof rrn === 'string' ? this.payments.get(rrn) : undefined;
+    const order = this.orders.get(orderReference);
+    const rrn = order?.paidBy ?? order?.underpaidBy;
+    return rrn === undefined ? undefined : this.payments.get(rrn);
   }
 
   private latestOrders(): BookedOrder[] {

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Clock } from '../../server/src/ports/Clock';
 import type { Outcome } from '../../server/src/ports/Outcome';
 import {
@@ -11,14 +12,14 @@ import {
 } from '../../server/src/ports/PaymentGateway';
 import type { IncomingCall, Reply } from '../../server/src/ports/Webhook';
 import { AcquirerBooks, type BookedMerchant, type BookedOrder } from './AcquirerBooks';
-import { temporaryMemory, type Memory } from './Memory';
+import { temporaryMemory, type Collection, type Memory } from './Memory';
 import { OutcomePlan, type PlannedOutcome } from './OutcomePlan';
 import { randomDigits, randomNmid } from './randomIds';
 import { scanCode, type Scan } from './scanCode';
 import {
+  lenientNoticeSchema,
   readStandInNotice,
   signStandInNotice,
-  standInNoticeSchema,
   toPayment,
   type SignedNotice,
   type StandInNotice,
@@ -52,13 +53,14 @@ export class FakeGateway implements PaymentGateway {
   readonly books: AcquirerBooks;
   private readonly clock: Clock;
   private readonly plan: OutcomePlan<GatewayCall>;
+  private readonly switches: Collection<boolean>;
   private serverUrl: string | null = null;
-  private isDown = false;
 
   constructor({ clock, memory = temporaryMemory }: { clock: Clock; memory?: Memory }) {
     this.clock = clock;
     this.books = new AcquirerBooks(clock, memory);
     this.plan = new OutcomePlan(memory, 'acquirer');
+    this.switches = memory.collection('acquirer.switches', z.boolean());
   }
 
   createQr(request: QrRequest): Promise<Outcome<QrCode>> {
@@ -127,8 +129,8 @@ export class FakeGateway implements PaymentGateway {
   async sendNotice(notice: object): Promise<number> {
     if (this.serverUrl === null) throw new Error('Call deliverTo before sending a notice');
 
-    const payment = standInNoticeSchema.safeParse(notice);
-    if (payment.success) this.books.addPayment(payment.data);
+    const payment = lenientNoticeSchema.safeParse(notice).data;
+    if (payment) this.books.addPayment({ ...payment, paidAt: payment.paidAt ?? this.clock.now().toISOString() });
 
     const response = await fetch(`${this.serverUrl}${NOTICE_PATH}`, {
       method: 'POST',
@@ -150,15 +152,19 @@ export class FakeGateway implements PaymentGateway {
 
   /** Every call times out until `comeBack`. Payers can still pay. */
   goDown(): void {
-    this.isDown = true;
+    this.switches.set('down', true);
   }
 
   comeBack(): void {
-    this.isDown = false;
+    this.switches.set('down', false);
+  }
+
+  isDown(): boolean {
+    return this.switches.get('down') ?? false;
   }
 
   private answer<Value>(call: GatewayCall, work: () => Outcome<Value>): Promise<Outcome<Value>> {
-    return Promise.resolve(this.isDown ? { kind: 'unknown' } : this.plan.answer(call, work));
+    return Promise.resolve(this.isDown() ? { kind: 'unknown' } : this.plan.answer(call, work));
   }
 
   private openOrder(merchant: BookedMerchant, { orderReference, amount, expiresAt }: QrRequest): BookedOrder {

@@ -18,6 +18,13 @@ export const standInNoticeSchema = z.object({
 });
 export type StandInNotice = z.infer<typeof standInNoticeSchema>;
 
+/** A notice as it is read. A label that is unusable, or a missing time, must not cost the shop its money. */
+export const lenientNoticeSchema = standInNoticeSchema.extend({
+  orderRef: standInNoticeSchema.shape.orderRef.catch(null),
+  issuer: standInNoticeSchema.shape.issuer.catch(null),
+  paidAt: timeSchema.nullish(),
+});
+
 export type SignedNotice = { headers: Record<string, string>; body: string };
 
 // Making a key pair is slow, so all the fake acquirers in a process share one.
@@ -33,11 +40,11 @@ export function signStandInNotice(notice: object, sentAt: Date): SignedNotice {
 export function readStandInNotice(call: IncomingCall): Notice {
   if (!hasValidRsaSignature(publicKey, call)) return { kind: 'bad_signature' };
 
-  const notice = standInNoticeSchema.safeParse(readJson(call.body));
+  const notice = lenientNoticeSchema.safeParse(readJson(call.body));
   return notice.success ? { kind: 'payment', payment: toPayment(notice.data) } : { kind: 'malformed' };
 }
 
-export function toPayment(notice: StandInNotice): Payment {
+export function toPayment(notice: z.infer<typeof lenientNoticeSchema>): Payment {
   return {
     reference: notice.rrn,
     rrn: notice.rrn,
@@ -46,7 +53,7 @@ export function toPayment(notice: StandInNotice): Payment {
     orderReference: notice.orderRef ?? null,
     amount: notice.amount,
     issuer: notice.issuer ?? null,
-    paidAt: new Date(notice.paidAt),
+    paidAt: notice.paidAt ? new Date(notice.paidAt) : null,
   };
 }
 

@@ -1,3 +1,4 @@
+import type { OperatorCredentials } from '../demo/operator';
 import type { FakeClock } from '../fakes/FakeClock';
 import type { FakeGateway } from '../fakes/FakeGateway';
 import type { FakeMailer } from '../fakes/FakeMailer';
@@ -9,6 +10,8 @@ export type OutsideWorld = {
   gateway: FakeGateway;
   otpSender: FakeOtpSender;
   mailer: FakeMailer;
+  /** Where the operator signs in, and with what at this moment. */
+  backOffice: { url: string; credentials: () => OperatorCredentials };
   /** Runs the server's timed work now, without waiting for its timer. */
   runDueWork: () => Promise<void>;
 };

@@ -1,4 +1,4 @@
-import { phoneSchema, positiveRupiahSchema } from '@qris/core/api/fields';
+import { phoneSchema, positiveRupiahSchema, requiredTextSchema } from '@qris/core/api/fields';
 import { parseRupiah } from '@qris/core/rules/rupiah';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -13,6 +13,19 @@ const otpQuerySchema = z.object({ phone: phoneSchema });
 const clockSchema = z.object({ advanceMinutes: z.number().min(0).max(MAX_ADVANCE_MINUTES) });
 /** Any object: whether a notice is well formed is for the server to say. */
 const noticeSchema = z.looseObject({});
+const acquirerSchema = z.object({ down: z.boolean() });
+const applicationSchema = z.object({
+  name: requiredTextSchema(200),
+  city: requiredTextSchema(200),
+  postalCode: z
+    .string()
+    .regex(/^\d{5}$/)
+    .default('10110'),
+  mcc: z
+    .string()
+    .regex(/^\d{4}$/)
+    .default('5999'),
+});
 const paySchema = z.object({
   payload: z.string(),
   amount: z.preprocess(readTypedAmount, positiveRupiahSchema).optional(),
@@ -54,6 +67,16 @@ export function registerRoutes(simulator: FastifyInstance, world: OutsideWorld):
     setNextOutcome(world, body);
     return body;
   });
+
+  routes.post('/acquirer', { schema: { body: acquirerSchema } }, ({ body }) => {
+    if (body.down) world.gateway.goDown();
+    else world.gateway.comeBack();
+    return body;
+  });
+
+  routes.post('/merchants', { schema: { body: applicationSchema } }, ({ body }) => world.gateway.enrol(body));
+
+  routes.get('/operator', () => world.backOffice.credentials());
 
   routes.post('/clock', { schema: { body: clockSchema } }, async ({ body }) => {
     world.clock.advanceMinutes(body.advanceMinutes);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { parseQris } from '@qris/core/rules/qris';
 import { describe, expect } from 'vitest';
 import { test } from '../../test/support/simulatorTest';
 import { FakeGateway } from '../fakes/FakeGateway';
@@ -11,6 +12,16 @@ describe('POST /notices', () => {
     const repeat = await simulator.post('/notices', notice);
 
     expect(repeat.status).toBe(200);
+    expect(await shop.balance()).toBe(49_850);
+  });
+
+  test.for([
+    ['an overlong issuer', { issuer: 'B'.repeat(65) }],
+    ['an overlong order reference', { orderRef: '7'.repeat(65) }],
+    ['no time', { paidAt: undefined }],
+  ])('a notice with %s is still credited', async ([, oddity], { simulator, shop }) => {
+    await simulator.post('/notices', shop.notice({ amount: 50_000, ...oddity }));
+
     expect(await shop.balance()).toBe(49_850);
   });
 
@@ -117,6 +128,38 @@ describe('POST /pay', () => {
 
     await simulator.post('/clock', { advanceMinutes: 5 });
     expect(await shop.balance()).toBe(49_850);
+  });
+
+  test('an underpayment whose notice is lost is found by polling too', async ({ simulator, shop }) => {
+    const order = await shop.createOrder(25_000);
+    await simulator.post('/pay', { payload: order.payload, amount: 20_000, notify: false });
+
+    await simulator.post('/clock', { advanceMinutes: 5 });
+
+    expect(await shop.order(order.id)).toMatchObject({ status: 'open', payments: [{ gross: 20_000 }] });
+  });
+});
+
+describe('POST /acquirer', () => {
+  test("an expired code can't be confirmed unpaid until the acquirer is back", async ({ simulator, shop }) => {
+    const order = await shop.createOrder(25_000);
+
+    await simulator.post('/acquirer', { down: true });
+    await simulator.post('/clock', { advanceMinutes: 20 });
+    await simulator.post('/clock', { advanceMinutes: 20 });
+    expect((await shop.order(order.id)).confirmedUnpaid).toBe(false);
+
+    await simulator.post('/acquirer', { down: false });
+    await simulator.post('/clock', { advanceMinutes: 120 });
+    expect((await shop.order(order.id)).confirmedUnpaid).toBe(true);
+  });
+});
+
+describe('POST /merchants', () => {
+  test("the acquirer issues a static code in the shop's name", async ({ simulator }) => {
+    const { body } = await simulator.post('/merchants', { name: 'Kopi Pagi', city: 'Depok' });
+
+    expect(parseQris(body.staticQrPayload).code).toMatchObject({ kind: 'static', name: 'Kopi Pagi', nmid: body.nmid });
   });
 });
 

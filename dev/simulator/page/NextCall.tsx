@@ -29,7 +29,7 @@ export function NextCall({ world }: { world: OutsideWorld }): ReactElement {
         <Field label="A refusal's words (optional)" name="message" maxLength={MAX_REFUSAL_LENGTH} />
         <button>Set</button>
       </Form>
-      <LiveList id="next-outcomes" whenEmpty="Every call will work.">
+      <LiveList id="next-outcomes" whenEmpty="No failure is planned.">
         {failingCalls.map((call) => (
           <Row key={call} title={callLabels[call]} detail={outcomeLabels[nextOutcome(world, call)]}>
             <Form action="/next-outcome" fixed={{ call, outcome: 'succeed' }} done="The next call will work">
@@ -38,6 +38,26 @@ export function NextCall({ world }: { world: OutsideWorld }): ReactElement {
           </Row>
         ))}
       </LiveList>
+      <Outage isDown={world.gateway.isDown()} />
     </Section>
+  );
+}
+
+function Outage({ isDown }: { isDown: boolean }): ReactElement {
+  return (
+    <ul id="outage" data-live>
+      <Row
+        title={isDown ? 'The acquirer is down' : 'The acquirer is up'}
+        detail="While it is down, all its calls time out."
+      >
+        <Form
+          action="/acquirer"
+          fixed={{ down: !isDown }}
+          done={isDown ? 'The acquirer is back' : 'The acquirer is down'}
+        >
+          <button>{isDown ? 'Bring it back' : 'Take it down'}</button>
+        </Form>
+      </Row>
+    </ul>
   );
 }

@@ -4,8 +4,10 @@ import { renderToStaticMarkup } from 'react-dom/server';
 import type { OutsideWorld } from '../OutsideWorld';
 import { ClockControls } from './ClockControls';
 import { DynamicCodes } from './DynamicCodes';
+import { Enrolments } from './Enrolments';
 import { Inbox } from './Inbox';
 import { NextCall } from './NextCall';
+import { Operator } from './Operator';
 import { Payments } from './Payments';
 import { ScanOrPaste } from './ScanOrPaste';
 import { SignInCodes } from './SignInCodes';
@@ -49,9 +51,11 @@ function Page({ world }: { world: OutsideWorld }): ReactElement {
             <DynamicCodes books={books} />
             <Stickers books={books} />
             <ScanOrPaste />
+            <Enrolments books={books} />
             <Inbox mailer={world.mailer} />
           </div>
           <div>
+            <Operator backOffice={world.backOffice} />
             <ClockControls />
             <NextCall world={world} />
             <Payments books={books} />

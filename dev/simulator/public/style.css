@@ -104,6 +104,11 @@ li {
   border-bottom: 1px solid var(--line);
 }
 
+a {
+  color: var(--brand);
+  font-weight: 600;
+}
+
 .title {
   display: flex;
   align-items: center;
@@ -128,6 +133,14 @@ label {
   font-size: 32px;
   line-height: 40px;
   letter-spacing: 4px;
+  user-select: all;
+}
+
+dd {
+  font:
+    13px/18px ui-monospace,
+    monospace;
+  word-break: break-all;
   user-select: all;
 }
 
