@@ -43,7 +43,7 @@ export default defineConfig(
   },
   {
     files: ['{core,server,mobile}/src/**/*.{ts,tsx}'],
-    ignores: ['server/src/main.ts', '**/*.test.{ts,tsx}'],
+    ignores: ['server/src/{main,operator}.ts', '**/*.test.{ts,tsx}'],
     rules: {
       'no-restricted-properties': [
         'error',
