@@ -27,3 +27,9 @@ export async function type(label: string, text: string) {
 export function eventually(assertion: () => unknown) {
   return waitFor(assertion, OFTEN);
 }
+
+/** Presses the back arrow in the header of the screen on top. */
+export function goBack() {
+  const screens = screen.UNSAFE_root.findAll((element) => element.type === 'RNSScreen');
+  fireEvent(screens.at(-1), 'headerBackButtonClicked');
+}

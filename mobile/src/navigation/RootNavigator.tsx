@@ -1,9 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
-import { NotRegisteredScreen } from '../features/signIn/NotRegisteredScreen';
 import { useAppSelector } from '../store/store';
 import { useNavigationTheme } from './navigationLook';
+import { OnboardingNavigator } from './OnboardingNavigator';
 import { ShopNavigator } from './ShopNavigator';
 import { SignInNavigator } from './SignInNavigator';
 
@@ -15,7 +15,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={theme}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       {session === null && <SignInNavigator />}
-      {session !== null && (session.member === null ? <NotRegisteredScreen /> : <ShopNavigator />)}
+      {session !== null && (session.member === null ? <OnboardingNavigator /> : <ShopNavigator />)}
     </NavigationContainer>
   );
 }

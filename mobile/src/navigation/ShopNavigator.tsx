@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShopStream } from '../features/alerts/useShopStream';
+import { CorrectionScreen } from '../features/onboarding/CorrectionScreen';
 import { ChangePinScreen } from '../features/pin/ChangePinScreen';
 import { ResetPinScreen } from '../features/pin/ResetPinScreen';
 import { SetPinScreen } from '../features/pin/SetPinScreen';
+import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { DynamicQrScreen } from '../features/qr/DynamicQrScreen';
 import { QrOrderScreen } from '../features/qr/QrOrderScreen';
 import { ReceiptScreen } from '../features/receipt/ReceiptScreen';
@@ -29,6 +31,8 @@ export function ShopNavigator(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />
       {role === 'owner' && (
         <Stack.Group>
+          <Stack.Screen name="Correction" component={CorrectionScreen} options={{ title: t('onboarding.correct') }} />
+          <Stack.Screen name="Profile" component={ProfileScreen} options={{ title: t('profile.title') }} />
           <Stack.Screen name="Staff" component={StaffScreen} options={{ title: t('staff.title') }} />
           <Stack.Screen name="InviteCashier" component={InviteCashierScreen} options={{ title: t('staff.invite') }} />
           <Stack.Screen name="SetPin" component={SetPinScreen} options={{ title: t('pin.set') }} />

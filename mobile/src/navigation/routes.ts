@@ -9,11 +9,14 @@ export type TabParams = {
 export type StackParams = {
   SignIn: undefined;
   SignInCode: { phone: string; resendAt: string };
+  Onboarding: undefined;
+  Correction: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   DynamicQr: { amount: number; note: string } | undefined;
   QrOrder: { orderId: string };
   Receipt: { transactionId: string };
   Settings: undefined;
+  Profile: undefined;
   Staff: undefined;
   InviteCashier: undefined;
   SetPin: undefined;

@@ -1,4 +1,4 @@
-import { signInSchema, type SignIn } from '@qris/core/api/auth';
+import { signInSchema, type Account, type SignIn } from '@qris/core/api/auth';
 import { storedStreamCursor } from '../api/streamCursor';
 import type { Keychain } from '../device/Device';
 import { writeValue } from '../offline/storedValues';
@@ -23,6 +23,19 @@ export function startSession(session: SignIn): AppThunk {
     await writeValue(device.database, storedStreamCursor, null);
     await device.keychain.write(KEYCHAIN_KEY, JSON.stringify(session));
     dispatch(sessionSaved(session));
+  };
+}
+
+/** Carries the present session into the shop that its number has just registered or joined. */
+export function updateAccount(account: Account): AppThunk {
+  return async (dispatch, getState, { device }) => {
+    const session = getState().session.current;
+    if (session?.uid !== account.uid) {
+      return;
+    }
+    const updated = { ...session, ...account };
+    dispatch(sessionSaved(updated));
+    await device.keychain.write(KEYCHAIN_KEY, JSON.stringify(updated));
   };
 }
 

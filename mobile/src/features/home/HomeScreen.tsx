@@ -7,12 +7,12 @@ import { LastUpdated } from '../../api/LastUpdated';
 import { useHome } from '../../api/useHome';
 import { useMerchant } from '../../api/useMerchant';
 import { NoteStatusBar } from '../../navigation/NoteStatusBar';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { useSinglePress } from '../../ui/useSinglePress';
+import { ShopStatusBanner } from '../onboarding/ShopStatusBanner';
 import { Balance } from './Balance';
 import { HomeHead } from './HomeHead';
 import { LatestTransactions } from './LatestTransactions';
@@ -24,8 +24,7 @@ export function HomeScreen(): ReactElement {
   const merchant = useMerchant();
   const home = useHome();
   const refresh = useSinglePress(() => Promise.all([merchant.refetch(), home.refetch()]));
-  const status = merchant.data?.status;
-  const isActive = status === 'active';
+  const isActive = merchant.data?.status === 'active';
 
   return (
     <>
@@ -42,7 +41,7 @@ export function HomeScreen(): ReactElement {
       >
         {home.data?.balance !== undefined && <Balance value={home.data.balance} />}
         {home.data && <LastUpdated query={home} />}
-        {status !== undefined && !isActive && <Banner tone="waiting" message={t(`home.status.${status}`)} />}
+        {merchant.data && <ShopStatusBanner merchant={merchant.data} />}
         {isActive && <Shortcuts />}
         {home.data && <LatestTransactions transactions={home.data.latest} />}
         {home.isPending && <LoadingState />}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Store from 'lucide-react-native/icons/store';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,12 @@ export function ShopRows(): ReactElement {
   const navigation = useNavigation();
   return (
     <Section title={t('settings.shop')}>
+      <LinkRow
+        icon={Store}
+        title={t('profile.title')}
+        subtitle={t('profile.summary')}
+        onPress={() => navigation.navigate('Profile')}
+      />
       <LinkRow
         icon={UsersRound}
         title={t('staff.title')}

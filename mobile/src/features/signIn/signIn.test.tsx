@@ -132,11 +132,8 @@ test('a code that could not be sent is reported', async () => {
   expect(await see("The code couldn't be sent. Try again.")).toBeVisible();
 });
 
-test('a number with no shop is told so, and can sign out', async () => {
+test('a number with no shop is led to Onboarding', async () => {
   await signIn('081234567890');
-  await see("This number isn't registered");
 
-  await press('Sign out');
-
-  expect(await see('Send code')).toBeVisible();
+  expect(await see('Submit for review')).toBeVisible();
 });

@@ -16,8 +16,6 @@ const en = {
   unreachable: "Can't sign in now, try again",
   locked_one: 'Too many wrong codes. Try again in {{count}} minute.',
   locked_other: 'Too many wrong codes. Try again in {{count}} minutes.',
-  notRegistered: "This number isn't registered",
-  noShop: "{{phone}} doesn't belong to a shop. Sign out to try another number.",
 };
 
 const id: typeof en = {
@@ -38,8 +36,6 @@ const id: typeof en = {
   unreachable: 'Belum bisa masuk, coba lagi',
   locked_one: 'Terlalu banyak kode salah. Coba lagi dalam {{count}} menit.',
   locked_other: 'Terlalu banyak kode salah. Coba lagi dalam {{count}} menit.',
-  notRegistered: 'Nomor ini belum terdaftar',
-  noShop: '{{phone}} belum terhubung dengan usaha mana pun. Keluar untuk mencoba nomor lain.',
 };
 
 export const signIn = { en, id };

@@ -1,0 +1,41 @@
+import type { RefusalCode } from '@qris/core/api/refusals';
+import { useFormik, type FormikContextType, type FormikHelpers, type FormikValues } from 'formik';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { validateWith } from '../ui/validateWith';
+import { isRefusal } from './errors';
+import { errorText } from './errorText';
+import { useAttempt } from './useAttempt';
+
+export type Form<Values> = { form: FormikContextType<Values>; failure: string | null };
+
+/** A refusal that one field is to blame for, and so is shown beside it. */
+export type FieldRefusal = { code: RefusalCode; field: string };
+
+/** A Formik form that is checked against a schema and then sent. If sending fails, what was typed stays. */
+export function useForm<Values extends FormikValues>(
+  schema: z.ZodType,
+  initialValues: Values,
+  send: (values: Values) => Promise<void>,
+  fieldRefusals: FieldRefusal[] = [],
+): Form<Values> {
+  const { t } = useTranslation();
+  const { attempt, failure } = useAttempt();
+
+  async function sendOrBlameField(values: Values, { setFieldError }: FormikHelpers<Values>): Promise<void> {
+    try {
+      await send(values);
+    } catch (error) {
+      const blamed = fieldRefusals.find(({ code }) => isRefusal(error, code));
+      if (blamed === undefined) throw error;
+      setFieldError(blamed.field, errorText(t, error));
+    }
+  }
+
+  const form = useFormik<Values>({
+    initialValues,
+    validate: validateWith(schema),
+    onSubmit: (values, helpers) => attempt(() => sendOrBlameField(values, helpers)),
+  });
+  return { form, failure };
+}
