@@ -2,6 +2,7 @@ import { hkdfSync } from 'node:crypto';
 
 type KeyPurpose =
   | 'sign-in codes'
+  | 'pins'
   | 'identity numbers'
   | 'operator passwords'
   | 'operator codes'

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { isEasyPin } from '../rules/pin';
 import { codeSchema } from './auth';
-import { problem, requiredTextSchema, timeSchema } from './fields';
+import { problem, timeSchema } from './fields';
+import { idNumberSchema } from './onboarding';
 import type { Route } from './route';
 
 export const PIN_LENGTH = 6;
@@ -18,7 +19,7 @@ const pinStateSchema = z.object({
 });
 export type PinState = z.infer<typeof pinStateSchema>;
 
-export const pinResetSchema = z.object({ code: codeSchema, idNumber: requiredTextSchema(40), pin: newPinSchema });
+export const pinResetSchema = z.object({ code: codeSchema, idNumber: idNumberSchema, pin: newPinSchema });
 export type PinReset = z.infer<typeof pinResetSchema>;
 
 export const getPinStateRoute = {

@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import { createClient } from '../../../test/support/client';
 import { test } from '../../../test/support/serverTest';
 import { atSignIn } from '../../../test/support/signIn';
+import { startSession } from './sessions';
 
 const MINUTES_A_DAY = 24 * 60;
 
@@ -70,4 +71,14 @@ test('an ended session is forgotten, and a live one kept', async ({ world }) => 
   await world.advanceMinutes(29 * MINUTES_A_DAY);
 
   expect(await world.db.selectFrom('sessions').select('uid').execute()).toEqual([{ uid }]);
+});
+
+test("signing out on other phones ends this number's other sessions, and no more", async ({ world, shop }) => {
+  const otherPhone = createClient(world.url, await startSession(world.db, shop.owner.uid, world.clock.now()));
+  const cashier = await shop.addCashier();
+
+  await shop.owner.post('/auth/sign-out-others');
+
+  const replies = await Promise.all([otherPhone, shop.owner, cashier].map((client) => client.get('/auth/account')));
+  expect(replies.map((reply) => reply.status)).toEqual([401, 200, 200]);
 });

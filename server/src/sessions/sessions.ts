@@ -1,7 +1,7 @@
 import type { Role } from '@qris/core/api/auth';
 import dayjs from 'dayjs';
 import { randomUUID } from 'node:crypto';
-import type { Database } from '../db/database';
+import type { Commit, Database } from '../db/database';
 import { wakeStreams } from '../events/wakeStreams';
 import type { Services } from '../services';
 import { hashToken, newToken } from './tokens';
@@ -50,6 +50,11 @@ export async function endSession(db: Database, session: Session): Promise<void> 
     await commit.deleteFrom('sessions').where('id', '=', session.id).execute();
     if (session.member) await wakeStreams(commit, session.member.merchantId);
   });
+}
+
+export async function endOtherSessions(commit: Commit, session: Session): Promise<void> {
+  await commit.deleteFrom('sessions').where('uid', '=', session.uid).where('id', '<>', session.id).execute();
+  if (session.member) await wakeStreams(commit, session.member.merchantId);
 }
 
 /** A session that hasn't been used since this time has ended. */

@@ -5,6 +5,8 @@ import { signInCodes } from './004-sign-in-codes';
 import { mail } from './005-mail';
 import { operators } from './006-operators';
 import { onboarding } from './007-onboarding';
+import { staff } from './008-staff';
+import { pins } from './009-pins';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -15,4 +17,6 @@ export const migrations: Record<string, string> = {
   '005-mail': mail,
   '006-operators': operators,
   '007-onboarding': onboarding,
+  '008-staff': staff,
+  '009-pins': pins,
 };

@@ -1,8 +1,10 @@
+import type { InvitationRow } from './invitations';
 import type { DailyTotalsTable, EventsTable, TransactionsTable, TransfersTable } from './ledger';
 import type { AuditLogTable, OperatorAttemptsTable, OperatorRow, OperatorSessionsTable } from './operators';
 import type { OutgoingMailTable } from './mail';
 import type { CasesTable, PaymentsTable, QrOrdersTable } from './payments';
 import type { MembersTable, MerchantsTable, PartnerProgramsTable, SessionsTable, UsersTable } from './people';
+import type { PinsTable } from './pins';
 import type { SignInCodesTable } from './signInCodes';
 
 /** Names are snake_case in SQL and camelCase here. */
@@ -29,4 +31,6 @@ export type Tables = {
   operatorSessions: OperatorSessionsTable;
   operatorAttempts: OperatorAttemptsTable;
   auditLog: AuditLogTable;
+  invitations: InvitationRow;
+  pins: PinsTable;
 };

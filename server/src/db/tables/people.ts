@@ -37,6 +37,14 @@ export type MerchantRow = Selectable<MerchantsTable>;
 
 export type PartnerProgramsTable = { code: string; name: string; createdAt: Date };
 
-export type MembersTable = { merchantId: string; uid: string; role: Role; active: boolean; createdAt: Date };
+export type MembersTable = {
+  merchantId: string;
+  uid: string;
+  role: Role;
+  /** What the shop calls a cashier. Empty for the owner. */
+  name: Generated<string>;
+  active: boolean;
+  createdAt: Date;
+};
 
 export type SessionsTable = { id: string; uid: string; tokenHash: Buffer; lastUsedAt: Date; createdAt: Date };

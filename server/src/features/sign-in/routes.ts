@@ -1,8 +1,14 @@
-import { getAccountRoute, requestCodeRoute, signOutRoute, verifyCodeRoute } from '@qris/core/api/auth';
+import {
+  getAccountRoute,
+  requestCodeRoute,
+  signOutOthersRoute,
+  signOutRoute,
+  verifyCodeRoute,
+} from '@qris/core/api/auth';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { sessionOf } from '../../sessions/access';
-import { endSession } from '../../sessions/sessions';
+import { endOtherSessions, endSession } from '../../sessions/sessions';
 import { toAccount } from './account';
 import { sendCode } from './sendCode';
 import { signIn } from './signIn';
@@ -22,6 +28,13 @@ export function addSignInRoutes(api: Api, services: Services): void {
     ...signOutRoute,
     async handler(request) {
       await endSession(services.db, sessionOf(request));
+      return {};
+    },
+  });
+  api.route({
+    ...signOutOthersRoute,
+    async handler(request) {
+      await services.db.transaction().execute((commit) => endOtherSessions(commit, sessionOf(request)));
       return {};
     },
   });

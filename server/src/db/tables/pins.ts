@@ -1,0 +1,14 @@
+import type { Generated, Selectable } from 'kysely';
+
+export type PinsTable = {
+  merchantId: string;
+  hash: string;
+  /** Wrong PINs in a row, at any prompt. */
+  failureCount: Generated<number>;
+  lockedUntil: Date | null;
+  /** Wrong ID numbers in a row, when resetting. */
+  resetFailureCount: Generated<number>;
+  resetLockedUntil: Date | null;
+  moneyHeldUntil: Date | null;
+};
+export type PinRow = Selectable<PinsTable>;

@@ -1,0 +1,20 @@
+import { changePinRoute, getPinStateRoute, resetPinRoute, setPinRoute } from '@qris/core/api/pin';
+import type { Api } from '../../http/api';
+import type { Services } from '../../services';
+import { memberOf, sessionOf } from '../../sessions/access';
+import { getPinState } from './pins';
+import { resetPin } from './resetPin';
+import { changePin, setFirstPin } from './setPin';
+
+export function addPinRoutes(api: Api, services: Services): void {
+  api.route({ ...getPinStateRoute, handler: (request) => getPinState(services, memberOf(request).merchantId) });
+  api.route({ ...setPinRoute, handler: (request) => setFirstPin(services, memberOf(request), request.body.pin) });
+  api.route({
+    ...changePinRoute,
+    handler: (request) => changePin(services, memberOf(request), request.body.currentPin, request.body.pin),
+  });
+  api.route({
+    ...resetPinRoute,
+    handler: (request) => resetPin(services, sessionOf(request), memberOf(request), request.body),
+  });
+}
