@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../session/useSession';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { DiscardGuard } from '../../ui/DiscardGuard';
 import { FormField } from '../../ui/FormField';
 import { Screen } from '../../ui/Screen';
 import { ResendCode } from '../signIn/ResendCode';
@@ -50,6 +51,7 @@ export function ResetPinForm({ pin }: { pin: string }): ReactElement {
           </>
         )}
       </Screen>
+      <DiscardGuard hasChanges={form.dirty && !form.isSubmitting} />
     </FormikProvider>
   );
 }
