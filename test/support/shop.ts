@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { FakeGateway } from '../../dev/fakes/FakeGateway';
 import { randomDigits } from '../../dev/fakes/randomIds';
 import type { MerchantRow } from '../../server/src/db/tables/people';
+import { encryptNumber } from '../../server/src/features/merchant/identity';
 import type { Services } from '../../server/src/services';
 import { startSession } from '../../server/src/sessions/sessions';
 import { createClient, succeeding } from './client';
 
-type Surroundings = Pick<Services, 'db' | 'clock'> & { url: string; gateway: FakeGateway };
+type Surroundings = Pick<Services, 'db' | 'clock' | 'settings'> & { url: string; gateway: FakeGateway };
 
 /** A signed-in number that belongs to no shop, with `get`, `post`, `put` and `delete`. */
 export async function signInNewUser({ db, clock, url }: Surroundings) {
@@ -27,7 +28,9 @@ export async function openShop(surroundings: Surroundings, { balance = 0, ...col
   const { businessName = 'Warung Sederhana', city = 'Bandung', category = '5812', rateBasisPoints = 30 } = columns;
   const application = { name: businessName, city, postalCode: '40115', mcc: category, nmid: columns.nmid ?? undefined };
   const enrolment = gateway.enrol(application);
-  const profile = { id, ownerUid: owner.uid, businessName, city, category, createdAt: clock.now() };
+  const idNumber = '3273014501900001';
+  const encryptedIdNumber = encryptNumber(surroundings.settings.secret, id, idNumber);
+  const profile = { id, encryptedIdNumber, ownerUid: owner.uid, businessName, city, category, createdAt: clock.now() };
 
   async function join(uid: string, role: 'owner' | 'cashier') {
     await db
@@ -45,6 +48,7 @@ export async function openShop(surroundings: Surroundings, { balance = 0, ...col
   const shop = {
     id,
     businessName,
+    idNumber,
     ...enrolment,
     owner,
     notice,

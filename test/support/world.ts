@@ -41,7 +41,7 @@ export async function startWorld() {
 
   const { url, server, services } = await startServer();
   const { db } = services;
-  const surroundings = { ...fakes, db, url };
+  const surroundings = { ...fakes, db, url, settings };
   fakes.gateway.deliverTo(url);
 
   return {

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
+import { NetworkError } from '../../api/errors';
 import type { StackParams } from '../../navigation/routes';
 import { useFinish } from '../../navigation/useFinish';
 import { Screen } from '../../ui/Screen';
@@ -14,9 +15,16 @@ export function ChangePinScreen({ navigation }: NativeStackScreenProps<StackPara
   const api = useApi();
   const finish = useFinish();
   const [newPin, setNewPin] = useState<string | null>(null);
+  const [mayHaveChanged, setMayHaveChanged] = useState(false);
 
   async function change(currentPin: string, pin: string): Promise<void> {
-    await api.call(changePinRoute, { body: { currentPin, pin } });
+    try {
+      await api.call(changePinRoute, { body: { currentPin, pin } });
+    } catch (error) {
+      // Unwarned, an owner whose reply was lost would repeat the old PIN until it locked.
+      if (error instanceof NetworkError) setMayHaveChanged(true);
+      throw error;
+    }
     setNewPin(null);
     finish(t('pin.wasChanged'));
   }
@@ -26,7 +34,7 @@ export function ChangePinScreen({ navigation }: NativeStackScreenProps<StackPara
       <NewPinEntry message={t('pin.changeMessage')} onChosen={setNewPin} />
       {newPin !== null && (
         <PinPrompt
-          message={t('pin.confirmChange')}
+          message={t(mayHaveChanged ? 'pin.mayHaveChanged' : 'pin.confirmChange')}
           onPin={(currentPin) => change(currentPin, newPin)}
           onForgot={() => navigation.replace('ResetPin')}
           onClose={() => setNewPin(null)}

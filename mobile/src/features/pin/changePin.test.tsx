@@ -1,3 +1,4 @@
+import { lockPin } from '../../../../test/support/pin';
 import { advanceMinutes, openApp, phone, shop, world } from '../../../test/app';
 import { chooseNewPin, enterPin } from '../../../test/pin';
 import { eventually, press, see } from '../../../test/user';
@@ -13,9 +14,7 @@ async function beginChange() {
 
 async function lockOnAnotherPhone() {
   world.clock.setTo(new Date('2025-03-14T10:00:01+07:00'));
-  for (const currentPin of ['000001', '000002', '000003']) {
-    await shop.owner.put('/pin', { currentPin, pin: '246813' });
-  }
+  await lockPin(shop);
 }
 
 beforeEach(() => shop.owner.post('/pin', { pin: '135790' }));
@@ -65,4 +64,16 @@ test('"Forgot PIN?" in the prompt leads to a reset', async () => {
   await press('Forgot PIN?');
 
   expect(await see(/owner's ID number and a code/)).toBeVisible();
+});
+
+test('after a lost reply, the prompt warns that the new PIN may already be the one', async () => {
+  await beginChange();
+  phone.network.loseReplies();
+  await enterPin(CURRENT_PIN, '135790');
+  await see("You're offline");
+  phone.network.turnOn();
+
+  await enterPin(/may have been changed/, '246813');
+
+  await eventually(() => expect(phone.toasts).toEqual(['PIN changed']));
 });
