@@ -1,0 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import { succeeding } from '../support/client';
+import { PIN } from '../support/pin';
+import type { Shop } from '../support/shop';
+import type { World } from '../support/world';
+
+/** Gives a shop one of everything that a shop can have. A new feature adds its own. */
+export async function furnishShop(world: World, shop: Shop) {
+  const create = (path: string, fields: object) => succeeding(shop.owner.post(path, { id: randomUUID(), ...fields }));
+
+  await create('/pin', { pin: PIN });
+  await shop.addCashier();
+  await create('/staff/invitations', { name: 'Kasir Pagi', phone: '081234567890' });
+
+  await shop.createOrder(25_000);
+  await world.gateway.pay(await shop.createOrder(1_000_000));
+}
