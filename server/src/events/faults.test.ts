@@ -19,6 +19,15 @@ async function addHeavyPages(world: World, shop: Shop, pageCount: number) {
   await withMerchantLock(world.db, shop.id, (commit) => insertEvents(events).execute(commit));
 }
 
+async function startServerListeningThroughRelay(world: World) {
+  const relay = await startDatabaseRelay(world.services.settings.databaseUrl);
+  onTestFinished(relay.stop);
+  world.services.settings.databaseUrl = relay.url;
+  const other = await world.startServer();
+  await expect.poll(relay.answers).toContain('LISTEN');
+  return { relay, other };
+}
+
 test('a payment made while the listening connection is cut still arrives', async ({ world, shop }) => {
   const stream = await openStream(world.url, shop.owner.token);
   const cutListener = sql`
@@ -42,11 +51,7 @@ test("a socket is dropped when its events can't be read, so that the phone knows
 });
 
 test('a payment made while the listening connection is silently dead still arrives', async ({ world, shop }) => {
-  const relay = await startDatabaseRelay(world.services.settings.databaseUrl);
-  onTestFinished(relay.stop);
-  world.services.settings.databaseUrl = relay.url;
-  const other = await world.startServer();
-  await expect.poll(relay.answers).toContain('LISTEN');
+  const { relay, other } = await startServerListeningThroughRelay(world);
   const stream = await openStream(other.url, shop.owner.token);
   relay.silenceOpenConnections();
 
@@ -54,6 +59,15 @@ test('a payment made while the listening connection is silently dead still arriv
 
   // The wait ends before the first heartbeat, which would deliver the payment too.
   await expect.poll(stream.payments, { timeout: 12_000 }).toMatchObject([{ gross: 50_000 }]);
+});
+
+test('a server shuts down although its listening connection is silently dead', async ({ world }) => {
+  const { relay, other } = await startServerListeningThroughRelay(world);
+  relay.silenceOpenConnections();
+
+  await other.server.http.close();
+
+  expect(other.server.http.server.listening).toBe(false);
 });
 
 test('a socket that never reads holds one page in memory, while another gets all 20', async ({ world, shop }) => {

@@ -45,6 +45,8 @@ async function listenUntilLost(databaseUrl: string, feed: Feed, stopped: AbortSi
       await client.query('select 1');
     }
   } finally {
-    await client.end();
+    const ended = client.end();
+    client.connection.stream.destroy(); // On a dead connection, the goodbye would wait for ever for its answer.
+    await ended;
   }
 }

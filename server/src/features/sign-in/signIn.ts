@@ -18,7 +18,7 @@ export async function signIn(services: Services, phone: string, code: string): P
   return { ...toAccount(session), token };
 }
 
-async function findOrCreateUser(db: Database, phone: string, now: Date): Promise<string> {
+export async function findOrCreateUser(db: Database, phone: string, now: Date): Promise<string> {
   const user = await db
     .insertInto('users')
     .values({ id: randomUUID(), phone, createdAt: now })
