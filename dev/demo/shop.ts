@@ -1,42 +1,37 @@
-import { randomUUID } from 'node:crypto';
 import { phoneSchema } from '@qris/core/api/fields';
-import { DEMO_CASHIER_PHONE, DEMO_NMID, DEMO_OWNER_PHONE, type Demo } from './Demo';
+import { approveMerchant } from '../../server/src/features/merchant/review';
+import { submitApplication } from '../../server/src/features/onboarding/submitApplication';
+import { findOrCreateUser } from '../../server/src/features/sign-in/signIn';
+import { DEMO_CASHIER_PHONE, DEMO_ID_NUMBER, DEMO_MERCHANT_ID, DEMO_NMID, DEMO_OWNER_PHONE, type Demo } from './Demo';
 
-const SHOP = { name: 'Warung Sedap Rasa', city: 'Bandung', postalCode: '40115', mcc: '5812', nmid: DEMO_NMID };
+const APPLICATION = {
+  id: DEMO_MERCHANT_ID,
+  businessName: 'Warung Sedap Rasa',
+  category: '5812',
+  city: 'Bandung',
+  postalCode: '40115',
+  ownerName: 'Pemilik Demo',
+  idNumber: DEMO_ID_NUMBER,
+  consent: true,
+};
+const FLAT_RATE = { basisPoints: 30, freeUpTo: 0 };
 
-/** An active shop with a flat rate of 0.3%, its owner and a cashier. */
-export async function seedShop({ services, gateway, openedAt: createdAt }: Demo): Promise<void> {
-  const enrolment = gateway.enrol(SHOP);
-  const owner = { id: randomUUID(), phone: phoneSchema.parse(DEMO_OWNER_PHONE), createdAt };
-  const cashier = { id: randomUUID(), phone: phoneSchema.parse(DEMO_CASHIER_PHONE), createdAt };
-  const merchantId = randomUUID();
+/** A shop that applied and was approved at a flat 0.3%, its owner and a cashier. */
+export async function seedShop({ services, gateway, openedAt }: Demo): Promise<void> {
+  const { db } = services;
+  const ownerUid = await findOrCreateUser(db, phoneSchema.parse(DEMO_OWNER_PHONE), openedAt);
+  const shop = await submitApplication({ ...services, clock: { now: () => openedAt } }, ownerUid, APPLICATION);
 
-  await services.db.transaction().execute(async (commit) => {
-    const existing = await commit.selectFrom('merchants').select('id').where('nmid', '=', DEMO_NMID).executeTakeFirst();
-    if (existing !== undefined) return;
+  const { businessName: name, city, postalCode, category: mcc } = APPLICATION;
+  const enrolment = gateway.enrol({ name, city, postalCode, mcc, nmid: DEMO_NMID });
+  if (shop.status === 'pending_review') {
+    await db.transaction().execute((commit) => approveMerchant(commit, shop.id, { ...enrolment, rate: FLAT_RATE }));
+  }
 
-    await commit.insertInto('users').values([owner, cashier]).execute();
-    await commit
-      .insertInto('merchants')
-      .values({
-        id: merchantId,
-        ownerUid: owner.id,
-        businessName: SHOP.name,
-        category: SHOP.mcc,
-        city: SHOP.city,
-        status: 'active',
-        ...enrolment,
-        rateBasisPoints: 30,
-        rateFreeUpTo: 0,
-        createdAt,
-      })
-      .execute();
-    await commit
-      .insertInto('members')
-      .values([
-        { merchantId, uid: owner.id, role: 'owner', active: true, createdAt },
-        { merchantId, uid: cashier.id, role: 'cashier', active: true, createdAt },
-      ])
-      .execute();
-  });
+  const cashierUid = await findOrCreateUser(db, phoneSchema.parse(DEMO_CASHIER_PHONE), openedAt);
+  await db
+    .insertInto('members')
+    .values({ merchantId: shop.id, uid: cashierUid, role: 'cashier', active: true, createdAt: openedAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
