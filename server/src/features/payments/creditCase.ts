@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Commit } from '../../db/database';
+import type { CaseRow } from '../../db/tables/payments';
 import { postTransactions } from '../../ledger/postTransactions';
 import type { Payment } from '../../ports/PaymentGateway';
 import { creditFor } from './creditFor';
@@ -7,14 +8,14 @@ import type { Payee } from './findPayee';
 import { settleOrder } from './settleOrder';
 
 /** An operator's decision that a case's payment is this merchant's. The commit must hold that merchant's lock. */
-export type CaseCredit = { caseId: string; arrivedAt: Date; payee: Payee; now: Date };
+type CaseCredit = { theCase: CaseRow; payee: Payee; now: Date };
 
 /** Credits a payment whose reference was taken when it became a case. */
 export async function creditHeldPayment(commit: Commit, payment: Payment, credit: CaseCredit): Promise<void> {
   const transactionId = randomUUID();
   await commit
     .updateTable('payments')
-    .set({ transactionId, caseId: credit.caseId })
+    .set({ transactionId, caseId: credit.theCase.id })
     .where('reference', '=', payment.reference)
     .where('transactionId', 'is', null)
     .returning('reference')
@@ -26,7 +27,7 @@ export async function creditHeldPayment(commit: Commit, payment: Payment, credit
 export async function creditNewPayment(commit: Commit, payment: Payment, credit: CaseCredit): Promise<boolean> {
   const transactionId = randomUUID();
   const { reference, amount, paidAt } = payment;
-  const { caseId, arrivedAt, payee } = credit;
+  const { theCase, payee } = credit;
   const taken = await commit
     .insertInto('payments')
     .values({
@@ -36,8 +37,8 @@ export async function creditNewPayment(commit: Commit, payment: Payment, credit:
       amount,
       paidAt,
       transactionId,
-      caseId,
-      receivedAt: arrivedAt,
+      caseId: theCase.id,
+      receivedAt: theCase.createdAt,
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning('reference')
@@ -48,9 +49,15 @@ export async function creditNewPayment(commit: Commit, payment: Payment, credit:
   return true;
 }
 
+/** Credits a second payment that came under a taken reference. The case's id tells the two apart. */
+export async function creditReusedReference(commit: Commit, payment: Payment, credit: CaseCredit): Promise<void> {
+  const reference = `${payment.reference} ${credit.theCase.id}`;
+  await creditNewPayment(commit, { ...payment, reference, rrn: payment.rrn ?? payment.reference }, credit);
+}
+
 /** The payment settles its order only if that is the payee's own. Otherwise it counts as paid to the sticker. */
 async function book(commit: Commit, payment: Payment, credit: CaseCredit, transactionId: string): Promise<void> {
-  const { payee, arrivedAt, now } = credit;
+  const { theCase, payee, now } = credit;
   const order = await commit
     .selectFrom('qrOrders')
     .select('id')
@@ -58,7 +65,7 @@ async function book(commit: Commit, payment: Payment, credit: CaseCredit, transa
     .where('merchantId', '=', payee.id)
     .executeTakeFirst();
 
-  const toSticker = creditFor(payment, payee, transactionId, arrivedAt);
+  const toSticker = creditFor(payment, payee, transactionId, theCase.createdAt);
   const transaction = order ? await settleOrder(commit, order.id, toSticker, now) : toSticker;
   await postTransactions(commit, [transaction], now);
 }

@@ -1,0 +1,55 @@
+import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
+import type { ReactElement, ReactNode } from 'react';
+import type { CaseRow } from '../../db/tables/payments';
+import { TextArea } from '../../web/fields';
+import { Chip, Facts, Section } from '../../web/parts';
+import { Form } from '../Form';
+import { Layout } from '../Layout';
+import type { Remedy } from './CaseGuide';
+import { casePath } from './cases';
+import { caseGuides } from './kinds';
+
+type Props = { theCase: CaseRow; evidence: Record<string, ReactNode> };
+
+export function CasePage({ theCase, evidence }: Props): ReactElement {
+  const { id, createdAt, closedAt, closedBy, outcome, reason } = theCase;
+  const { title, advice, remedy } = caseGuides[theCase.kind];
+  return (
+    <Layout title={title} beside={closedAt ? <Chip tone="neutral">Closed</Chip> : <Chip tone="waiting">Open</Chip>}>
+      <div className="columns">
+        <Section title="What happened" hint={advice}>
+          <Facts facts={{ ...evidence, 'Case opened': formatDayAndTime(createdAt, 'en') }} />
+        </Section>
+        {closedAt ? (
+          <Section title="Decision">
+            <Facts facts={{ Outcome: outcome, Reason: reason, By: closedBy, When: formatDayAndTime(closedAt, 'en') }} />
+          </Section>
+        ) : (
+          <Decide id={id} remedy={remedy} />
+        )}
+      </div>
+    </Layout>
+  );
+}
+
+function Decide({ id, remedy }: { id: string; remedy: Remedy | null }): ReactElement {
+  return (
+    <div className="stack">
+      {remedy && (
+        <Section title={remedy.title} hint={remedy.hint}>
+          <Form action={`${casePath(id)}/remedy`}>
+            {remedy.fields}
+            <TextArea label="Reason" name="reason" rows={2} required />
+            <button className="main">{remedy.button}</button>
+          </Form>
+        </Section>
+      )}
+      <Section title="Close the case" hint="No money moves, and the case can't be reopened.">
+        <Form action={`${casePath(id)}/close`}>
+          <TextArea label="Reason for closing" name="reason" rows={2} required />
+          <button>Close the case</button>
+        </Form>
+      </Section>
+    </div>
+  );
+}
