@@ -3,8 +3,11 @@ import { Refusal } from '../Refusal';
 import type { Services } from '../services';
 import { servePages } from '../web/servePages';
 import { forOperators, guardBackOffice } from './access';
+import { addAuditRoutes } from './audit/routes';
+import { addCaseRoutes } from './cases/routes';
 import { addOperatorRoutes } from './operators/routes';
 import { BACK_OFFICE_PATH, paths } from './paths';
+import { addProgramRoutes } from './programs/routes';
 import { showError } from './showError';
 
 /** The operator's pages. `office` is a scope of their own, so its cookies and hooks never touch the app's API. */
@@ -21,4 +24,7 @@ export async function addBackOffice(office: Api, services: Services): Promise<vo
   });
 
   addOperatorRoutes(office, services);
+  addCaseRoutes(office, services);
+  addProgramRoutes(office, services);
+  addAuditRoutes(office, services);
 }

@@ -21,7 +21,10 @@ const COLUMNS: Column<AuditLine>[] = [
 
 export function AuditPage({ lines, isFiltered }: { lines: Paged<AuditLine>; isFiltered: boolean }): ReactElement {
   return (
-    <Layout title={isFiltered ? "One merchant's audit log" : 'Audit log'} beside={isFiltered && <a href={paths.audit}>See the whole log</a>}>
+    <Layout
+      title={isFiltered ? "One merchant's audit log" : 'Audit log'}
+      beside={isFiltered && <a href={paths.audit}>See the whole log</a>}
+    >
       <Table columns={COLUMNS} rows={lines.rows} whenEmpty="Nothing has been done yet." />
       <NextPage cursor={lines.nextCursor} />
     </Layout>

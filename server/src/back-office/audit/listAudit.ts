@@ -20,7 +20,15 @@ export async function listAudit(db: Database, { merchantId, cursor }: Filter): P
     .selectFrom('auditLog')
     .leftJoin('operators', 'operators.id', 'auditLog.operatorId')
     .leftJoin('merchants', 'merchants.id', 'auditLog.merchantId')
-    .select(['auditLog.sequence', 'auditLog.createdAt', 'operators.email', 'action', 'merchantId', 'businessName', 'detail'])
+    .select([
+      'auditLog.sequence',
+      'auditLog.createdAt',
+      'operators.email',
+      'action',
+      'merchantId',
+      'businessName',
+      'detail',
+    ])
     .orderBy('auditLog.sequence', 'desc')
     .limit(PAGE_LIMIT);
   if (merchantId !== undefined) lines = lines.where('merchantId', '=', merchantId);

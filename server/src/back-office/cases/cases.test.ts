@@ -45,22 +45,28 @@ describe('a payment for an unknown NMID', () => {
     expect(await shop.balance()).toBe(49_850);
   });
 
-  withCase('is credited once when two operators name different merchants at once', async ({ world, shop, operator }) => {
-    const [neighbour, colleague] = [await world.openShop(), await openFirstCase(world)];
+  withCase(
+    'is credited once when two operators name different merchants at once',
+    async ({ world, shop, operator }) => {
+      const [neighbour, colleague] = [await world.openShop(), await openFirstCase(world)];
 
-    await Promise.all([operator.credit(shop), colleague.credit(neighbour)]);
+      await Promise.all([operator.credit(shop), colleague.credit(neighbour)]);
 
-    expect((await shop.balance()) + (await neighbour.balance())).toBe(49_850);
-  });
+      expect((await shop.balance()) + (await neighbour.balance())).toBe(49_850);
+    },
+  );
 
-  withCase('changes nothing when its notice comes again after the credit', async ({ world, shop, notice, operator }) => {
-    await operator.credit(shop);
+  withCase(
+    'changes nothing when its notice comes again after the credit',
+    async ({ world, shop, notice, operator }) => {
+      await operator.credit(shop);
 
-    await world.gateway.sendNotice(notice);
+      await world.gateway.sendNotice(notice);
 
-    expect(await shop.balance()).toBe(49_850);
-    expect(await world.cases()).toHaveLength(1);
-  });
+      expect(await shop.balance()).toBe(49_850);
+      expect(await world.cases()).toHaveLength(1);
+    },
+  );
 
   withCase('counts on the day that it was paid, not the day of the credit', async ({ world, shop, notice }) => {
     await world.gateway.sendNotice(notice);
@@ -68,7 +74,7 @@ describe('a payment for an unknown NMID', () => {
 
     await (await openFirstCase(world)).credit(shop);
 
-    expect(await shop.transactions()).toMatchObject([{ createdAt: new Date('2025-03-14T10:00:00+07:00') }]);
+    expect(await shop.transactions()).toMatchObject([{ createdAt: new Date(notice.paidAt) }]);
   });
 
   withCase("is not credited when the name isn't that NMID's", async ({ shop, operator }) => {

@@ -11,14 +11,24 @@ export function casePath(id: string): string {
 }
 
 export function readCase(db: Database, id: string): Promise<CaseRow> {
-  return db.selectFrom('cases').selectAll().where('id', '=', id).executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  return db
+    .selectFrom('cases')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 }
 
 /** Open cases are a queue, oldest first. Closed ones are history, newest first. */
 export async function listCases(db: Database, { show, cursor }: CaseList): Promise<Paged<CaseRow>> {
   const cases = db.selectFrom('cases').selectAll().limit(PAGE_LIMIT);
-  const open = cases.where('closedAt', 'is', null).where('sequence', '>', cursor ?? 0).orderBy('sequence');
-  const closed = cases.where('closedAt', 'is not', null).where('sequence', '<', cursor ?? Number.MAX_SAFE_INTEGER).orderBy('sequence', 'desc');
+  const open = cases
+    .where('closedAt', 'is', null)
+    .where('sequence', '>', cursor ?? 0)
+    .orderBy('sequence');
+  const closed = cases
+    .where('closedAt', 'is not', null)
+    .where('sequence', '<', cursor ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('sequence', 'desc');
   const found = await (show === 'open' ? open : closed).execute();
   return toPage(found, (row) => row.sequence);
 }

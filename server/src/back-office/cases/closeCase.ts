@@ -14,9 +14,18 @@ type Resolve = (commit: Commit, theCase: CaseRow, now: Date) => Promise<Resoluti
  * Closes a case, and gives what was done. Of two operators, the second waits for the row's lock and finds it closed.
  * The row is changed last, so a repeated notice, which holds its merchant's lock, never waits on a commit that needs it.
  */
-export function closeCase({ db, clock }: Services, { id, operator, reason }: Closing, resolve: Resolve = doNothing): Promise<string> {
+export function closeCase(
+  { db, clock }: Services,
+  { id, operator, reason }: Closing,
+  resolve: Resolve = doNothing,
+): Promise<string> {
   return db.transaction().execute(async (commit) => {
-    const theCase = await commit.selectFrom('cases').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirstOrThrow();
+    const theCase = await commit
+      .selectFrom('cases')
+      .selectAll()
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
     if (theCase.closedAt) throw new FormProblem('This case is closed already, so nothing more was done.');
 
     const now = clock.now();
@@ -24,7 +33,11 @@ export function closeCase({ db, clock }: Services, { id, operator, reason }: Clo
     const guide = caseGuides[theCase.kind];
     const detail = `${guide.title} (${guide.summary(theCase)}). ${outcome}. Reason: ${reason}`;
     await writeAudit(commit, { operator, action, merchantId, detail }, now);
-    await commit.updateTable('cases').set({ closedAt: now, closedBy: operator.email, outcome, reason }).where('id', '=', id).execute();
+    await commit
+      .updateTable('cases')
+      .set({ closedAt: now, closedBy: operator.email, outcome, reason })
+      .where('id', '=', id)
+      .execute();
     return outcome;
   });
 }

@@ -30,7 +30,12 @@ export const creditForm = {
 };
 
 export async function lockPayee(commit: Commit, { nmid, businessName }: TypedPayee): Promise<MerchantRow> {
-  const merchant = await commit.selectFrom('merchants').selectAll().where('nmid', '=', nmid).forNoKeyUpdate().executeTakeFirst();
+  const merchant = await commit
+    .selectFrom('merchants')
+    .selectAll()
+    .where('nmid', '=', nmid)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
   if (!merchant) throw new FormProblem('No merchant has this NMID', 'nmid');
   if (merchant.businessName.localeCompare(businessName, 'id', { sensitivity: 'base', ignorePunctuation: true }) !== 0) {
     throw new FormProblem(`That NMID belongs to ${merchant.businessName}`, 'businessName');

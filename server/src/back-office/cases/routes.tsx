@@ -16,7 +16,10 @@ import { caseGuides } from './kinds';
 
 const MAX_REASON_LENGTH = 500;
 
-const listSchema = z.object({ show: z.enum(['open', 'closed']).default('open'), cursor: z.coerce.number().int().optional() });
+const listSchema = z.object({
+  show: z.enum(['open', 'closed']).default('open'),
+  cursor: z.coerce.number().int().optional(),
+});
 const reasonSchema = z.object({ reason: requiredTextSchema(MAX_REASON_LENGTH) });
 const oneCase = { config: forOperators, schema: { params: idParamsSchema } };
 
@@ -44,7 +47,9 @@ export function addCaseRoutes(office: Api, services: Services): void {
       page: () => casePage(id),
       async act(values) {
         const closing = { id, operator: operatorOf(request), reason: values.reason };
-        const outcome = await closeCase(services, closing, (commit, theCase, now) => remedy.apply(commit, theCase, values, now));
+        const outcome = await closeCase(services, closing, (commit, theCase, now) =>
+          remedy.apply(commit, theCase, values, now),
+        );
         return { goTo: paths.cases, confirmation: outcome };
       },
     });

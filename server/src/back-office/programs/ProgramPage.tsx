@@ -20,7 +20,11 @@ const TABLES: { breakdown: Breakdown; title: string; columns: Column<ReportLine>
   { breakdown: 'year', title: 'In all', columns: [{ heading: 'Year', cell: nameOf }, ...MERCHANTS, ...PAYMENTS] },
   { breakdown: 'month', title: 'By month', columns: [{ heading: 'Month', cell: monthOf }, ...PAYMENTS] },
   { breakdown: 'city', title: 'By city', columns: [{ heading: 'City', cell: nameOf }, ...MERCHANTS, ...PAYMENTS] },
-  { breakdown: 'category', title: 'By category', columns: [{ heading: 'Category', cell: nameOf }, ...MERCHANTS, ...PAYMENTS] },
+  {
+    breakdown: 'category',
+    title: 'By category',
+    columns: [{ heading: 'Category', cell: nameOf }, ...MERCHANTS, ...PAYMENTS],
+  },
 ];
 
 type Props = { program: Program; year: number; hasNextYear: boolean; lines: ReportLine[] };
@@ -30,16 +34,28 @@ export function ProgramPage({ program, year, hasNextYear, lines }: Props): React
   return (
     <Layout title={program.name} beside={<Chip tone="neutral">{program.code}</Chip>}>
       <div className="links">
-        <a className="button" href={`${path}/report.csv?year=${year}`}>Download {year} as CSV</a>
-        <a className="button" href={`${path}?year=${year - 1}`}>See {year - 1}</a>
-        {hasNextYear && <a className="button" href={`${path}?year=${year + 1}`}>See {year + 1}</a>}
+        <a className="button" href={`${path}/report.csv?year=${year}`}>
+          Download {year} as CSV
+        </a>
+        <a className="button" href={`${path}?year=${year - 1}`}>
+          See {year - 1}
+        </a>
+        {hasNextYear && (
+          <a className="button" href={`${path}?year=${year + 1}`}>
+            See {year + 1}
+          </a>
+        )}
       </div>
       <div className="stack report">
-      {TABLES.map(({ breakdown, title, columns }) => (
-        <Section key={breakdown} title={title}>
-          <Table columns={columns} rows={lines.filter((line) => line.breakdown === breakdown)} whenEmpty={`Nothing to report for ${year}.`} />
-        </Section>
-      ))}
+        {TABLES.map(({ breakdown, title, columns }) => (
+          <Section key={breakdown} title={title}>
+            <Table
+              columns={columns}
+              rows={lines.filter((line) => line.breakdown === breakdown)}
+              whenEmpty={`Nothing to report for ${year}.`}
+            />
+          </Section>
+        ))}
       </div>
     </Layout>
   );

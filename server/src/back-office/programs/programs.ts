@@ -29,7 +29,11 @@ export function createProgram({ db, clock }: Services, operator: Operator, { cod
 }
 
 export function readProgram(db: Database, code: string): Promise<Program> {
-  return db.selectFrom('partnerPrograms').select(['code', 'name']).where('code', '=', code).executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  return db
+    .selectFrom('partnerPrograms')
+    .select(['code', 'name'])
+    .where('code', '=', code)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 }
 
 export async function listPrograms(db: Database, cursor: string): Promise<Paged<ListedProgram>> {

@@ -60,10 +60,17 @@ export function addProgramRoutes(office: Api, services: Services): void {
     return sendPage(reply, <ProgramPage program={program} year={year} hasNextYear={year < thisYear()} lines={lines} />);
   });
 
-  office.get(`${programPath(':code')}/report.csv`, { config: forOperators, schema: reportSchema }, async ({ params, query }, reply) => {
-    const { code } = await readProgram(db, params.code);
-    const { year = thisYear() } = query;
-    const csv = reportCsv(await programReport(db, code, year));
-    return reply.type('text/csv; charset=utf-8').header('content-disposition', `attachment; filename="${code}-${year}.csv"`).send(csv);
-  });
+  office.get(
+    `${programPath(':code')}/report.csv`,
+    { config: forOperators, schema: reportSchema },
+    async ({ params, query }, reply) => {
+      const { code } = await readProgram(db, params.code);
+      const { year = thisYear() } = query;
+      const csv = reportCsv(await programReport(db, code, year));
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${code}-${year}.csv"`)
+        .send(csv);
+    },
+  );
 }

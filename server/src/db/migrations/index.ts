@@ -7,6 +7,7 @@ import { operators } from './006-operators';
 import { onboarding } from './007-onboarding';
 import { staff } from './008-staff';
 import { pins } from './009-pins';
+import { caseDecisions } from './010-case-decisions';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -19,4 +20,5 @@ export const migrations: Record<string, string> = {
   '007-onboarding': onboarding,
   '008-staff': staff,
   '009-pins': pins,
+  '010-case-decisions': caseDecisions,
 };

@@ -30,8 +30,10 @@ export type PaymentsTable = {
   qrOrderId: string | null;
   amount: number;
   paidAt: Date | null;
-  /** Null for a payment that became a case. */
+  /** Null while nobody has been credited. */
   transactionId: string | null;
+  /** The case through which an operator credited it. */
+  caseId: string | null;
   receivedAt: Date;
 };
 
@@ -45,4 +47,11 @@ export type CasesTable = {
   merchantId: string | null;
   details: ColumnType<unknown, string, never>;
   createdAt: Date;
+  sequence: Generated<number>;
+  /** These four are null while the case is open. `closedBy` is the operator's email address. */
+  closedAt: Date | null;
+  closedBy: string | null;
+  outcome: string | null;
+  reason: string | null;
 };
+export type CaseRow = Selectable<CasesTable>;

@@ -71,6 +71,7 @@ function toRow({ payment, payee, orderId, transactionId }: Entry): PaymentRow {
     amount: payment.amount,
     paidAt: payment.paidAt,
     transactionId: payee ? transactionId : null,
+    caseId: null,
   };
 }
 
@@ -78,7 +79,8 @@ function isSamePayment(first: PaymentRow, repeat: PaymentRow): boolean {
   if (first.reference !== repeat.reference || first.amount !== repeat.amount) return false;
   if (!agree(dayPaid(first), dayPaid(repeat)) || !agree(first.qrOrderId, repeat.qrOrderId)) return false;
   // A notice that named the wrong merchant is a case already. Polling its order finds the same money again.
-  if (first.transactionId === null && first.qrOrderId !== null && first.qrOrderId === repeat.qrOrderId) return true;
+  const becameCase = first.transactionId === null || first.caseId !== null;
+  if (becameCase && first.qrOrderId !== null && first.qrOrderId === repeat.qrOrderId) return true;
   return agree(first.nmid, repeat.nmid) && agree(first.acquirerMerchantId, repeat.acquirerMerchantId);
 }
 

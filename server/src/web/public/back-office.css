@@ -104,3 +104,8 @@ main form.inline {
   flex-wrap: wrap;
   gap: 12px;
 }
+
+/* Lines up the columns of tables that stand one above another. */
+.report .numeric {
+  width: 15%;
+}

@@ -10,7 +10,14 @@ import { credited, creditForm, lockPayee } from '../creditForm';
 
 /** As much as SNAP's references hold. */
 const MAX_REFERENCE_LENGTH = 64;
-const NOT_STATED = { rrn: null, nmid: null, acquirerMerchantId: null, orderReference: null, issuer: null, paidAt: null };
+const NOT_STATED = {
+  rrn: null,
+  nmid: null,
+  acquirerMerchantId: null,
+  orderReference: null,
+  issuer: null,
+  paidAt: null,
+};
 
 const detailsSchema = z.object({ bodyBase64: z.string() });
 const typedPaymentSchema = creditForm.schema.extend({
@@ -23,7 +30,12 @@ const credit: Remedy<z.infer<typeof typedPaymentSchema>> = {
   schema: typedPaymentSchema,
   fields: (
     <>
-      <Field label="Payment's reference" name="reference" hint="Exactly as the acquirer gives it, so that the payment counts once" required />
+      <Field
+        label="Payment's reference"
+        name="reference"
+        hint="Exactly as the acquirer gives it, so that the payment counts once"
+        required
+      />
       <Field label="Amount" name="amount" inputMode="numeric" required />
       {creditForm.fields}
     </>
