@@ -4,9 +4,11 @@ import { z } from 'zod';
 import type { Services } from '../../server/src/services';
 import type { FakeGateway } from '../fakes/FakeGateway';
 import type { SavedMemory } from '../SavedMemory';
+import { seedCashier } from './cashier';
 import type { Demo } from './Demo';
 import { seedOperator } from './operator';
 import { seedPayments } from './payments';
+import { seedPin } from './pin';
 import { seedShop } from './shop';
 
 const HISTORY_DAYS = 35;
@@ -15,6 +17,8 @@ const HISTORY_DAYS = 35;
 const parts: Record<string, (demo: Demo) => Promise<void>> = {
   operator: seedOperator,
   shop: seedShop,
+  cashier: seedCashier,
+  pin: seedPin,
   payments: seedPayments,
 };
 
