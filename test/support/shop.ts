@@ -35,7 +35,14 @@ export async function openShop(surroundings: Surroundings, { balance = 0, ...col
   async function join(uid: string, role: 'owner' | 'cashier') {
     await db
       .insertInto('members')
-      .values({ merchantId: id, uid, role, active: true, createdAt: clock.now() })
+      .values({
+        merchantId: id,
+        uid,
+        role,
+        name: role === 'cashier' ? 'Kasir Pagi' : '',
+        active: true,
+        createdAt: clock.now(),
+      })
       .execute();
   }
 

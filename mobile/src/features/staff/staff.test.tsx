@@ -93,7 +93,7 @@ test('removing a cashier ends their session', async () => {
   const cashier = await shop.addCashier();
   await openStaff();
 
-  await press(/^Remove /);
+  await press('Remove Kasir Pagi');
   await press('Yes, remove');
 
   await see('No cashiers yet');
@@ -103,7 +103,7 @@ test('removing a cashier ends their session', async () => {
 test('offline, a removal says that it failed, and the cashier stays listed', async () => {
   await shop.addCashier();
   await openStaff();
-  await press(/^Remove /);
+  await press('Remove Kasir Pagi');
   phone.network.turnOff();
 
   await press('Yes, remove');
