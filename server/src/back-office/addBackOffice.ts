@@ -5,9 +5,11 @@ import { servePages } from '../web/servePages';
 import { forOperators, guardBackOffice } from './access';
 import { addAuditRoutes } from './audit/routes';
 import { addCaseRoutes } from './cases/routes';
+import { addMerchantPages } from './merchants/routes';
 import { addOperatorRoutes } from './operators/routes';
 import { BACK_OFFICE_PATH, paths } from './paths';
 import { addProgramRoutes } from './programs/routes';
+import { addReviewRoutes } from './review/routes';
 import { showError } from './showError';
 
 /** The operator's pages. `office` is a scope of their own, so its cookies and hooks never touch the app's API. */
@@ -24,6 +26,8 @@ export async function addBackOffice(office: Api, services: Services): Promise<vo
   });
 
   addOperatorRoutes(office, services);
+  addReviewRoutes(office, services);
+  addMerchantPages(office, services);
   addCaseRoutes(office, services);
   addProgramRoutes(office, services);
   addAuditRoutes(office, services);

@@ -57,6 +57,16 @@ export function Choice({ options, ...field }: FieldProps & { options: Record<str
   );
 }
 
+export function Checkbox({ label, name }: { label: string; name: string }): ReactElement {
+  const rejection = useContext(RejectionContext);
+  return (
+    <label className="checkbox">
+      <input type="checkbox" name={name} defaultChecked={rejection?.typed[name] !== undefined} />
+      {label}
+    </label>
+  );
+}
+
 type LabelledProps = FieldProps & { children: (control: ControlProps) => ReactElement };
 
 /** After a rejection, the control holds what was typed, and its problem takes the place of its hint. */

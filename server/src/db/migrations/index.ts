@@ -8,6 +8,7 @@ import { onboarding } from './007-onboarding';
 import { staff } from './008-staff';
 import { pins } from './009-pins';
 import { caseDecisions } from './010-case-decisions';
+import { merchantSearch } from './011-merchant-search';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -21,4 +22,5 @@ export const migrations: Record<string, string> = {
   '008-staff': staff,
   '009-pins': pins,
   '010-case-decisions': caseDecisions,
+  '011-merchant-search': merchantSearch,
 };

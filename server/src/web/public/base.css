@@ -182,6 +182,19 @@ textarea {
   resize: vertical;
 }
 
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  color: inherit;
+  font-size: inherit;
+}
+
+.checkbox input {
+  flex: 0 0 20px;
+  accent-color: var(--brand);
+}
+
 .payload {
   font:
     13px/18px ui-monospace,

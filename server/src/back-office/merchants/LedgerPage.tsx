@@ -1,0 +1,37 @@
+import type { TransactionType } from '@qris/core/api/transactions';
+import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
+import { formatRupiah } from '@qris/core/rules/rupiah';
+import type { ReactElement } from 'react';
+import type { MerchantRow } from '../../db/tables/people';
+import { Table, type Column } from '../../web/parts';
+import { Layout } from '../Layout';
+import { NextPage, type Paged } from '../paging';
+import { merchantPath } from '../paths';
+import type { LedgerLine } from './readLedger';
+
+const typeLabels: Record<TransactionType, string> = {
+  qris_in: 'QRIS payment',
+  invoice_in: 'Invoice payment',
+  cash_in: 'Cash sale',
+  topup: 'Top-up',
+  withdrawal: 'Withdrawal',
+  fee: 'Withdrawal fee',
+};
+
+const columns: Column<LedgerLine>[] = [
+  { heading: 'Booked', cell: ({ createdAt }) => formatDayAndTime(createdAt, 'en') },
+  { heading: 'For', cell: ({ type }) => typeLabels[type] },
+  { heading: 'Reference', cell: ({ rrn }) => rrn },
+  { heading: 'Moved', cell: ({ fromAccount, toAccount }) => `${fromAccount} → ${toAccount}` },
+  { heading: 'Amount', cell: ({ amount }) => formatRupiah(amount), numeric: true },
+  { heading: 'Balance after', cell: ({ balanceAfter }) => formatRupiah(balanceAfter), numeric: true },
+];
+
+export function LedgerPage({ merchant, lines }: { merchant: MerchantRow; lines: Paged<LedgerLine> }): ReactElement {
+  return (
+    <Layout title="Ledger" beside={<a href={merchantPath(merchant.id)}>{merchant.businessName}</a>}>
+      <Table columns={columns} rows={lines.rows} whenEmpty="No money has moved for this merchant yet." />
+      <NextPage cursor={lines.nextCursor} />
+    </Layout>
+  );
+}
