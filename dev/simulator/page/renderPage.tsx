@@ -51,13 +51,13 @@ function Page({ world }: { world: OutsideWorld }): ReactElement {
             <DynamicCodes books={books} />
             <Stickers books={books} />
             <ScanOrPaste />
-            <Enrolments books={books} />
             <Inbox mailer={world.mailer} />
           </div>
           <div>
-            <Operator backOffice={world.backOffice} />
             <ClockControls />
             <NextCall world={world} />
+            <Operator backOffice={world.backOffice} />
+            <Enrolments books={books} />
             <Payments books={books} />
           </div>
         </main>

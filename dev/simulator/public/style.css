@@ -84,6 +84,7 @@ section {
 }
 
 section > form,
+section > ul,
 section > div {
   margin-top: 12px;
 }

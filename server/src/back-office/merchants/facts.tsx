@@ -63,7 +63,7 @@ export function OwnerFacts({ merchant, identity }: Props & { identity: ShownIden
   return (
     <Section title="Owner">
       <Facts facts={facts} />
-      {identity.masked && (
+      {identity.masked && identity.idNumber !== null && (
         <Form action={`${merchantPath(merchant.id)}/identity`}>
           <button>Show the whole numbers</button>
           <p className="muted">The audit log records who looked.</p>

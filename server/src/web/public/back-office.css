@@ -99,6 +99,10 @@ main form.inline {
   align-items: end;
 }
 
+td:first-child {
+  min-width: 160px;
+}
+
 .links {
   display: flex;
   flex-wrap: wrap;
