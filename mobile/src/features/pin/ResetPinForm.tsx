@@ -43,7 +43,7 @@ export function ResetPinForm({ pin }: { pin: string }): ReactElement {
             <FormField
               name="code"
               label={t('signIn.code')}
-              hint={`${t('signIn.sentTo')} ${formatPhone(phone)}.`}
+              hint={`${t('signIn.sentTo')}\n${formatPhone(phone)}`}
               inputMode="numeric"
               autoComplete="one-time-code"
             />
