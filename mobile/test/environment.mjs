@@ -1,12 +1,15 @@
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+import { fileURLToPath } from 'node:url';
 import { tsImport } from 'tsx/esm/api';
 import { WebSocket } from 'ws';
+
+const tsconfig = fileURLToPath(new URL('../../tsconfig.base.json', import.meta.url));
 
 // The server is loaded outside Jest's sandbox: once for all of a worker's files, and untouched by the phone's Babel.
 let worldModule;
 
 async function startWorld() {
-  worldModule ??= tsImport('../../test/support/world.ts', import.meta.url);
+  worldModule ??= tsImport('../../test/support/world.ts', { parentURL: import.meta.url, tsconfig });
   return (await worldModule).startWorld();
 }
 
