@@ -27,14 +27,18 @@ export async function findMerchants(db: Database, search: string, after?: TimeCu
   return toPage(await query.limit(PAGE_LIMIT).execute(), ({ createdAt, id }) => writeTimeCursor(createdAt, id));
 }
 
-/** Each of the four has an index. */
+/**
+ * Each of the four has an index. The matches are gathered first, because PostgreSQL would otherwise walk every merchant
+ * by age in the hope of filling the page early.
+ */
 function matches(search: string): RawBuilder<boolean> {
   const words = search.match(/[\p{L}\p{N}]+/gu) ?? [];
   const startsOfWords = words.map((word) => `${word}:*`).join(' & ');
-  return sql`(
-    nmid = ${search.toUpperCase()}
+  return sql`id = any(array(
+    select id from merchants
+    where nmid = ${search.toUpperCase()}
     or acquirer_merchant_id = ${search}
     or owner_uid = (select id from users where phone = ${normalizePhone(search)})
     or merchant_words(business_name, city, owner_name) @@ to_tsquery('simple', ${startsOfWords})
-  )`;
+  ))`;
 }
