@@ -5,6 +5,7 @@ import { useMerchant } from '../../api/useMerchant';
 import { UnloadedScreen } from '../../api/UnloadedScreen';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { ShopStatusBanner } from '../onboarding/ShopStatusBanner';
 import { payeeOf } from './payeeOf';
 import { StaticCode } from './StaticCode';
 
@@ -18,10 +19,10 @@ export function StaticQrScreen(): ReactElement {
     return <StaticCode payload={staticQrPayload} payee={payeeOf(staticQrPayload, merchant.data)} />;
   }
 
-  const reason = status === 'suspended' ? t('home.status.suspended') : t('home.status.pending_review');
   return (
     <Screen edges={['top']}>
-      <EmptyState icon={Store} title={t('qr.unavailable')} message={reason} />
+      <ShopStatusBanner merchant={merchant.data} />
+      <EmptyState icon={Store} title={t('qr.unavailable')} />
     </Screen>
   );
 }
