@@ -1,19 +1,18 @@
 import { getStaffRoute, invitationFormSchema, inviteRoute } from '@qris/core/api/staff';
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
-import { useAttempt } from '../../api/useAttempt';
 import { useCreateOnce } from '../../api/useCreateOnce';
+import { useForm, type FieldRefusal } from '../../api/useForm';
 import { useRefetch } from '../../api/useRefetch';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useFinish } from '../../navigation/useFinish';
 import { FormField } from '../../ui/FormField';
 import { FormScreen } from '../../ui/FormScreen';
 import { Text } from '../../ui/Text';
-import { validateWith } from '../../ui/validateWith';
 
 const emptyForm = { name: '', phone: '', email: '' };
+const fieldRefusals: FieldRefusal[] = [{ code: 'already_staff', field: 'phone' }];
 
 export function InviteCashierScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,19 +21,13 @@ export function InviteCashierScreen(): ReactElement {
   const createOnce = useCreateOnce();
   const refetchStaff = useRefetch(getStaffRoute);
   const finish = useFinish();
-  const { attempt, failure } = useAttempt();
+  const { form, failure } = useForm(invitationFormSchema, emptyForm, invite, fieldRefusals);
 
   async function invite(values: typeof emptyForm): Promise<void> {
     const { name } = await createOnce(values, (id) => api.call(inviteRoute, { body: { id, language, ...values } }));
     void refetchStaff();
     finish(t('staff.invited', { name }));
   }
-
-  const form = useFormik({
-    initialValues: emptyForm,
-    validate: validateWith(invitationFormSchema),
-    onSubmit: (values) => attempt(() => invite(values)),
-  });
 
   return (
     <FormScreen form={form} submitLabel={t('staff.submit')} failure={failure}>
