@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { PROFILE } from '../../../../test/support/applicant';
+import { pendingApplicant, PROFILE } from '../../../../test/support/applicant';
 import { test } from '../../../../test/support/serverTest';
 
 test('a new name leaves the sticker as it is', async ({ shop }) => {
@@ -39,4 +39,12 @@ test("a cashier sees none of the owner's details, and no pricing", async ({ shop
   expect(Object.keys(body).join(' ')).toBe(
     'id ownerUid businessName category city status nmid staticQrPayload createdAt',
   );
+});
+
+test("the profile can't change while an operator may be reviewing it", async ({ world }) => {
+  const applicant = await pendingApplicant(world);
+
+  const { body } = await applicant.put('/merchant/profile', { ...PROFILE, category: '8398' });
+
+  expect(body.code).toBe('application_not_sent_back');
 });
