@@ -56,6 +56,16 @@ test('the new shop is remembered across a restart, even offline', async () => {
   expect(await see(UNDER_REVIEW)).toBeVisible();
 });
 
+test('while it is under review, the profile can be read but not edited', async () => {
+  await submit();
+  await press('Settings');
+
+  await press(/Business profile/);
+
+  expect(await see('40115')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
+});
+
 test('approval unlocks the open app', async () => {
   const { id } = await submit();
 

@@ -9,13 +9,16 @@ import { useRememberMerchant } from '../../api/useRememberMerchant';
 import { useFinish } from '../../navigation/useFinish';
 import { FormScreen } from '../../ui/FormScreen';
 import { BusinessFields } from './BusinessFields';
+import { ProfileUnderReview } from './ProfileUnderReview';
 import { profileValuesOf, taxIdToSend, type ProfileValues } from './profileValues';
 import { Registration } from './Registration';
 import { TaxIdField } from './TaxIdField';
 
 export function ProfileScreen(): ReactElement {
   const merchant = useMerchant();
-  return merchant.data ? <ProfileForm merchant={merchant.data} /> : <UnloadedScreen query={merchant} />;
+  if (merchant.data === undefined) return <UnloadedScreen query={merchant} />;
+  if (merchant.data.status === 'pending_review') return <ProfileUnderReview merchant={merchant.data} />;
+  return <ProfileForm merchant={merchant.data} />;
 }
 
 function ProfileForm({ merchant }: { merchant: Merchant }): ReactElement {
