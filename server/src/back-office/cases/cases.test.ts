@@ -3,6 +3,7 @@ import { signInToBackOffice } from '../../../../test/support/backOffice';
 import { test } from '../../../../test/support/serverTest';
 import type { Shop } from '../../../../test/support/shop';
 import type { World } from '../../../../test/support/world';
+import { recordPayments } from '../../features/payments/recordPayments';
 
 const UNKNOWN_NMID = 'ID1099999999999';
 
@@ -174,6 +175,24 @@ describe('a reference used twice', () => {
     expect((await operator.view()).text).toContain('Rp50.000 on 14 Mar 2025, 10:00 WIB');
   });
 
+  test('makes no second case when another source leaves out its time', async ({ world, shop }) => {
+    const { operator } = await reuseReference(world, shop);
+    await operator.credit(shop);
+    const [{ details }] = await world.cases();
+
+    await recordPayments(world.services, [{ ...details, paidAt: null }]);
+
+    expect(await world.cases()).toHaveLength(1);
+  });
+
+  test('shows the other cases with that reference', async ({ world, shop }) => {
+    const { second, operator } = await reuseReference(world, shop);
+
+    await world.gateway.sendNotice({ ...second, amount: 70_000 });
+
+    expect((await operator.view()).text).toContain('Rp70.000');
+  });
+
   test('is credited once, under the RRN that the payer sees', async ({ world, shop }) => {
     const { second, operator } = await reuseReference(world, shop);
 
@@ -194,6 +213,48 @@ describe('an unreadable notice', () => {
 
     await world.gateway.sendNotice(notice);
     expect(await shop.balance()).toBe(49_850);
+  });
+
+  test('counts once when its reference was pasted with spaces and invisible marks', async ({ world, shop }) => {
+    const notice = shop.notice({ rrn: '412300998877' });
+    await world.gateway.sendNotice({ ...notice, amount: 'lima puluh ribu' });
+
+    await (await openFirstCase(world)).credit(shop, { reference: '\u200e4123 0099 8877', amount: '50000' });
+    await world.gateway.sendNotice(notice);
+
+    expect(await shop.balance()).toBe(49_850);
+  });
+
+  test.for(['412300998878', '41230099887'])(
+    'is not credited under the mistyped reference %s',
+    async (reference, { world, shop }) => {
+      await world.gateway.sendNotice(shop.notice({ rrn: '412300998877', amount: 'lima puluh ribu' }));
+
+      const page = await (await openFirstCase(world)).credit(shop, { reference, amount: '50000' });
+
+      expect(page.text).toContain("The notice doesn't hold this reference");
+      expect(await shop.balance()).toBe(0);
+    },
+  );
+
+  test('that lacks its reference is credited under the one that the acquirer gave', async ({ world, shop }) => {
+    await world.gateway.sendNotice(shop.notice({ rrn: undefined }));
+
+    await (
+      await openFirstCase(world)
+    ).credit(shop, { reference: '412300998877', amount: '50000', isNotInNotice: 'on' });
+
+    expect(await shop.balance()).toBe(49_850);
+  });
+
+  test('pays the order that it names', async ({ world, shop }) => {
+    const order = await shop.createOrder(25_000);
+    const notice = await world.gateway.pay({ payload: order.payload, notify: false });
+    await world.gateway.sendNotice({ ...notice, amount: 'dua puluh lima ribu' });
+
+    await (await openFirstCase(world)).credit(shop, { reference: notice.rrn, amount: '25000' });
+
+    expect(await shop.order(order.id)).toMatchObject({ status: 'paid' });
   });
 
   test('is not credited when its payment has since been recorded', async ({ world, shop }) => {

@@ -1,4 +1,5 @@
 import { requiredTextSchema } from '@qris/core/api/fields';
+import { withoutSeparators } from '@qris/core/rules/identity';
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import { z } from 'zod';
 import type { Commit } from '../../db/database';
@@ -10,7 +11,7 @@ import type { Resolution } from './CaseGuide';
 const MAX_TYPED_LENGTH = 200;
 
 const payeeSchema = z.object({
-  nmid: requiredTextSchema(MAX_TYPED_LENGTH).transform((text) => text.replace(/[\s.-]/g, '').toUpperCase()),
+  nmid: requiredTextSchema(MAX_TYPED_LENGTH).transform((text) => withoutSeparators(text).toUpperCase()),
   businessName: requiredTextSchema(MAX_TYPED_LENGTH),
 });
 export type TypedPayee = z.infer<typeof payeeSchema>;

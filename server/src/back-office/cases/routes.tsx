@@ -1,10 +1,11 @@
-import { idParamsSchema, requiredTextSchema } from '@qris/core/api/fields';
+import { idParamsSchema } from '@qris/core/api/fields';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import type { Api } from '../../http/api';
 import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import { forOperators, operatorOf } from '../access';
+import { reasonFormSchema } from '../merchants/ReasonField';
 import { paths } from '../paths';
 import { sendPage } from '../sendPage';
 import { submitForm } from '../submitForm';
@@ -14,13 +15,10 @@ import { CasesPage } from './CasesPage';
 import { closeCase } from './closeCase';
 import { caseGuides } from './kinds';
 
-const MAX_REASON_LENGTH = 500;
-
 const listSchema = z.object({
   show: z.enum(['open', 'closed']).default('open'),
   cursor: z.coerce.number().int().optional(),
 });
-const reasonSchema = z.object({ reason: requiredTextSchema(MAX_REASON_LENGTH) });
 const oneCase = { config: forOperators, schema: { params: idParamsSchema } };
 
 export function addCaseRoutes(office: Api, services: Services): void {
@@ -43,7 +41,7 @@ export function addCaseRoutes(office: Api, services: Services): void {
     if (!remedy) throw new Refusal('not_found');
 
     return submitForm(reply, {
-      schema: reasonSchema.and(remedy.schema),
+      schema: reasonFormSchema.and(remedy.schema),
       page: () => casePage(id),
       async act(values) {
         const closing = { id, operator: operatorOf(request), reason: values.reason };
@@ -58,7 +56,7 @@ export function addCaseRoutes(office: Api, services: Services): void {
   office.post(`${casePath(':id')}/close`, oneCase, async (request, reply) => {
     const { id } = await readCase(db, request.params.id);
     return submitForm(reply, {
-      schema: reasonSchema,
+      schema: reasonFormSchema,
       page: () => casePage(id),
       async act({ reason }) {
         const outcome = await closeCase(services, { id, operator: operatorOf(request), reason });

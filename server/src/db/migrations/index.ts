@@ -9,6 +9,7 @@ import { staff } from './008-staff';
 import { pins } from './009-pins';
 import { caseDecisions } from './010-case-decisions';
 import { merchantSearch } from './011-merchant-search';
+import { reusedReferences } from './012-reused-references';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, string> = {
   '009-pins': pins,
   '010-case-decisions': caseDecisions,
   '011-merchant-search': merchantSearch,
+  '012-reused-references': reusedReferences,
 };

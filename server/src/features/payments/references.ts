@@ -2,7 +2,7 @@ import { jakartaDay } from '@qris/core/rules/jakartaTime';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { rowsOf } from '../../db/bulk';
-import type { Commit } from '../../db/database';
+import type { Commit, Database } from '../../db/database';
 import type { PaymentsTable } from '../../db/tables/payments';
 import { openCase } from '../cases/openCase';
 import type { Arrival } from './findPayee';
@@ -51,6 +51,9 @@ export async function reportReusedReferences(commit: Commit, repeats: Entry[], n
   for (const repeat of repeats) {
     const row = toRow(repeat);
     if (taken.some((first) => isSamePayment(first, row))) continue;
+    const reported = await listReuses(commit, row.reference);
+    if (reported.some((reuse) => isSamePayment(reuse, row))) continue;
+
     const subject = [row.reference, row.nmid ?? row.acquirerMerchantId, row.amount, row.qrOrderId ?? dayPaid(row)].join(
       ' ',
     );
@@ -60,6 +63,27 @@ export async function reportReusedReferences(commit: Commit, repeats: Entry[], n
 }
 
 type PaymentRow = Omit<PaymentsTable, 'receivedAt'>;
+type Reuse = PaymentRow & { caseId: string };
+
+/** The later payments that came under a taken reference. Each is a case, open or closed. */
+export async function listReuses(db: Database, reference: string): Promise<Reuse[]> {
+  const reuses = await sql<Reuse>`
+    select
+      details ->> 'reference' as reference,
+      coalesce(merchants.nmid, details ->> 'nmid') as nmid,
+      coalesce(merchants.acquirer_merchant_id, details ->> 'acquirerMerchantId') as acquirer_merchant_id,
+      qr_orders.id as qr_order_id,
+      (details ->> 'amount')::bigint as amount,
+      (details ->> 'paidAt')::timestamptz as paid_at,
+      null as transaction_id,
+      cases.id as case_id
+    from cases
+    left join merchants on merchants.id = cases.merchant_id
+    left join qr_orders on qr_orders.reference = details ->> 'orderReference'
+    where kind = 'reference_reused' and details ->> 'reference' = ${reference}
+    order by cases.sequence`.execute(db);
+  return reuses.rows;
+}
 
 function toRow({ payment, payee, orderId, transactionId }: Entry): PaymentRow {
   const { nmid, acquirerMerchantId } = payee ?? payment;

@@ -2,10 +2,13 @@ import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { ReactElement } from 'react';
 import type { Database } from '../../../db/database';
+import type { CaseRow } from '../../../db/tables/payments';
 import { creditReusedReference } from '../../../features/payments/creditCase';
+import { listReuses } from '../../../features/payments/references';
 import { MerchantLink } from '../../MerchantLink';
 import type { CaseGuide, Remedy } from '../CaseGuide';
 import { describePayment, paymentOf, summarizePayment } from '../casePayment';
+import { casePath } from '../cases';
 import { credited, creditForm, lockPayee, type TypedPayee } from '../creditForm';
 
 const credit: Remedy<TypedPayee> = {
@@ -24,7 +27,12 @@ export const referenceReused: CaseGuide = {
   summary: summarizePayment,
   async evidence(db, theCase) {
     const earlier = await describeEarlierPayment(db, paymentOf(theCase).reference);
-    return { ...(await describePayment(db, theCase)), 'The earlier payment': earlier };
+    const others = await linkOtherCases(db, theCase);
+    return {
+      ...(await describePayment(db, theCase)),
+      'The earlier payment': earlier,
+      'Other cases with this reference': others,
+    };
   },
   remedy: credit,
 };
@@ -43,4 +51,15 @@ async function describeEarlierPayment(db: Database, reference: string): Promise<
       {id && businessName ? <MerchantLink merchant={{ id, businessName }} /> : 'nobody'}
     </>
   );
+}
+
+async function linkOtherCases(db: Database, theCase: CaseRow): Promise<ReactElement[] | null> {
+  const reuses = await listReuses(db, paymentOf(theCase).reference);
+  const others = reuses.filter(({ caseId }) => caseId !== theCase.id);
+  if (others.length === 0) return null;
+  return others.map(({ caseId, amount }) => (
+    <p key={caseId}>
+      <a href={casePath(caseId)}>{formatRupiah(amount)}</a>
+    </p>
+  ));
 }
