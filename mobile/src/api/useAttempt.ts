@@ -4,7 +4,7 @@ import { errorText } from './errorText';
 
 type Work = () => Promise<void>;
 
-type Attempt = {
+export type Attempt = {
   /** Resolves when the work ends, however it ends, so a Button can wait on it. */
   attempt: (work: Work) => Promise<void>;
   /** Why the latest attempt failed. */

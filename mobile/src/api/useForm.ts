@@ -5,9 +5,9 @@ import type { z } from 'zod';
 import { validateWith } from '../ui/validateWith';
 import { isRefusal } from './errors';
 import { errorText } from './errorText';
-import { useAttempt } from './useAttempt';
+import { useAttempt, type Attempt } from './useAttempt';
 
-export type Form<Values> = { form: FormikContextType<Values>; failure: string | null };
+export type Form<Values> = Attempt & { form: FormikContextType<Values> };
 
 /** A refusal that one field is to blame for, and so is shown beside it. */
 export type FieldRefusal = { code: RefusalCode; field: string };
@@ -20,7 +20,7 @@ export function useForm<Values extends FormikValues>(
   fieldRefusals: FieldRefusal[] = [],
 ): Form<Values> {
   const { t } = useTranslation();
-  const { attempt, failure } = useAttempt();
+  const { attempt, error, failure } = useAttempt();
 
   async function sendOrBlameField(values: Values, { setFieldError }: FormikHelpers<Values>): Promise<void> {
     try {
@@ -37,5 +37,5 @@ export function useForm<Values extends FormikValues>(
     validate: validateWith(schema),
     onSubmit: (values, helpers) => attempt(() => sendOrBlameField(values, helpers)),
   });
-  return { form, failure };
+  return { form, attempt, error, failure };
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, shop, world } from '../../../test/app';
+import { openApp, phone, shop, world } from '../../../test/app';
 import { chooseNewPin } from '../../../test/pin';
 import { press, see, type } from '../../../test/user';
 
@@ -52,4 +52,17 @@ test('a mistyped ID number can be corrected at once, with a new code', async () 
   await resetWith(sentCode());
 
   expect(await see(/Just reset/)).toBeVisible();
+});
+
+test('a reset whose reply was lost is reported as done when it is tried again', async () => {
+  await askForCode(shop.idNumber);
+  phone.network.loseReplies();
+  await resetWith(sentCode());
+  await see("You're offline");
+  phone.network.turnOn();
+
+  await press('Reset PIN');
+
+  await see(/Just reset/);
+  expect(phone.toasts).toEqual(['PIN reset']);
 });

@@ -48,3 +48,14 @@ test('offline, the screen says so and claims nothing', async () => {
   expect(await see("You're offline")).toBeVisible();
   expect(phone.toasts).toEqual([]);
 });
+
+test('a PIN whose reply was lost shows as set once the connection is back', async () => {
+  phone.network.loseReplies();
+  await chooseNewPin('135790');
+  await see("You're offline");
+
+  phone.network.turnOff();
+  phone.network.turnOn();
+
+  expect(await see('Your PIN is already set')).toBeVisible();
+});

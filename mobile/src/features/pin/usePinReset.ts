@@ -1,14 +1,13 @@
-import { pinResetSchema, resetPinRoute, type PinReset } from '@qris/core/api/pin';
-import { useFormik, type FormikContextType } from 'formik';
-import { useState } from 'react';
+import { getPinStateRoute, pinResetSchema, resetPinRoute, type PinReset, type PinState } from '@qris/core/api/pin';
+import type { FormikContextType } from 'formik';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
-import { isRefusal } from '../../api/errors';
-import { useAttempt } from '../../api/useAttempt';
+import { isRefusal, NetworkError } from '../../api/errors';
+import { useForm } from '../../api/useForm';
 import { useFinish } from '../../navigation/useFinish';
-import { validateWith } from '../../ui/validateWith';
 import { requestCode } from '../signIn/requestCode';
-import { useKeepPinState } from './usePinState';
+import { useKeepPinState, usePinState } from './usePinState';
 
 type PinResetForm = {
   form: FormikContextType<PinReset>;
@@ -23,23 +22,31 @@ export function usePinReset(phone: string, pin: string): PinResetForm {
   const api = useApi();
   const finish = useFinish();
   const keepPinState = useKeepPinState();
-  const { attempt, error } = useAttempt();
+  const pinState = usePinState();
+  const { form, attempt, error } = useForm(pinResetSchema, { idNumber: '', code: '', pin }, reset);
   const [resendAt, setResendAt] = useState<string>();
-  const form = useFormik<PinReset>({
-    initialValues: { idNumber: '', code: '', pin },
-    validate: validateWith(pinResetSchema),
-    onSubmit: (body) => attempt(() => reset(body)),
-  });
+  const beforeUnansweredTry = useRef<PinState>(undefined);
 
   async function reset(body: PinReset): Promise<void> {
+    keepPinState((await stateIfAlreadyReset()) ?? (await sendReset(body)));
+    finish(t('pin.wasReset'));
+  }
+
+  /** A reset whose reply was lost has used up its code, and shows only as a new hold on the money. */
+  async function stateIfAlreadyReset(): Promise<PinState | null> {
+    const before = beforeUnansweredTry.current;
+    if (before === undefined) return null;
+    const state = await api.call(getPinStateRoute);
+    return state.moneyHeldUntil !== null && state.moneyHeldUntil !== before.moneyHeldUntil ? state : null;
+  }
+
+  async function sendReset(body: PinReset): Promise<PinState> {
     try {
-      keepPinState(await api.call(resetPinRoute, { body }));
-      finish(t('pin.wasReset'));
+      return await api.call(resetPinRoute, { body });
     } catch (failure) {
-      // A wrong ID number uses up the code.
-      if (isRefusal(failure, 'wrong_id_number')) {
-        setResendAt(undefined);
-      }
+      if (failure instanceof NetworkError) beforeUnansweredTry.current ??= pinState.data;
+      const isCodeUsedUp = isRefusal(failure, 'wrong_id_number') || isRefusal(failure, 'pin_reset_locked');
+      if (isCodeUsedUp) setResendAt(undefined);
       throw failure;
     }
   }

@@ -6,6 +6,8 @@ const en = {
   forgot: 'Forgot PIN?',
   reset: 'Reset PIN',
   wasSet: 'PIN set',
+  alreadySet: 'Your PIN is already set',
+  alreadySetDetail: 'If you tried several and are unsure which went through, use "Forgot PIN?" in Settings.',
   wasChanged: 'PIN changed',
   wasReset: 'PIN reset',
 
@@ -44,6 +46,8 @@ const id: typeof en = {
   forgot: 'Lupa PIN?',
   reset: 'Atur ulang PIN',
   wasSet: 'PIN berhasil dibuat',
+  alreadySet: 'PIN Anda sudah dibuat',
+  alreadySetDetail: 'Jika ragu PIN mana yang tersimpan, pilih "Lupa PIN?" di Pengaturan.',
   wasChanged: 'PIN berhasil diubah',
   wasReset: 'PIN berhasil diatur ulang',
 

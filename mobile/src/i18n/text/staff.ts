@@ -57,12 +57,12 @@ const id: typeof en = {
   invited: '{{name}} sudah diundang',
   share: 'Bagikan undangan ke {{name}}',
   shareText:
-    'Halo {{name}}, Anda diundang menjadi kasir di toko saya. Buka aplikasi QRIS Merchant, lalu masuk dengan nomor {{phone}}.',
+    'Halo {{name}}, Anda diundang menjadi kasir di usaha saya. Buka aplikasi QRIS Merchant, lalu masuk dengan nomor {{phone}}.',
 
   remove: 'Hapus {{name}}',
   removeTitle: 'Hapus {{name}}?',
   removeMessage:
-    'Akunnya langsung keluar dan tidak bisa lagi menerima pembayaran toko Anda. Penjualannya tetap tercatat.',
+    'Akunnya langsung keluar dan tidak bisa lagi menerima pembayaran usaha Anda. Penjualannya tetap tercatat.',
   removeConfirm: 'Ya, hapus',
   withdraw: 'Hapus undangan untuk {{name}}',
   withdrawTitle: 'Hapus undangan ini?',
