@@ -86,7 +86,7 @@ export function nameSchema(maxLength: number): z.ZodString {
   return requiredTextSchema(maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
 }
 
-export function isEmail(text: string): boolean {
+function isEmail(text: string): boolean {
   return z.regexes.email.test(text);
 }
 

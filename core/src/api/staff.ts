@@ -7,15 +7,15 @@ import {
   idSchema,
   languageSchema,
   listOf,
+  nameSchema,
   phoneSchema,
-  requiredTextSchema,
   timeSchema,
 } from './fields';
 import type { Route } from './route';
 
-/** Cashiers and open invitations together. */
+/** Cashiers and listed invitations together. */
 export const MAX_STAFF = 100;
-export const MAX_STAFF_NAME_LENGTH = 40;
+const MAX_STAFF_NAME_LENGTH = 40;
 
 const cashierSchema = z.object({ uid: idSchema, name: z.string(), phone: z.string(), joinedAt: timeSchema });
 export type Cashier = z.infer<typeof cashierSchema>;
@@ -40,7 +40,7 @@ export type Offer = z.infer<typeof offerSchema>;
 
 export const invitationFormSchema = z.object({
   /** What the shop calls the cashier, on receipts and in reports. */
-  name: requiredTextSchema(MAX_STAFF_NAME_LENGTH),
+  name: nameSchema(MAX_STAFF_NAME_LENGTH),
   phone: phoneSchema,
   /** Empty or absent for no mail. */
   email: emailSchema.optional(),
