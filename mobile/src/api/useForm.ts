@@ -1,5 +1,6 @@
 import type { RefusalCode } from '@qris/core/api/refusals';
-import { useFormik, type FormikContextType, type FormikHelpers, type FormikValues } from 'formik';
+import { useFormik, type FormikContextType, type FormikErrors, type FormikHelpers, type FormikValues } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { validateWith } from '../ui/validateWith';
@@ -21,6 +22,13 @@ export function useForm<Values extends FormikValues>(
 ): Form<Values> {
   const { t } = useTranslation();
   const { attempt, error, failure } = useAttempt();
+  const [refused, setRefused] = useState<{ field: string; value: unknown; text: string } | null>(null);
+
+  function validate(values: Values): FormikErrors<FormikValues> {
+    const problems = validateWith(schema)(values);
+    const isStillRefused = refused !== null && values[refused.field] === refused.value;
+    return isStillRefused ? { [refused.field]: refused.text, ...problems } : problems;
+  }
 
   async function sendOrBlameField(values: Values, { setFieldError }: FormikHelpers<Values>): Promise<void> {
     try {
@@ -28,13 +36,15 @@ export function useForm<Values extends FormikValues>(
     } catch (error) {
       const blamed = fieldRefusals.find(({ code }) => isRefusal(error, code));
       if (blamed === undefined) throw error;
-      setFieldError(blamed.field, errorText(t, error));
+      const text = errorText(t, error);
+      setRefused({ field: blamed.field, value: values[blamed.field], text });
+      setFieldError(blamed.field, text);
     }
   }
 
   const form = useFormik<Values>({
     initialValues,
-    validate: validateWith(schema),
+    validate,
     onSubmit: (values, helpers) => attempt(() => sendOrBlameField(values, helpers)),
   });
   return { form, attempt, error, failure };

@@ -11,6 +11,7 @@ import { Icon } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { SignOutButton } from '../settings/SignOutButton';
 
 type Props = { offer: Offer; onAccept: () => Promise<void>; onDecline: () => Promise<void> };
 
@@ -43,6 +44,7 @@ export function JoinShop({ offer, onAccept, onDecline }: Props): ReactElement {
         </View>
         <Text centered>{t('onboarding.invitedBy', { phone: formatPhone(offer.ownerPhone) })}</Text>
       </View>
+      <SignOutButton variant="plain" />
     </Screen>
   );
 }

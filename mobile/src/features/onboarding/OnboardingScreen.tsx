@@ -1,11 +1,12 @@
 import { applicationSchema } from '@qris/core/api/onboarding';
 import { formatPhone } from '@qris/core/rules/phone';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
 import type { StackParams } from '../../navigation/routes';
 import { useSession } from '../../session/useSession';
+import { Banner } from '../../ui/Banner';
 import { CheckField } from '../../ui/CheckField';
 import { FormScreen } from '../../ui/FormScreen';
 import { LoadingState } from '../../ui/LoadingState';
@@ -18,7 +19,7 @@ import { useWayIntoShop } from './useWayIntoShop';
 
 const formSchema = applicationSchema.omit({ id: true });
 
-/** For a number with no shop. An invitation comes first, and what was typed is still there if it is declined. */
+/** For a number with no shop. An invitation comes first, but never takes the place of a form that is being filled in. */
 export function OnboardingScreen({ navigation }: NativeStackScreenProps<StackParams, 'Onboarding'>): ReactElement {
   const { t } = useTranslation();
   const { phone } = useSession();
@@ -29,17 +30,27 @@ export function OnboardingScreen({ navigation }: NativeStackScreenProps<StackPar
     apply,
     applicationRefusals,
   );
-  const title = offer ? t('onboarding.invitation') : t('onboarding.title');
+  const [openedOfferId, setOpenedOfferId] = useState<string | null>(null);
+  const showsOffer = offer !== undefined && (!form.dirty || offer.id === openedOfferId);
+  const title = showsOffer ? t('onboarding.invitation') : t('onboarding.title');
 
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   if (isLoading) return <LoadingState />;
-  if (offer)
+  if (showsOffer)
     return <JoinShop key={offer.id} offer={offer} onAccept={() => accept(offer)} onDecline={() => decline(offer)} />;
 
   return (
     <FormScreen form={form} failure={failure} submitLabel={t('onboarding.submit')}>
-      <Text color="muted">{t('onboarding.cashierHint', { phone: formatPhone(phone) })}</Text>
+      {offer ? (
+        <Banner
+          tone="neutral"
+          message={t('onboarding.invitedTo', { shop: offer.businessName })}
+          action={{ label: t('onboarding.viewInvitation'), onPress: () => setOpenedOfferId(offer.id) }}
+        />
+      ) : (
+        <Text color="muted">{t('onboarding.cashierHint', { phone: formatPhone(phone) })}</Text>
+      )}
       <ApplicationFields />
       <CheckField name="consent" label={t('onboarding.consent')} />
       <SignOutButton />

@@ -35,11 +35,22 @@ test("joining opens the shop's Home, as a cashier", async () => {
   expect(screen.queryByText('Balance')).not.toBeOnTheScreen();
 });
 
+test("an invitation doesn't take the place of a form that is being filled in", async () => {
+  await signIn(INVITED_PHONE);
+  await type('Business name', 'Kopi Senja');
+
+  await invite();
+
+  expect(await see('Warung Sederhana invited you to be a cashier.')).toBeVisible();
+  expect(screen.getByText('Submit for review')).toBeVisible();
+});
+
 test('declining an invitation that came during Onboarding gives back what was typed', async () => {
   await signIn(INVITED_PHONE);
   await type('Business name', 'Kopi Senja');
   await invite();
 
+  await press('View invitation');
   await press('Decline');
 
   expect(await screen.findByLabelText('Business name')).toHaveDisplayValue('Kopi Senja');

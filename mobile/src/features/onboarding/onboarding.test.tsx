@@ -112,6 +112,17 @@ test('an unknown partner code is refused, and what was typed stays', async () =>
   expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Kopi Senja');
 });
 
+test('a refused partner code stays marked while another field is edited', async () => {
+  await type('Partner program code (optional)', 'NOSUCH');
+  await press('Submit for review');
+  await see(/partner program has this code/);
+
+  await type('City or regency', '');
+
+  await see('Fill this in');
+  expect(screen.getByText(/partner program has this code/)).toBeVisible();
+});
+
 describe('an application that was sent back', () => {
   beforeEach(async () => {
     const { id } = await submit();

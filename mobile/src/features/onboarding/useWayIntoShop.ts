@@ -6,6 +6,7 @@ import { useApi } from '../../api/ApiContext';
 import { useCreateOnce } from '../../api/useCreateOnce';
 import { useRouteQuery } from '../../api/useRouteQuery';
 import { updateAccount } from '../../session/sessionThunks';
+import { useSession } from '../../session/useSession';
 import { useAppDispatch } from '../../store/store';
 import type { ApplicationValues } from './applicationValues';
 
@@ -21,9 +22,10 @@ type WayIntoShop = {
   decline: (offer: Offer) => Promise<void>;
 };
 
-/** The app enters a shop when the account says that it has one. That also covers a lost reply, and a second phone. */
+/** The app also enters a shop as soon as the account says that it has one, as after a lost reply. */
 export function useWayIntoShop(): WayIntoShop {
   const api = useApi();
+  const { uid, phone } = useSession();
   const dispatch = useAppDispatch();
   const createOnce = useCreateOnce();
   const account = useRouteQuery(getAccountRoute, {}, ASK_AGAIN);
@@ -34,16 +36,19 @@ export function useWayIntoShop(): WayIntoShop {
     if (accountWithShop !== null) void dispatch(updateAccount(accountWithShop));
   }, [accountWithShop, dispatch]);
 
-  async function askAgainAfter(call: Promise<unknown>): Promise<void> {
-    await call.finally(() => Promise.all([account.refetch({ throwOnError: true }), offers.refetch()]));
-  }
-
   return {
     isLoading: !offers.isFetched || accountWithShop !== null,
     offer: offers.data?.items[0],
-    apply: (application) =>
-      askAgainAfter(createOnce(application, (id) => api.call(applyRoute, { body: { id, ...application } }))),
-    accept: async ({ id }) => dispatch(updateAccount(await api.call(acceptOfferRoute, { params: { id } }))),
-    decline: ({ id }) => askAgainAfter(api.call(declineOfferRoute, { params: { id } })),
+    async apply(application) {
+      const merchant = await createOnce(application, (id) => api.call(applyRoute, { body: { id, ...application } }));
+      await dispatch(updateAccount({ uid, phone, member: { merchantId: merchant.id, role: 'owner' } }));
+    },
+    async accept({ id }) {
+      await dispatch(updateAccount(await api.call(acceptOfferRoute, { params: { id } })));
+    },
+    async decline({ id }) {
+      await api.call(declineOfferRoute, { params: { id } });
+      await offers.refetch();
+    },
   };
 }

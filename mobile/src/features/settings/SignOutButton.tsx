@@ -5,14 +5,14 @@ import { useSignOut } from '../../session/useSignOut';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 
-export function SignOutButton(): ReactElement {
+export function SignOutButton({ variant = 'secondary' }: { variant?: 'secondary' | 'plain' }): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const [isAsking, setIsAsking] = useState(false);
 
   return (
     <>
-      <Button variant="secondary" icon={LogOut} label={t('settings.signOut')} onPress={() => setIsAsking(true)} />
+      <Button variant={variant} icon={LogOut} label={t('settings.signOut')} onPress={() => setIsAsking(true)} />
       <ConfirmSheet
         visible={isAsking}
         title={t('settings.signOutTitle')}

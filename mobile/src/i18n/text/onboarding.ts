@@ -16,6 +16,8 @@ const en = {
   join: 'Join as cashier',
   decline: 'Decline',
   invitation: 'Invitation',
+  invitedTo: '{{shop}} invited you to be a cashier.',
+  viewInvitation: 'View invitation',
 
   sentBack: 'Your application was sent back: {{reason}}',
   reason: 'Reason: {{reason}}',
@@ -41,6 +43,8 @@ const id: typeof en = {
   join: 'Gabung sebagai kasir',
   decline: 'Tolak',
   invitation: 'Undangan',
+  invitedTo: '{{shop}} mengundang Anda menjadi kasir.',
+  viewInvitation: 'Lihat undangan',
 
   sentBack: 'Pendaftaran Anda perlu diperbaiki: {{reason}}',
   reason: 'Alasan: {{reason}}',
