@@ -46,7 +46,7 @@ export function listOf<Item>(item: z.ZodType<Item, Item>): z.ZodType<List<Item>,
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
-const rupiahSchema = z
+export const rupiahSchema = z
   .int(problem('not_whole_rupiah'))
   .min(0, problem('amount_too_small'))
   .max(MAX_RUPIAH, problem('amount_too_large'));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema } from './fields';
+import { daySchema, idSchema } from './fields';
 import type { Route } from './route';
 import { transactionSchema } from './transactions';
 
@@ -12,6 +12,8 @@ const homeSchema = z.object({
   latest: z.array(transactionSchema),
   /** The three latest QRIS payments, newest first, to keep in view under the static code. */
   latestPayments: z.array(transactionSchema),
+  /** These figures include the sales of the queue `queueId` up to this position, so the phone adds only later ones. */
+  queuePosition: z.int(),
 });
 export type Home = z.infer<typeof homeSchema>;
 
@@ -19,5 +21,9 @@ export const getHomeRoute = {
   method: 'GET',
   url: '/home',
   config: { access: 'member' },
-  schema: { summary: "The balance, today's income and the latest transactions", response: { 200: homeSchema } },
+  schema: {
+    summary: "The balance, today's income and the latest transactions",
+    querystring: z.object({ queueId: idSchema.optional() }),
+    response: { 200: homeSchema },
+  },
 } satisfies Route;

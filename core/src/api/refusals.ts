@@ -30,6 +30,13 @@ export const refusals = {
   too_many_invitations: { status: 429, message: 'A shop can send 100 invitations a day' },
   invitation_closed: { status: 409, message: 'This invitation is no longer open' },
 
+  total_too_large: { status: 422, message: 'The total has more than 13 digits' },
+  discount_too_large: { status: 422, message: 'The discount is more than the subtotal' },
+  tendered_too_low: { status: 422, message: 'The cash tendered is less than the total' },
+  nothing_to_pay: { status: 422, message: 'A QRIS payment needs a total of at least Rp1' },
+  unknown_cashier: { status: 422, message: 'This sale names a cashier who was never in this shop' },
+  sale_already_paid: { status: 409, message: "An earlier charge of this cart was paid. Don't charge again." },
+
   pin_not_set: { status: 409, message: 'Set a PIN first' },
   pin_already_set: { status: 409, message: 'This shop already has a PIN' },
   /** Comes with `triesLeft`. */

@@ -17,6 +17,8 @@ export type Hello = z.infer<typeof helloSchema>;
 const shopEventSchema = z.discriminatedUnion('type', [
   /** Money arrived by QRIS. This is the one event that is announced. */
   z.object({ type: z.literal('payment'), transaction: transactionSchema }),
+  /** Any other transaction was booked, such as a cash sale. */
+  z.object({ type: z.literal('transaction'), transaction: transactionSchema }),
   /** An order changed: read it again. */
   z.object({ type: z.literal('qr_order'), id: idSchema }),
   /** The shop's status, profile, pricing or staff changed: read them again. */

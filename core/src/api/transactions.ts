@@ -29,6 +29,8 @@ export const transactionSchema = z.object({
   payerIssuer: z.string().nullable(),
   /** What the money was for, such as a QR order. Null for a payment to the sticker. */
   sourceId: idSchema.nullable(),
+  /** Present when the money was for a POS sale, which lists the items. */
+  saleId: idSchema.optional(),
   note: z.string().nullable(),
   oddities: z.array(odditySchema),
   status: z.enum(['pending', 'success', 'failed']),

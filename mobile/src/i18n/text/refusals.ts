@@ -28,6 +28,13 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   too_many_invitations: 'A shop can send 100 invitations a day. Try again tomorrow.',
   invitation_closed: 'This invitation is no longer open.',
 
+  total_too_large: 'A total can have at most 13 digits.',
+  discount_too_large: 'The discount is more than the subtotal.',
+  tendered_too_low: 'The cash tendered is less than the total.',
+  nothing_to_pay: 'A QRIS payment needs a total of at least Rp1.',
+  unknown_cashier: 'This sale names a cashier who was never in this shop.',
+  sale_already_paid: "An earlier charge of this cart was paid. Don't charge again.",
+
   pin_not_set: 'Set a PIN first.',
   pin_already_set: 'This shop already has a PIN.',
   wrong_pin: 'Wrong PIN.',
@@ -64,6 +71,13 @@ const id: typeof en = {
   too_many_staff: 'Satu usaha paling banyak punya 100 kasir dan undangan. Hapus salah satu dulu.',
   too_many_invitations: 'Satu usaha paling banyak mengirim 100 undangan sehari. Coba lagi besok.',
   invitation_closed: 'Undangan ini sudah tidak berlaku.',
+
+  total_too_large: 'Total paling banyak 13 angka.',
+  discount_too_large: 'Diskon melebihi subtotal.',
+  tendered_too_low: 'Uang yang diterima kurang dari total.',
+  nothing_to_pay: 'Pembayaran QRIS paling sedikit Rp1.',
+  unknown_cashier: 'Kasir pada penjualan ini tidak pernah terdaftar di toko ini.',
+  sale_already_paid: 'Keranjang ini sudah dibayar sebelumnya. Jangan tagih lagi.',
 
   pin_not_set: 'Buat PIN dulu.',
   pin_already_set: 'Usaha ini sudah punya PIN.',
