@@ -50,6 +50,9 @@ export const refusals = {
     message: "The customer has paid, and we are checking the payment. Don't charge again.",
   },
   merchant_not_active: { status: 403, message: 'This shop is not active' },
+
+  sku_taken: { status: 409, message: 'Another product has this SKU' },
+  too_many_products: { status: 422, message: 'A shop can have 10,000 products' },
 } as const;
 
 export type RefusalCode = keyof typeof refusals;

@@ -23,6 +23,8 @@ const shopEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('qr_order'), id: idSchema }),
   /** The shop's status, profile, pricing or staff changed: read them again. */
   z.object({ type: z.literal('merchant') }),
+  /** A product was added, changed or deleted: fetch the changes. */
+  z.object({ type: z.literal('products') }),
 ]);
 export type ShopEvent = z.infer<typeof shopEventSchema>;
 

@@ -11,6 +11,7 @@ export function eventAsSeenBy(role: Role, event: ShopEvent): ShopEvent | null {
       return { ...event, transaction: asSeenBy(role, event.transaction) };
     case 'qr_order':
     case 'merchant':
+    case 'products':
       return event;
   }
 }

@@ -43,6 +43,9 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   pin_reset_locked: 'Too many wrong ID numbers. Try again later.',
 
   merchant_not_active: "This shop isn't active, so it can only take cash for now.",
+
+  sku_taken: 'Another product has this SKU',
+  too_many_products: 'A shop can have 10,000 products. Delete one first.',
 };
 
 const id: typeof en = {
@@ -87,6 +90,9 @@ const id: typeof en = {
   pin_reset_locked: 'Terlalu banyak NIK salah. Coba lagi nanti.',
 
   merchant_not_active: 'Usaha ini tidak aktif, jadi sementara hanya bisa menerima tunai.',
+
+  sku_taken: 'SKU ini sudah dipakai produk lain',
+  too_many_products: 'Satu usaha bisa punya 10.000 produk. Hapus salah satu dulu.',
 };
 
 export const refusals = { en, id };
