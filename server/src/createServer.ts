@@ -8,6 +8,7 @@ import { followUpDueOrders } from './features/payments/followUpOrder';
 import { addNoticeWebhook } from './features/payments/noticeWebhook';
 import { addPaymentRoutes } from './features/payments/routes';
 import { addPinRoutes } from './features/pin/routes';
+import { addProductRoutes } from './features/products/routes';
 import { addQrOrderRoutes } from './features/qr-orders/routes';
 import { forgetOldCodes } from './features/sign-in/forgetOldCodes';
 import { addSignInRoutes } from './features/sign-in/routes';
@@ -55,5 +56,6 @@ async function addAppApi(api: Api, services: Services): Promise<void> {
   addHomeRoutes(api, services);
   addQrOrderRoutes(api, services);
   addPaymentRoutes(api, services);
+  addProductRoutes(api, services);
   addTransactionRoutes(api, services);
 }

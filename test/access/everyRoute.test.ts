@@ -29,6 +29,7 @@ const OPEN_TO_A_CASHIER = [
   'GET /qr-orders/:id',
   'POST /qr-orders/:id/check',
   'POST /qr-orders/:id/cancel',
+  'GET /products',
   'GET /transactions/:id',
 ];
 

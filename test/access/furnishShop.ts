@@ -11,6 +11,7 @@ export async function furnishShop(world: World, shop: Shop) {
   await create('/pin', { pin: PIN });
   await shop.addCashier();
   await create('/staff/invitations', { name: 'Kasir Pagi', phone: '081234567890' });
+  await create('/products', { name: 'Es Teh', price: 5_000 });
 
   await shop.createOrder(25_000);
   await world.gateway.pay(await shop.createOrder(1_000_000));

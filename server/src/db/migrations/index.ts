@@ -10,6 +10,7 @@ import { pins } from './009-pins';
 import { caseDecisions } from './010-case-decisions';
 import { merchantSearch } from './011-merchant-search';
 import { reusedReferences } from './012-reused-references';
+import { products } from './013-products';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, string> = {
   '010-case-decisions': caseDecisions,
   '011-merchant-search': merchantSearch,
   '012-reused-references': reusedReferences,
+  '013-products': products,
 };

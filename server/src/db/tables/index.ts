@@ -5,6 +5,7 @@ import type { OutgoingMailTable } from './mail';
 import type { CasesTable, PaymentsTable, QrOrdersTable } from './payments';
 import type { MembersTable, MerchantsTable, PartnerProgramsTable, SessionsTable, UsersTable } from './people';
 import type { PinsTable } from './pins';
+import type { ProductsTable } from './products';
 import type { SignInCodesTable } from './signInCodes';
 
 /** Names are snake_case in SQL and camelCase here. */
@@ -33,4 +34,5 @@ export type Tables = {
   auditLog: AuditLogTable;
   invitations: InvitationRow;
   pins: PinsTable;
+  products: ProductsTable;
 };
