@@ -3,6 +3,7 @@ import { restoreConnection } from './api/connection';
 import { createApi, type Api } from './api/createApi';
 import { openReplyCache, type ReplyCache } from './api/replyCache';
 import type { Device } from './device/Device';
+import { restoreSaleQueue } from './features/saleQueue/saleQueueThunks';
 import { migrate } from './offline/migrate';
 import { migrations } from './offline/migrations';
 import { readValue } from './offline/storedValues';
@@ -23,6 +24,7 @@ export async function startApp(device: Device, i18n: I18n): Promise<AppServices>
 
   const store = createStore({ device, replyCache });
   store.dispatch(preferencesSaved(preferences));
+  await store.dispatch(restoreSaleQueue());
   await store.dispatch(restoreSession());
   if (preferences.language !== null) {
     await i18n.changeLanguage(preferences.language);

@@ -9,6 +9,8 @@ import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { DynamicQrScreen } from '../features/qr/DynamicQrScreen';
 import { QrOrderScreen } from '../features/qr/QrOrderScreen';
 import { ReceiptScreen } from '../features/receipt/ReceiptScreen';
+import { UnsyncedSalesScreen } from '../features/saleQueue/UnsyncedSalesScreen';
+import { useSaleSync } from '../features/saleQueue/useSaleSync';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { InviteCashierScreen } from '../features/staff/InviteCashierScreen';
 import { StaffScreen } from '../features/staff/StaffScreen';
@@ -21,6 +23,7 @@ export function ShopNavigator(): ReactElement {
   const { t } = useTranslation();
   const { role } = useMember();
   useShopStream();
+  useSaleSync();
 
   return (
     <Stack.Navigator screenOptions={stackOptions}>
@@ -28,6 +31,7 @@ export function ShopNavigator(): ReactElement {
       <Stack.Screen name="DynamicQr" component={DynamicQrScreen} options={{ title: t('qr.dynamicTitle') }} />
       <Stack.Screen name="QrOrder" component={QrOrderScreen} options={{ title: t('qr.orderTitle') }} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} options={{ title: t('receipt.title') }} />
+      <Stack.Screen name="UnsyncedSales" component={UnsyncedSalesScreen} options={{ title: t('saleQueue.title') }} />
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />
       {role === 'owner' && (
         <Stack.Group>

@@ -15,6 +15,7 @@ export type StackParams = {
   DynamicQr: { amount: number; note: string } | undefined;
   QrOrder: { orderId: string };
   Receipt: { transactionId: string };
+  UnsyncedSales: undefined;
   Settings: undefined;
   Profile: undefined;
   Staff: undefined;

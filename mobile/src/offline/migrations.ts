@@ -4,4 +4,14 @@ export const migrations: string[][] = [
     'CREATE TABLE stored_values (key TEXT PRIMARY KEY, json TEXT NOT NULL)',
     'CREATE TABLE saved_replies (key TEXT PRIMARY KEY, json TEXT NOT NULL, saved_at INTEGER NOT NULL)',
   ],
+  [
+    `CREATE TABLE queued_sales (
+      position INTEGER PRIMARY KEY AUTOINCREMENT,
+      id TEXT NOT NULL UNIQUE,
+      merchant_id TEXT NOT NULL,
+      request TEXT NOT NULL,
+      status TEXT NOT NULL,
+      refusal TEXT NOT NULL
+    )`,
+  ],
 ];

@@ -6,15 +6,16 @@ import {
   type ThunkAction,
   type ThunkDispatch,
 } from '@reduxjs/toolkit';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { ReplyCache } from '../api/replyCache';
 import type { Device } from '../device/Device';
 import { preferencesSlice } from './preferencesSlice';
+import { saleQueueSlice } from './saleQueueSlice';
 import { sessionSlice } from './sessionSlice';
 
-const reducer = combineSlices(sessionSlice, preferencesSlice);
+const reducer = combineSlices(sessionSlice, preferencesSlice, saleQueueSlice);
 
-type AppState = ReturnType<typeof reducer>;
+export type AppState = ReturnType<typeof reducer>;
 type ThunkServices = { device: Device; replyCache: ReplyCache };
 type AppDispatch = ThunkDispatch<AppState, ThunkServices, Action>;
 export type AppThunk = ThunkAction<Promise<void>, AppState, ThunkServices, Action>;
@@ -29,3 +30,4 @@ export function createStore(services: ThunkServices): AppStore {
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<AppState>();
+export const useAppStore = useStore.withTypes<AppStore>();

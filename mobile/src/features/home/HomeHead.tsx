@@ -11,11 +11,10 @@ import { IconButton } from '../../ui/IconButton';
 import { NoteBand } from '../../ui/NoteBand';
 import { Text } from '../../ui/Text';
 import { space, useColors } from '../../ui/theme';
-import { useToday } from './useToday';
 
-type Props = { shopName: string | undefined; home: Home | undefined; isUpdating: boolean };
+type Props = { shopName: string | undefined; income: Home['today'] | undefined; today: string; isUpdating: boolean };
 
-export function HomeHead({ shopName, home, isUpdating }: Props): ReactElement {
+export function HomeHead({ shopName, income, today, isUpdating }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
@@ -36,15 +35,14 @@ export function HomeHead({ shopName, home, isUpdating }: Props): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
       </View>
-      {home && <Income {...home.today} />}
+      {income && <Income {...income} today={today} />}
     </NoteBand>
   );
 }
 
-function Income({ day, total, count }: Home['today']): ReactElement {
+function Income({ day, total, count, today }: Home['today'] & { today: string }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const today = useToday();
 
   return (
     <View accessible>

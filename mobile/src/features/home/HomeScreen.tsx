@@ -7,22 +7,30 @@ import { LastUpdated } from '../../api/LastUpdated';
 import { useHome } from '../../api/useHome';
 import { useMerchant } from '../../api/useMerchant';
 import { NoteStatusBar } from '../../navigation/NoteStatusBar';
+import { useAppSelector } from '../../store/store';
 import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { useSinglePress } from '../../ui/useSinglePress';
 import { ShopStatusBanner } from '../onboarding/ShopStatusBanner';
+import { selectShopSales } from '../saleQueue/selectors';
+import { WaitingSales } from '../saleQueue/WaitingSales';
 import { Balance } from './Balance';
 import { HomeHead } from './HomeHead';
 import { LatestTransactions } from './LatestTransactions';
 import { Shortcuts } from './Shortcuts';
+import { useToday } from './useToday';
+import { withQueuedSales } from './withQueuedSales';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const merchant = useMerchant();
   const home = useHome();
+  const today = useToday();
+  const queuedSales = useAppSelector(selectShopSales);
+  const figures = home.data && withQueuedSales(home.data, queuedSales, today);
   const refresh = useSinglePress(() => Promise.all([merchant.refetch(), home.refetch()]));
   const isActive = merchant.data?.status === 'active';
 
@@ -30,7 +38,14 @@ export function HomeScreen(): ReactElement {
     <>
       <Screen
         edges={[]}
-        head={<HomeHead shopName={merchant.data?.businessName} home={home.data} isUpdating={home.isRefetching} />}
+        head={
+          <HomeHead
+            shopName={merchant.data?.businessName}
+            income={figures?.today}
+            today={today}
+            isUpdating={home.isRefetching}
+          />
+        }
         footer={
           isActive && (
             <Button icon={Calculator} label={t('home.charge')} onPress={() => navigation.navigate('DynamicQr')} />
@@ -41,9 +56,10 @@ export function HomeScreen(): ReactElement {
       >
         {home.data?.balance !== undefined && <Balance value={home.data.balance} />}
         {home.data && <LastUpdated query={home} />}
+        <WaitingSales />
         {merchant.data && <ShopStatusBanner merchant={merchant.data} />}
         {isActive && <Shortcuts />}
-        {home.data && <LatestTransactions transactions={home.data.latest} />}
+        {figures && <LatestTransactions transactions={figures.latest} />}
         {home.isPending && <LoadingState />}
         {home.isLoadingError && <ErrorState message={errorText(t, home.error)} onRetry={refresh.press} />}
       </Screen>

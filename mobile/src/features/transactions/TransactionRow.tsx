@@ -12,6 +12,8 @@ import { useTimeText } from '../../api/useTimeText';
 import { Amount } from '../../ui/Amount';
 import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
+import { SyncBadge } from '../saleQueue/SyncBadge';
+import { useQueuedSale } from '../saleQueue/useQueuedSale';
 
 const icons: Record<TransactionType, LucideIcon> = {
   qris_in: QrCode,
@@ -27,6 +29,7 @@ type Props = { transaction: Transaction; onPress: () => void };
 export function TransactionRow({ transaction, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const timeText = useTimeText();
+  const queued = useQueuedSale(transaction.id);
   const { type, gross, note, payerIssuer, createdAt, status, oddities } = transaction;
 
   const typeName = t(`transactions.type.${type}`);
@@ -42,6 +45,7 @@ export function TransactionRow({ transaction, onPress }: Props): ReactElement {
       trailing={
         <>
           <Amount size="row" value={INCOME_TYPES.includes(type) ? gross : -gross} />
+          {queued && <SyncBadge status={queued.status} />}
           {status === 'pending' && <Badge tone="waiting" label={t('transactions.status.pending')} />}
           {status === 'failed' && <Badge tone="failed" label={t('transactions.status.failed')} />}
           {oddities.map((oddity) => (

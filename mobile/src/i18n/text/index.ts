@@ -9,6 +9,7 @@ export { profile } from './profile';
 export { qr } from './qr';
 export { receipt } from './receipt';
 export { refusals } from './refusals';
+export { saleQueue } from './saleQueue';
 export { settings } from './settings';
 export { signIn } from './signIn';
 export { staff } from './staff';
