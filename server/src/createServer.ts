@@ -10,6 +10,7 @@ import { addPaymentRoutes } from './features/payments/routes';
 import { addPinRoutes } from './features/pin/routes';
 import { addProductRoutes } from './features/products/routes';
 import { addQrOrderRoutes } from './features/qr-orders/routes';
+import { addSaleRoutes } from './features/sales/routes';
 import { forgetOldCodes } from './features/sign-in/forgetOldCodes';
 import { addSignInRoutes } from './features/sign-in/routes';
 import { addStaffRoutes } from './features/staff/routes';
@@ -57,5 +58,6 @@ async function addAppApi(api: Api, services: Services): Promise<void> {
   addQrOrderRoutes(api, services);
   addPaymentRoutes(api, services);
   addProductRoutes(api, services);
+  addSaleRoutes(api, services);
   addTransactionRoutes(api, services);
 }

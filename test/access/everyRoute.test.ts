@@ -29,6 +29,8 @@ const OPEN_TO_A_CASHIER = [
   'GET /qr-orders/:id',
   'POST /qr-orders/:id/check',
   'POST /qr-orders/:id/cancel',
+  'POST /sales',
+  'GET /sales/:id',
   'GET /products',
   'GET /transactions/:id',
 ];

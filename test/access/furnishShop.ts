@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { succeeding } from '../support/client';
 import { PIN } from '../support/pin';
+import { cashSale, qrisSale } from '../support/sales';
 import type { Shop } from '../support/shop';
 import type { World } from '../support/world';
 
@@ -15,4 +16,7 @@ export async function furnishShop(world: World, shop: Shop) {
 
   await shop.createOrder(25_000);
   await world.gateway.pay(await shop.createOrder(1_000_000));
+
+  await create('/sales', cashSale(world, { queue: { id: randomUUID(), position: 1 } }));
+  await world.gateway.pay((await create('/sales', qrisSale(world))).qrOrder);
 }

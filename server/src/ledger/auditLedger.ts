@@ -57,6 +57,12 @@ const checks: Record<string, RawBuilder<unknown>> = {
     from (select * from transactions where type in ('qris_in', 'invoice_in')) as credits
     full join (select * from payments where transaction_id is not null) as paid on paid.transaction_id = credits.id
     where credits.gross is distinct from paid.amount`,
+
+  "Cash sales and their transactions don't pair up": sql`
+    select coalesce(cash.merchant_id, sold.merchant_id) as merchant_id
+    from (select * from transactions where type = 'cash_in') as cash
+    full join (select * from sales where method = 'cash') as sold on sold.transaction_id = cash.id
+    where cash.gross is distinct from sold.total`,
 };
 
 /** Checks the books against themselves, as they stood at one moment. Sound books give an empty list. */

@@ -1,3 +1,4 @@
+import { QRIS_TYPES } from '@qris/core/api/transactions';
 import { writeTogether } from '../db/bulk';
 import type { Commit } from '../db/database';
 import type { TransactionRow } from '../db/tables/ledger';
@@ -21,5 +22,6 @@ export async function postTransactions(commit: Commit, transactions: Transaction
 }
 
 function eventFor(row: TransactionRow): NewEvent {
-  return { merchantId: row.merchantId, body: { type: 'payment', transaction: toTransaction(row, 'owner') } };
+  const type = QRIS_TYPES.includes(row.type) ? 'payment' : 'transaction';
+  return { merchantId: row.merchantId, body: { type, transaction: toTransaction(row, 'owner') } };
 }

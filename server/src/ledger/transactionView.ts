@@ -18,6 +18,7 @@ export function toTransaction(row: TransactionRow, role: Role): Transaction {
     rrn: row.rrn,
     payerIssuer: row.payerIssuer,
     sourceId: row.sourceId,
+    saleId: row.saleId ?? undefined,
     note: row.note,
     oddities: row.oddities,
     status: row.status,

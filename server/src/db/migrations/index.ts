@@ -11,6 +11,7 @@ import { caseDecisions } from './010-case-decisions';
 import { merchantSearch } from './011-merchant-search';
 import { reusedReferences } from './012-reused-references';
 import { products } from './013-products';
+import { sales } from './014-sales';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   '011-merchant-search': merchantSearch,
   '012-reused-references': reusedReferences,
   '013-products': products,
+  '014-sales': sales,
 };

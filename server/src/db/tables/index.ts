@@ -6,6 +6,7 @@ import type { CasesTable, PaymentsTable, QrOrdersTable } from './payments';
 import type { MembersTable, MerchantsTable, PartnerProgramsTable, SessionsTable, UsersTable } from './people';
 import type { PinsTable } from './pins';
 import type { ProductsTable } from './products';
+import type { DailyGoodsTable, SaleQueuesTable, SalesTable } from './sales';
 import type { SignInCodesTable } from './signInCodes';
 
 /** Names are snake_case in SQL and camelCase here. */
@@ -25,6 +26,10 @@ export type Tables = {
   qrOrders: QrOrdersTable;
   payments: PaymentsTable;
   cases: CasesTable;
+
+  sales: SalesTable;
+  dailyGoods: DailyGoodsTable;
+  saleQueues: SaleQueuesTable;
 
   outgoingMail: OutgoingMailTable;
 

@@ -14,6 +14,7 @@ export type TransactionRow = {
   payerIssuer: string | null;
   sourceId: string | null;
   qrOrderId: string | null;
+  saleId: string | null;
   cashierUid: string | null;
   note: string | null;
   oddities: Oddity[];

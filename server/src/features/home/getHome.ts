@@ -8,11 +8,12 @@ import { toTransaction, typesSeenBy } from '../../ledger/transactionView';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
 import { readMerchant } from '../merchant/merchant';
+import { readQueuePosition } from '../sales/queues';
 
 const LATEST_TRANSACTIONS = 5;
 const LATEST_PAYMENTS = 3;
 
-export function getHome({ db, clock }: Services, { merchantId, role }: Member): Promise<Home> {
+export function getHome({ db, clock }: Services, { merchantId, role }: Member, queueId?: string): Promise<Home> {
   return inSnapshot(db, async (snapshot) => {
     const merchant = await readMerchant(snapshot, merchantId);
     const today = await incomeOn(snapshot, merchantId, jakartaDay(clock.now()));
@@ -23,6 +24,7 @@ export function getHome({ db, clock }: Services, { merchantId, role }: Member): 
       today,
       latest: latest.map((row) => toTransaction(row, role)),
       latestPayments: latestPayments.map((row) => toTransaction(row, role)),
+      queuePosition: queueId ? await readQueuePosition(snapshot, merchantId, queueId) : 0,
     };
   });
 }

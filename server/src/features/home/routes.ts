@@ -5,5 +5,5 @@ import { memberOf } from '../../sessions/access';
 import { getHome } from './getHome';
 
 export function addHomeRoutes(api: Api, services: Services): void {
-  api.route({ ...getHomeRoute, handler: (request) => getHome(services, memberOf(request)) });
+  api.route({ ...getHomeRoute, handler: (request) => getHome(services, memberOf(request), request.query.queueId) });
 }

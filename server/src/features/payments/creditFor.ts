@@ -19,6 +19,7 @@ export function creditFor(payment: Payment, payee: Payee, id: string, now: Date)
     payerIssuer: payment.issuer,
     sourceId: null,
     qrOrderId: null,
+    saleId: null,
     cashierUid: null,
     note: null,
     oddities: [],

@@ -1,7 +1,8 @@
 import type { QrOrder } from '@qris/core/api/qrOrders';
-import type { Updateable } from 'kysely';
+import { sql, type UpdateObject } from 'kysely';
 import type { Commit, Database } from '../../db/database';
-import type { QrOrderRow, QrOrdersTable } from '../../db/tables/payments';
+import type { Tables } from '../../db/tables';
+import type { QrOrderRow } from '../../db/tables/payments';
 import { withMerchantLock } from '../../db/withMerchantLock';
 import { release } from '../../due-work/claims';
 import { appendEvent } from '../../events/appendEvents';
@@ -9,7 +10,7 @@ import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
 
-type OrderChange = Updateable<QrOrdersTable>;
+type OrderChange = UpdateObject<Tables, 'qrOrders'>;
 
 /** An order past its deadline is expired at once, whether or not anything has marked it so. */
 export function statusAt(order: Pick<QrOrderRow, 'status' | 'expiresAt'>, now: Date): QrOrder['status'] {
@@ -47,6 +48,15 @@ export function changeOrderIf(
     const current = await readOrder(commit, order.id);
     if (statuses.includes(statusAt(current, clock.now()))) await changeOrder(commit, current, change);
   });
+}
+
+/**
+ * Cancels an order as part of other work. Due work tells the acquirer, as soon as nobody holds a claim on the order.
+ * The commit must hold the merchant's lock.
+ */
+export async function cancelIfOpen(commit: Commit, order: QrOrderRow, now: Date): Promise<void> {
+  if (statusAt(order, now) !== 'open') return;
+  await changeOrder(commit, order, { status: 'cancelled', nextCheckAt: sql`coalesce(claimed_until, ${now})` });
 }
 
 /** Gives up the claim on an order. One that was cancelled under the claim is due at once, to tell the acquirer. */
