@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { normalizePhone } from '../rules/phone';
-import { MAX_RUPIAH } from '../rules/rupiah';
+import { MAX_RUPIAH, parseRupiah } from '../rules/rupiah';
 
 /** What can be wrong with a typed value. Schemas give these as their messages, and the app translates them. */
 export const fieldProblems = {
@@ -51,6 +51,14 @@ export const rupiahSchema = z
   .min(0, problem('amount_too_small'))
   .max(MAX_RUPIAH, problem('amount_too_large'));
 export const positiveRupiahSchema = rupiahSchema.min(1, problem('amount_too_small'));
+
+/** An amount as it is typed into a form, such as `2.500`. */
+export const typedRupiahSchema = z.string().transform((text, context) => {
+  const parsed = parseRupiah(text);
+  if (parsed.ok) return parsed.amount;
+  context.addIssue({ code: 'custom', message: parsed.problem });
+  return z.NEVER;
+});
 
 /** Takes a number as people write it, and gives `+628…`. */
 export const phoneSchema = z

@@ -5,6 +5,9 @@ import { CorrectionScreen } from '../features/onboarding/CorrectionScreen';
 import { ChangePinScreen } from '../features/pin/ChangePinScreen';
 import { ResetPinScreen } from '../features/pin/ResetPinScreen';
 import { SetPinScreen } from '../features/pin/SetPinScreen';
+import { ProductScreen } from '../features/products/ProductScreen';
+import { ProductsScreen } from '../features/products/ProductsScreen';
+import { useProductSync } from '../features/products/useProducts';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { DynamicQrScreen } from '../features/qr/DynamicQrScreen';
 import { QrOrderScreen } from '../features/qr/QrOrderScreen';
@@ -23,6 +26,7 @@ export function ShopNavigator(): ReactElement {
   const { t } = useTranslation();
   const { role } = useMember();
   useShopStream();
+  useProductSync();
   useSaleSync();
 
   return (
@@ -37,6 +41,12 @@ export function ShopNavigator(): ReactElement {
         <Stack.Group>
           <Stack.Screen name="Correction" component={CorrectionScreen} options={{ title: t('onboarding.correct') }} />
           <Stack.Screen name="Profile" component={ProfileScreen} options={{ title: t('profile.title') }} />
+          <Stack.Screen name="Products" component={ProductsScreen} options={{ title: t('products.title') }} />
+          <Stack.Screen
+            name="Product"
+            component={ProductScreen}
+            options={({ route }) => ({ title: t(route.params ? 'products.edit' : 'products.add') })}
+          />
           <Stack.Screen name="Staff" component={StaffScreen} options={{ title: t('staff.title') }} />
           <Stack.Screen name="InviteCashier" component={InviteCashierScreen} options={{ title: t('staff.invite') }} />
           <Stack.Screen name="SetPin" component={SetPinScreen} options={{ title: t('pin.set') }} />

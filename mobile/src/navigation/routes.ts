@@ -1,3 +1,4 @@
+import type { Product } from '@qris/core/api/products';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
@@ -14,7 +15,9 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   DynamicQr: { amount: number; note: string } | undefined;
   QrOrder: { orderId: string };
-  Receipt: { transactionId: string };
+  Receipt: { transactionId: string; closesSale?: boolean };
+  Products: undefined;
+  Product: { product: Product } | undefined;
   UnsyncedSales: undefined;
   Settings: undefined;
   Profile: undefined;

@@ -14,4 +14,5 @@ export const migrations: string[][] = [
       refusal TEXT NOT NULL
     )`,
   ],
+  ['CREATE TABLE products (id TEXT PRIMARY KEY, json TEXT NOT NULL)'],
 ];

@@ -5,6 +5,7 @@ export { offline } from './offline';
 export { onboarding } from './onboarding';
 export { pin } from './pin';
 export { problems } from './problems';
+export { products } from './products';
 export { profile } from './profile';
 export { qr } from './qr';
 export { receipt } from './receipt';

@@ -1,10 +1,9 @@
-import { emptySchema, idParamsSchema, idSchema, textSchema } from '@qris/core/api/fields';
+import { emptySchema, idParamsSchema, idSchema, textSchema, typedRupiahSchema } from '@qris/core/api/fields';
 import { z } from 'zod';
 import { setPricing } from '../../features/merchant/setPricing';
 import { restoreMerchant, suspendMerchant } from '../../features/merchant/standing';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
-import { typedRupiahSchema } from '../../web/typedRupiah';
 import { forOperators, operatorOf } from '../access';
 import { merchantPath, paths } from '../paths';
 import { sendPage } from '../sendPage';

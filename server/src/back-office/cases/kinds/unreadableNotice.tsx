@@ -1,11 +1,10 @@
-import { positiveRupiahSchema, requiredTextSchema } from '@qris/core/api/fields';
+import { positiveRupiahSchema, requiredTextSchema, typedRupiahSchema } from '@qris/core/api/fields';
 import { z } from 'zod';
 import type { Commit } from '../../../db/database';
 import type { CaseRow } from '../../../db/tables/payments';
 import { creditNewPayment } from '../../../features/payments/creditCase';
 import { Checkbox, Field } from '../../../web/fields';
 import { FormProblem } from '../../../web/rejection';
-import { typedRupiahSchema } from '../../../web/typedRupiah';
 import type { CaseGuide, Remedy } from '../CaseGuide';
 import { credited, creditForm, lockPayee } from '../creditForm';
 

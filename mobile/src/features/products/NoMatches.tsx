@@ -1,0 +1,9 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../ui/EmptyState';
+
+export function NoMatches(): ReactElement {
+  const { t } = useTranslation();
+  return <EmptyState icon={SearchX} title={t('products.noMatchesTitle')} message={t('products.noMatchesMessage')} />;
+}
