@@ -9,6 +9,8 @@ import type { Demo } from './Demo';
 import { seedOperator } from './operator';
 import { seedPayments } from './payments';
 import { seedPin } from './pin';
+import { seedProducts } from './products';
+import { seedSales } from './sales';
 import { seedShop } from './shop';
 
 const HISTORY_DAYS = 35;
@@ -19,6 +21,8 @@ const parts: Record<string, (demo: Demo) => Promise<void>> = {
   shop: seedShop,
   cashier: seedCashier,
   pin: seedPin,
+  products: seedProducts,
+  sales: seedSales,
   payments: seedPayments,
 };
 
