@@ -11,6 +11,7 @@ export class PhoneNetwork {
   readonly connected = createFlag(true);
   private state: 'on' | 'off' | 'hanging' | 'losingReplies' = 'on';
   private readonly links = new Set<Link>();
+  private tripwire: { text: string; action: () => void } | null = null;
   private readonly relay = createServer({ noDelay: true });
 
   /** Gives the address at which the phone finds the server. */
@@ -59,6 +60,11 @@ export class PhoneNetwork {
     }
   }
 
+  /** Acts once, just before the bytes that hold `text` leave the phone. */
+  whenPhoneSends(text: string, action: () => void): void {
+    this.tripwire = { text, action };
+  }
+
   get hasSwallowedRequest(): boolean {
     return [...this.links].some((link) => link.isDead && !link.isStream);
   }
@@ -78,6 +84,11 @@ export class PhoneNetwork {
   }
 
   private pass(link: Link, to: Socket, bytes: Buffer): void {
+    if (this.tripwire && to === link.serverSide && bytes.includes(this.tripwire.text)) {
+      const { action } = this.tripwire;
+      this.tripwire = null;
+      action();
+    }
     // A connection that has dropped bytes never recovers.
     link.isDead ||= this.state === 'hanging';
     const isLostReply = this.state === 'losingReplies' && to === link.phoneSide;
