@@ -8,6 +8,7 @@ import { Guilloche } from '../../ui/Guilloche';
 import { Printable } from '../../ui/Printable';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { ReceiptBasket } from './ReceiptBasket';
 import type { Receipt } from './receiptOf';
 
 export function ReceiptSheet({ receipt, ref }: { receipt: Receipt; ref: Ref<View> }): ReactElement {
@@ -28,6 +29,7 @@ export function ReceiptSheet({ receipt, ref }: { receipt: Receipt; ref: Ref<View
           <Amount value={receipt.amount} />
           <Badge {...receipt.status} />
         </View>
+        {receipt.basket && <ReceiptBasket {...receipt.basket} />}
         <View>
           {receipt.facts.map((fact) => (
             <Fact key={fact.label} {...fact} />

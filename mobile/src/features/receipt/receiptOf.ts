@@ -6,6 +6,7 @@ import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { TFunction } from 'i18next';
 import type { FactProps } from '../../ui/Fact';
 import type { Tone } from '../../ui/theme';
+import { basketLines, type Basket, type BasketLines } from './basketLines';
 
 /** What the customer may see, so never the fee. The image and the text are both made from it. */
 export type Receipt = {
@@ -13,15 +14,22 @@ export type Receipt = {
   city: string;
   status: { tone: Tone; label: string };
   amount: number;
+  basket: BasketLines | undefined;
   facts: FactProps[];
 };
 
-export function receiptOf(t: TFunction, language: Language, merchant: Merchant, transaction: Transaction): Receipt {
+type Subject = { merchant: Merchant; transaction: Transaction; basket: Basket | undefined };
+
+const SALE_REFERENCE_LENGTH = 8;
+
+export function receiptOf(t: TFunction, language: Language, { merchant, transaction, basket }: Subject): Receipt {
+  // Cash has no RRN. The start of its sale's id is the same before and after it is synced.
+  const reference = transaction.rrn ?? transaction.saleId?.slice(0, SALE_REFERENCE_LENGTH).toUpperCase();
   const facts = [
     { label: t('receipt.method'), value: t(`transactions.type.${transaction.type}`) },
     { label: t('receipt.paidWith'), value: transaction.payerIssuer },
     { label: t('receipt.time'), value: formatDayAndTime(transaction.createdAt, language) },
-    { label: t('receipt.reference'), value: transaction.rrn },
+    { label: t('receipt.reference'), value: reference },
     { label: t('receipt.note'), value: transaction.note },
   ];
   return {
@@ -29,6 +37,7 @@ export function receiptOf(t: TFunction, language: Language, merchant: Merchant, 
     city: merchant.city,
     status: statusOf(t, transaction),
     amount: transaction.gross,
+    basket: basket && basketLines(t, basket),
     facts: facts.flatMap(({ label, value }) => (value ? [{ label, value }] : [])),
   };
 }
@@ -38,11 +47,22 @@ export function receiptText(t: TFunction, receipt: Receipt): string {
     receipt.shopName,
     receipt.city,
     '',
+    ...basketText(receipt),
     `${receipt.status.label}: ${formatRupiah(receipt.amount)}`,
-    ...receipt.facts.map(({ label, value }) => `${label}: ${value}`),
+    ...receipt.facts.map(factText),
     '',
     t('receipt.thanks'),
   ].join('\n');
+}
+
+function basketText({ basket }: Receipt): string[] {
+  if (basket === undefined) return [];
+  const items = basket.items.flatMap(({ name, count, amount }) => [name, `${count} = ${amount}`]);
+  return [...items, '', ...basket.sums.map(factText), ''];
+}
+
+function factText({ label, value }: FactProps): string {
+  return `${label}: ${value}`;
 }
 
 function statusOf(t: TFunction, { status, oddities }: Transaction): Receipt['status'] {

@@ -10,6 +10,19 @@ const en = {
   fee: 'Fee',
   net: 'Added to your balance',
   shareText: 'Share text',
+  unnamedItem: 'Other item',
+  subtotal: 'Subtotal',
+  discount: 'Discount',
+  total: 'Total',
+  tendered: 'Cash',
+  change: 'Change',
+  changeDue: 'Change to give',
+  nextSale: 'Next sale',
+  itemsMissing: "This sale's items couldn't be loaded. They appear once you're connected.",
+  unsynced: {
+    waiting: "Saved on this phone. It is sent by itself once you're connected.",
+    refused: "The server refused this sale, so it isn't counted. Review it from the POS.",
+  },
 };
 
 const id: typeof en = {
@@ -24,6 +37,19 @@ const id: typeof en = {
   fee: 'Biaya',
   net: 'Masuk ke saldo',
   shareText: 'Bagikan teks',
+  unnamedItem: 'Barang lain',
+  subtotal: 'Subtotal',
+  discount: 'Diskon',
+  total: 'Total',
+  tendered: 'Tunai',
+  change: 'Kembalian',
+  changeDue: 'Berikan kembalian',
+  nextSale: 'Penjualan berikutnya',
+  itemsMissing: 'Rincian barang belum bisa dimuat. Rincian muncul setelah ada koneksi.',
+  unsynced: {
+    waiting: 'Tersimpan di HP ini. Terkirim otomatis setelah ada koneksi.',
+    refused: 'Penjualan ini ditolak server, jadi belum dihitung. Periksa dari Kasir.',
+  },
 };
 
 export const receipt = { en, id };
