@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, type RenderOptions } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Client } from '../../test/support/client';
 import type { Shop } from '../../test/support/shop';
@@ -33,11 +33,12 @@ afterEach(async () => {
 });
 
 /** Starts the app with whatever the phone has stored. */
-export function renderApp() {
+export function renderApp(options?: RenderOptions) {
   render(
     <SafeAreaProvider initialMetrics={SMALL_PHONE}>
       <App device={phone} />
     </SafeAreaProvider>,
+    options,
   );
 }
 
@@ -47,10 +48,10 @@ export function restartApp() {
 }
 
 /** Starts the app signed in, and waits until Home is up to date and the stream is live. */
-export async function openApp(member: Client & { token: string } = shop.owner) {
+export async function openApp(member: Client & { token: string } = shop.owner, options?: RenderOptions) {
   const account = await member.get('/auth/account');
   await phone.keychain.write('session', JSON.stringify({ ...account.body, token: member.token }));
-  renderApp();
+  renderApp(options);
   await untilLive();
 }
 

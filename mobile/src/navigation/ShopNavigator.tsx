@@ -5,6 +5,9 @@ import { CorrectionScreen } from '../features/onboarding/CorrectionScreen';
 import { ChangePinScreen } from '../features/pin/ChangePinScreen';
 import { ResetPinScreen } from '../features/pin/ResetPinScreen';
 import { SetPinScreen } from '../features/pin/SetPinScreen';
+import { CashScreen } from '../features/pos/CashScreen';
+import { ChargeScreen } from '../features/pos/ChargeScreen';
+import { SaleQrScreen } from '../features/pos/SaleQrScreen';
 import { ProductScreen } from '../features/products/ProductScreen';
 import { ProductsScreen } from '../features/products/ProductsScreen';
 import { useProductSync } from '../features/products/useProducts';
@@ -34,6 +37,9 @@ export function ShopNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={ShopTabs} options={{ title: t('home.tab'), headerShown: false }} />
       <Stack.Screen name="DynamicQr" component={DynamicQrScreen} options={{ title: t('qr.dynamicTitle') }} />
       <Stack.Screen name="QrOrder" component={QrOrderScreen} options={{ title: t('qr.orderTitle') }} />
+      <Stack.Screen name="Charge" component={ChargeScreen} options={{ title: t('pos.chargeTitle') }} />
+      <Stack.Screen name="Cash" component={CashScreen} options={{ title: t('pos.cash') }} />
+      <Stack.Screen name="SaleQr" component={SaleQrScreen} options={{ title: t('pos.qris') }} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} options={{ title: t('receipt.title') }} />
       <Stack.Screen name="UnsyncedSales" component={UnsyncedSalesScreen} options={{ title: t('saleQueue.title') }} />
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />

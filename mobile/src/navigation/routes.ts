@@ -1,10 +1,12 @@
 import type { Product } from '@qris/core/api/products';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { Cart } from '../store/cartsSlice';
 
 export type TabParams = {
   Home: undefined;
   StaticQr: undefined;
+  Pos: undefined;
 };
 
 export type StackParams = {
@@ -16,6 +18,9 @@ export type StackParams = {
   DynamicQr: { amount: number; note: string } | undefined;
   QrOrder: { orderId: string };
   Receipt: { transactionId: string; closesSale?: boolean };
+  Charge: { cart: Cart };
+  Cash: { cart: Cart };
+  SaleQr: { orderId: string };
   Products: undefined;
   Product: { product: Product } | undefined;
   UnsyncedSales: undefined;

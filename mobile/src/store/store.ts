@@ -9,11 +9,12 @@ import {
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { ReplyCache } from '../api/replyCache';
 import type { Device } from '../device/Device';
+import { cartsSlice } from './cartsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { saleQueueSlice } from './saleQueueSlice';
 import { sessionSlice } from './sessionSlice';
 
-const reducer = combineSlices(sessionSlice, preferencesSlice, saleQueueSlice);
+const reducer = combineSlices(sessionSlice, preferencesSlice, saleQueueSlice, cartsSlice);
 
 export type AppState = ReturnType<typeof reducer>;
 type ThunkServices = { device: Device; replyCache: ReplyCache };

@@ -58,7 +58,7 @@ export function HomeScreen(): ReactElement {
         {home.data && <LastUpdated query={home} />}
         <WaitingSales />
         {merchant.data && <ShopStatusBanner merchant={merchant.data} />}
-        {isActive && <Shortcuts />}
+        <Shortcuts isActive={isActive} />
         {figures && <LatestTransactions transactions={figures.latest} />}
         {home.isPending && <LoadingState />}
         {home.isLoadingError && <ErrorState message={errorText(t, home.error)} onRetry={refresh.press} />}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -8,15 +9,22 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { radius, space, TOUCH_TARGET, useColors } from '../../ui/theme';
 
-export function Shortcuts(): ReactElement {
+export function Shortcuts({ isActive }: { isActive: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.grid}>
+      {isActive && (
+        <Shortcut
+          icon={QrCode}
+          label={t('home.showQr')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'StaticQr' })}
+        />
+      )}
       <Shortcut
-        icon={QrCode}
-        label={t('home.showQr')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'StaticQr' })}
+        icon={ShoppingBasket}
+        label={t('pos.tab')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Pos' })}
       />
     </View>
   );

@@ -23,11 +23,12 @@ type Props = {
   order: QrOrder;
   /** The payment that made the order paid. */
   payment: Transaction;
+  closesSale: boolean;
   onDone: () => void;
 };
 
 /** Fills the screen, to be read from the other side of the counter. */
-export function PaidOrder({ order, payment, onDone }: Props): ReactElement {
+export function PaidOrder({ order, payment, closesSale, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const openReceipt = useOpenReceipt();
@@ -41,8 +42,12 @@ export function PaidOrder({ order, payment, onDone }: Props): ReactElement {
       edges={['top', 'bottom']}
       footer={
         <>
-          <Button variant="secondaryOnPaid" label={t('receipt.title')} onPress={() => openReceipt(payment)} />
-          <Button variant="primaryOnPaid" label={t('common.done')} onPress={onDone} />
+          <Button
+            variant="secondaryOnPaid"
+            label={t('receipt.title')}
+            onPress={() => openReceipt(payment, { closesSale })}
+          />
+          <Button variant="primaryOnPaid" label={closesSale ? t('pos.nextSale') : t('common.done')} onPress={onDone} />
         </>
       }
     >

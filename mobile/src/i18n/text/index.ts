@@ -4,6 +4,7 @@ export { home } from './home';
 export { offline } from './offline';
 export { onboarding } from './onboarding';
 export { pin } from './pin';
+export { pos } from './pos';
 export { problems } from './problems';
 export { products } from './products';
 export { profile } from './profile';

@@ -1,0 +1,51 @@
+import { subtotalOf } from '@qris/core/rules/cart';
+import { formatRupiah } from '@qris/core/rules/rupiah';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { cartClosed, cartParked, discountSet, type Cart } from '../../store/cartsSlice';
+import { useAppDispatch } from '../../store/store';
+import { Button } from '../../ui/Button';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { space } from '../../ui/theme';
+import { NumberSheet } from './NumberSheet';
+
+export function CartActions({ cart }: { cart: Cart }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [openSheet, setOpenSheet] = useState<'discount' | 'clear' | null>(null);
+  const subtotal = subtotalOf(cart.items);
+
+  return (
+    <View style={styles.actions}>
+      <Button variant="plain" label={t('pos.discount')} onPress={() => setOpenSheet('discount')} />
+      <Button variant="plain" label={t('pos.park')} onPress={() => dispatch(cartParked())} />
+      <Button variant="plain" label={t('pos.clear')} onPress={() => setOpenSheet('clear')} />
+      {openSheet === 'discount' && (
+        <NumberSheet
+          title={t('pos.discount')}
+          format={formatRupiah}
+          most={subtotal}
+          tooLargeMessage={t('pos.discountTooLarge', { subtotal: formatRupiah(subtotal) })}
+          confirmLabel={t('pos.applyDiscount')}
+          zeroLabel={t('pos.noDiscount')}
+          onConfirm={(discount) => dispatch(discountSet(discount))}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      <ConfirmSheet
+        visible={openSheet === 'clear'}
+        title={t('pos.clearQuestion')}
+        message={t('pos.clearDetail')}
+        confirmLabel={t('pos.clearConfirm')}
+        cancelLabel={t('common.cancel')}
+        onConfirm={() => dispatch(cartClosed(cart.id))}
+        onCancel={() => setOpenSheet(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginHorizontal: -space.md },
+});

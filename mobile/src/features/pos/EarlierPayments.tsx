@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Cart } from '../../store/cartsSlice';
+import { Banner } from '../../ui/Banner';
+import { amountsOf } from '../qr/receivedFor';
+import { useQrOrder } from '../qr/useQrOrder';
+
+/** A cart that was given back may yet be paid through one of its old codes. This warns before it is charged again. */
+export function EarlierPayments({ cart }: { cart: Cart }): ReactElement[] {
+  return cart.orderIds.map((orderId) => <EarlierPayment key={orderId} orderId={orderId} />);
+}
+
+function EarlierPayment({ orderId }: { orderId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const order = useQrOrder(orderId).data;
+
+  if (order === undefined || order.payments.length === 0) return null;
+  if (order.status !== 'paid') return <Banner tone="waiting" message={t('pos.partlyPaid', amountsOf(order))} />;
+  return (
+    <Banner
+      tone="paid"
+      message={t('pos.alreadyPaid')}
+      action={{ label: t('pos.viewPayment'), onPress: () => navigation.navigate('SaleQr', { orderId }) }}
+    />
+  );
+}

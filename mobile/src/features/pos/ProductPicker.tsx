@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { UnloadedScreen } from '../../api/UnloadedScreen';
+import { useMember } from '../../session/useMember';
+import { IconButton } from '../../ui/IconButton';
+import { space } from '../../ui/theme';
+import { NoMatches } from '../products/NoMatches';
+import { NoProducts } from '../products/NoProducts';
+import { ProductSearchField } from '../products/ProductSearchField';
+import { useProducts } from '../products/useProducts';
+import { useProductSearch } from '../products/useProductSearch';
+import { WaitingSales } from '../saleQueue/WaitingSales';
+import { ParkedCarts } from './ParkedCarts';
+import { ProductGrid } from './ProductGrid';
+import { TypedLineButton } from './TypedLineButton';
+
+export function ProductPicker(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useMember();
+  const { products, query } = useProducts();
+  const { search, setSearch, matches } = useProductSearch(products);
+
+  return (
+    <>
+      <View style={styles.head}>
+        <View style={styles.tools}>
+          <View style={styles.search}>
+            <ProductSearchField value={search} onChangeText={setSearch} />
+          </View>
+          <TypedLineButton />
+          {role === 'owner' && (
+            <IconButton icon={Package} label={t('products.title')} onPress={() => navigation.navigate('Products')} />
+          )}
+        </View>
+        <WaitingSales />
+      </View>
+      <ParkedCarts />
+      {products === undefined ? (
+        <UnloadedScreen query={query} />
+      ) : (
+        <ProductGrid products={matches} whenEmpty={products.length === 0 ? <NoProducts /> : <NoMatches />} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: space.sm, paddingHorizontal: space.margin, paddingVertical: space.sm },
+  tools: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  search: { flex: 1, marginRight: space.xs },
+});

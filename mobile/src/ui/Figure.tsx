@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Amount } from './Amount';
+import { Text } from './Text';
+import type { ColorName } from './theme';
+
+type Props = { label: string; value: number; size?: 'hero' | 'amount'; color?: ColorName };
+
+/** A large amount under its name, in the middle of the room that is left. */
+export function Figure({ label, value, size = 'hero', color }: Props): ReactElement {
+  return (
+    <View accessible role="summary" aria-live="polite" style={styles.figure}>
+      <Text color={color ?? 'muted'}>{label}</Text>
+      <Amount size={size} value={value} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});
