@@ -1,5 +1,5 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useApi } from '../../api/ApiContext';
 import { followStream, type StreamUpdate } from '../../api/followStream';
 import { storedStreamCursor } from '../../api/streamCursor';
@@ -10,6 +10,9 @@ import { useSession } from '../../session/useSession';
 import { useAppDispatch } from '../../store/store';
 import { useAnnouncer } from './useAnnouncer';
 
+/** A queue of offline sales makes an event for each as it syncs. They share refreshes, which a payment never waits for. */
+const REFRESH_PAUSE_MILLISECONDS = 1_000;
+
 /** Follows the shop's events: it announces each payment, and keeps whatever is on screen up to date. */
 export function useShopStream(): void {
   const device = useDevice();
@@ -18,6 +21,8 @@ export function useShopStream(): void {
   const dispatch = useAppDispatch();
   const { token } = useSession();
   const announce = useAnnouncer();
+  const refreshNow = (): void => void refetchFromScratch(queryClient);
+  const [refreshSoon] = useState(() => throttle(device.clock, REFRESH_PAUSE_MILLISECONDS, refreshNow));
 
   const onUpdate = useEffectEvent(({ payments, hasChanges, afterGap, cursor, serverTime, openedAt }: StreamUpdate) => {
     if (afterGap) {
@@ -26,7 +31,8 @@ export function useShopStream(): void {
     }
     if (afterGap || hasChanges) {
       void writeValue(device.database, storedStreamCursor, cursor);
-      void refetchFromScratch(queryClient);
+      if (afterGap || payments.length > 0) refreshNow();
+      else refreshSoon();
       void announce({ payments, afterGap });
     } else if (connection.offline.get() || hasFailedQuery(queryClient)) {
       void testConnection(queryClient);
