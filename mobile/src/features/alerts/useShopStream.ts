@@ -8,6 +8,7 @@ import { readValue, writeValue } from '../../offline/storedValues';
 import { endSession } from '../../session/sessionThunks';
 import { useSession } from '../../session/useSession';
 import { useAppDispatch } from '../../store/store';
+import { throttle } from './throttle';
 import { useAnnouncer } from './useAnnouncer';
 
 /** A queue of offline sales makes an event for each as it syncs. They share refreshes, which a payment never waits for. */
