@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Package from 'lucide-react-native/icons/package';
 import Store from 'lucide-react-native/icons/store';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
@@ -17,6 +18,12 @@ export function ShopRows(): ReactElement {
         title={t('profile.title')}
         subtitle={t('profile.summary')}
         onPress={() => navigation.navigate('Profile')}
+      />
+      <LinkRow
+        icon={Package}
+        title={t('products.title')}
+        subtitle={t('products.summary')}
+        onPress={() => navigation.navigate('Products')}
       />
       <LinkRow
         icon={UsersRound}

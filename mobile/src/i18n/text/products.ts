@@ -1,5 +1,6 @@
 const en = {
   title: 'Manage Products',
+  summary: 'What the POS sells, and its prices',
   add: 'Add a product',
   edit: 'Edit product',
   search: 'Search by name or SKU',
@@ -28,6 +29,7 @@ const en = {
 
 const id: typeof en = {
   title: 'Kelola Produk',
+  summary: 'Dagangan di Kasir dan harganya',
   add: 'Tambah produk',
   edit: 'Ubah produk',
   search: 'Cari nama atau SKU',

@@ -1,0 +1,150 @@
+import { screen } from '@testing-library/react-native';
+import { addProduct, stockProducts } from '../../../../test/support/products';
+import { openApp, phone, restartApp, shop, untilLive, world } from '../../../test/app';
+import { signIn, signOut } from '../../../test/signIn';
+import { eventually, press, see, type, untilGone } from '../../../test/user';
+
+const coffee = { name: 'Kopi Susu', price: 10_000, sku: 'KS-01' };
+
+async function goToProducts() {
+  await press('Settings');
+  await press(/^Manage Products/);
+}
+
+async function openProducts() {
+  await openApp();
+  await goToProducts();
+}
+
+async function fillNewProduct(name: string, price: string, sku = '') {
+  await openProducts();
+  await press('Add a product');
+  await type('Product name', name);
+  await type('Price', price);
+  await type('SKU (optional)', sku);
+}
+
+async function productsOnServer() {
+  return (await shop.owner.get('/products')).body.items;
+}
+
+function untilSaved(count: number) {
+  return eventually(async () => expect(await phone.database.query('SELECT id FROM products')).toHaveLength(count));
+}
+
+describe('managing products', () => {
+  test('the first product is added from the empty state, with its price as people write it', async () => {
+    await fillNewProduct('Es Teh', 'Rp 20.000,-');
+
+    await press('Save');
+
+    expect(await see('Es Teh')).toBeVisible();
+    expect(await productsOnServer()).toMatchObject([{ name: 'Es Teh', price: 20_000, sku: null }]);
+  });
+
+  test('a price with cents is refused, with the reason', async () => {
+    await fillNewProduct('Es Teh', '20,5');
+
+    await press('Save');
+
+    expect(await see('Enter whole rupiah, with no cents')).toBeVisible();
+  });
+
+  test('a taken SKU is refused beside its field', async () => {
+    await addProduct(shop, coffee);
+    await fillNewProduct('Es Teh', '5000', 'ks-01');
+
+    await press('Save');
+
+    await eventually(() =>
+      expect(screen.getByLabelText('SKU (optional)').props.accessibilityHint).toMatch(/^Another product/),
+    );
+  });
+
+  test('offline, saving says so and keeps what was typed', async () => {
+    await fillNewProduct('Es Teh', '5000');
+    phone.network.turnOff();
+
+    await press('Save');
+
+    expect(await see("You're offline")).toBeVisible();
+    expect(screen.getByLabelText('Product name')).toHaveDisplayValue('Es Teh');
+  });
+
+  test('a product is repriced', async () => {
+    await addProduct(shop, coffee);
+    await openProducts();
+    await press(/Kopi Susu/);
+
+    await type('Price', '12.000');
+    await press('Save');
+
+    await untilGone('Product name');
+    expect(screen.getByText('Rp12.000')).toBeVisible();
+  });
+
+  test('deleting a half-edited product leads straight back to the list', async () => {
+    await addProduct(shop, coffee);
+    await openProducts();
+    await press(/Kopi Susu/);
+    await type('Price', '1');
+
+    await press('Delete product');
+    await press('Delete');
+
+    expect(await see('No products yet')).toBeVisible();
+  });
+});
+
+describe('search', () => {
+  test.each(['susu KOPI', 'ks-01', ' kópi '])('%j finds Kopi Susu alone', async (search) => {
+    await addProduct(shop, coffee);
+    await addProduct(shop, { name: 'Es Teh', price: 5_000 });
+    await openProducts();
+    await see('Es Teh');
+
+    await type('Search by name or SKU', search);
+
+    await untilGone('Es Teh');
+    expect(screen.getByText('Kopi Susu')).toBeVisible();
+  });
+});
+
+describe("the phone's copy", () => {
+  test('opens with no network, though no product was ever on screen', async () => {
+    await stockProducts(world, shop, 600);
+    await openApp();
+    await untilSaved(600);
+    phone.network.turnOff();
+
+    restartApp();
+    await goToProducts();
+    await type('Search by name or SKU', 'P600');
+
+    expect(await see('Produk 600')).toBeVisible();
+  });
+
+  test('loses a product that is deleted on another phone', async () => {
+    const { id } = await addProduct(shop, coffee);
+    await openProducts();
+    await see('Kopi Susu');
+
+    await shop.owner.delete(`/products/${id}`);
+
+    expect(await see('No products yet')).toBeVisible();
+  });
+
+  test('is not shown to another shop that signs in on the phone', async () => {
+    await addProduct(shop, coffee);
+    const neighbour = await world.openShop();
+    await openApp();
+    await untilSaved(1);
+    await signOut();
+
+    await signIn(neighbour.owner.phone);
+    await untilLive();
+    await goToProducts();
+
+    expect(await see('No products yet')).toBeVisible();
+  });
+});
