@@ -47,3 +47,8 @@ body {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* A phone draws no ring round the field in use. */
+#phone input {
+  outline: none;
+}

@@ -40,7 +40,7 @@ const id: typeof en = {
     cashier: 'Pemilik belum menambahkan produk. Anda tetap bisa mengetik nominal.',
   },
   noMatchesTitle: 'Produk tidak ditemukan',
-  noMatchesMessage: 'Coba sebagian namanya, atau SKU-nya.',
+  noMatchesMessage: 'Coba sebagian nama atau SKU.',
   offline: 'Anda sedang offline. Perlu koneksi untuk mengubah produk.',
   name: 'Nama produk',
   price: 'Harga',
