@@ -23,7 +23,7 @@ export function Shortcuts({ isActive }: { isActive: boolean }): ReactElement {
       )}
       <Shortcut
         icon={ShoppingBasket}
-        label={t('pos.tab')}
+        label={t('pos.open')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Pos' })}
       />
     </View>

@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { space, TOUCH_TARGET } from '../../ui/theme';
 import { NumberSheet } from './NumberSheet';
 
-const MOST_SHARE_OF_HEIGHT = 0.18;
+const MOST_SHARE_OF_HEIGHT = 0.2;
 
 /** Follows the newest line, and scrolls once the lines would crowd out the products. */
 export function CartLines({ lines }: { lines: SaleItem[] }): ReactElement {

@@ -1,5 +1,6 @@
 const en = {
   tab: 'POS',
+  open: 'Open POS',
   typeAmount: 'Type an amount',
   typedLineName: 'What it is for (optional)',
   typedLine: 'Other item',
@@ -44,6 +45,7 @@ const en = {
 
 const id: typeof en = {
   tab: 'Kasir',
+  open: 'Buka Kasir',
   typeAmount: 'Ketik nominal',
   typedLineName: 'Keterangan (opsional)',
   typedLine: 'Barang lain',
