@@ -33,9 +33,7 @@ export function ReceiptActions({ receipt, isLoading, closesSale, sharePicture }:
           onPress={() => attempt(sharePicture)}
         />
       </ButtonRow>
-      {closesSale && (
-        <Button label={t('receipt.nextSale')} onPress={() => navigation.dispatch(StackActions.popToTop())} />
-      )}
+      {closesSale && <Button label={t('pos.nextSale')} onPress={() => navigation.dispatch(StackActions.popToTop())} />}
     </>
   );
 }

@@ -11,7 +11,7 @@ export type BasketLines = { items: ItemLine[]; sums: FactProps[] };
 
 export function basketLines(t: TFunction, basket: Basket): BasketLines {
   const items = basket.items.map((item) => ({
-    name: item.name || t('receipt.unnamedItem'),
+    name: item.name || t('pos.typedLine'),
     count: `${item.qty} × ${formatRupiah(item.price)}`,
     amount: formatRupiah(lineTotal(item)),
   }));
@@ -24,12 +24,12 @@ function sumsOf(t: TFunction, basket: Basket): { label: string; amount: number }
   const sums = [];
   if (discount > 0) {
     sums.push({ label: t('receipt.subtotal'), amount: subtotalOf(items) });
-    sums.push({ label: t('receipt.discount'), amount: -discount });
+    sums.push({ label: t('pos.discount'), amount: -discount });
   }
-  sums.push({ label: t('receipt.total'), amount: total });
+  sums.push({ label: t('pos.total'), amount: total });
   if (typeof tendered === 'number') {
     sums.push({ label: t('receipt.tendered'), amount: tendered });
-    sums.push({ label: t('receipt.change'), amount: changeFor(total, tendered) });
+    sums.push({ label: t('pos.change'), amount: changeFor(total, tendered) });
   }
   return sums;
 }
