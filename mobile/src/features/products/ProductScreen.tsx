@@ -13,13 +13,16 @@ import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/FormField';
 import { FormScreen } from '../../ui/FormScreen';
 import { useProductForm } from './useProductForm';
-import { useRememberProduct } from './useProducts';
+import { useProducts, useRememberProduct } from './useProducts';
 
 export function ProductScreen({ route }: NativeStackScreenProps<StackParams, 'Product'>): ReactElement {
   const { t } = useTranslation();
   const product = route.params?.product;
   const { form, failure } = useProductForm(product);
   const price = parseRupiah(form.values.price);
+  const { products } = useProducts();
+  const typedSku = form.values.sku.trim().toLowerCase();
+  const skuHolder = products?.find(({ id, sku }) => id !== product?.id && sku?.toLowerCase() === typedSku);
 
   return (
     <FormScreen form={form} submitLabel={t('products.save')} failure={failure}>
@@ -40,7 +43,7 @@ export function ProductScreen({ route }: NativeStackScreenProps<StackParams, 'Pr
       <FormField
         name="sku"
         label={t('products.sku')}
-        hint={t('products.skuHint')}
+        hint={skuHolder ? t('products.skuHeldBy', { name: skuHolder.name }) : t('products.skuHint')}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -50,6 +50,14 @@ describe('managing products', () => {
     expect(await see('Enter whole rupiah, with no cents')).toBeVisible();
   });
 
+  test('typing a taken SKU names the product that has it', async () => {
+    await addProduct(shop, coffee);
+
+    await fillNewProduct('Es Teh', '5000', 'ks-01');
+
+    expect(await see('Kopi Susu has this SKU')).toBeVisible();
+  });
+
   test('a taken SKU is refused beside its field', async () => {
     await addProduct(shop, coffee);
     await fillNewProduct('Es Teh', '5000', 'ks-01');

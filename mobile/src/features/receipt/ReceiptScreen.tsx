@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnloadedScreen } from '../../api/UnloadedScreen';
+import { useIsOffline } from '../../api/useIsOffline';
 import { useMerchant } from '../../api/useMerchant';
 import { usePicture } from '../../device/usePicture';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -24,12 +25,15 @@ export function ReceiptScreen({ route }: NativeStackScreenProps<StackParams, 'Re
   const language = useLanguage();
   const { subjectRef, sharePicture } = usePicture();
   const { transactionId, closesSale = false } = route.params;
+  const isOffline = useIsOffline();
   const merchant = useMerchant();
   const { transaction, transactionQuery, basket, missingBasket, syncStatus } = useReceiptSource(transactionId);
 
   if (transaction === undefined) return <UnloadedScreen query={transactionQuery} />;
   if (merchant.data === undefined) return <UnloadedScreen query={merchant} />;
 
+  // With a connection a sale waits only a moment, and a banner would just flash.
+  const isHeldUp = syncStatus === 'refused' || (syncStatus === 'waiting' && isOffline);
   const receipt = receiptOf(t, language, { merchant: merchant.data, transaction, basket });
   const actions = (
     <ReceiptActions
@@ -45,10 +49,10 @@ export function ReceiptScreen({ route }: NativeStackScreenProps<StackParams, 'Re
       <Oddities transaction={transaction} />
       {closesSale && basket && <ChangeDue basket={basket} />}
       {missingBasket === 'failed' && <Banner tone="waiting" message={t('receipt.itemsMissing')} />}
-      <ReceiptSheet ref={subjectRef} receipt={receipt} />
-      {syncStatus !== 'synced' && (
+      {isHeldUp && (
         <Banner tone={syncStatus === 'waiting' ? 'waiting' : 'failed'} message={t(`receipt.unsynced.${syncStatus}`)} />
       )}
+      <ReceiptSheet ref={subjectRef} receipt={receipt} />
       <OwnersShare transaction={transaction} />
     </Screen>
   );

@@ -27,7 +27,7 @@ function sumsOf(t: TFunction, basket: Basket): { label: string; amount: number }
     sums.push({ label: t('pos.discount'), amount: -discount });
   }
   sums.push({ label: t('pos.total'), amount: total });
-  if (typeof tendered === 'number') {
+  if (typeof tendered === 'number' && tendered > total) {
     sums.push({ label: t('receipt.tendered'), amount: tendered });
     sums.push({ label: t('pos.change'), amount: changeFor(total, tendered) });
   }
