@@ -22,6 +22,8 @@ module.exports = {
   globalSetup: './mobile/test/globalSetup.mjs',
   globalTeardown: './mobile/test/globalTeardown.mjs',
   testEnvironment: './mobile/test/environment.mjs',
+  // Gives lists a size, without which they draw every row.
+  setupFiles: ['@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['./mobile/test/setup.ts'],
   // A file's first test also compiles much of React Native, when Jest's cache is cold.
   testTimeout: 120_000,
