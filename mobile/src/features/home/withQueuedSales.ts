@@ -1,15 +1,11 @@
 import type { Home } from '@qris/core/api/home';
+import type { Transaction } from '@qris/core/api/transactions';
 import { startOfJakartaDay } from '@qris/core/rules/jakartaTime';
-import type { QueuedSale } from '../../offline/queuedSales';
-import { transactionOf } from '../saleQueue/transactionOf';
 
 const LATEST_TRANSACTIONS = 5;
 
 /** The server's figures, with each of this phone's cash sales that they don't include yet. */
-export function withQueuedSales(home: Home, sales: QueuedSale[], presentDay: string): Home {
-  const uncounted = sales
-    .filter(({ status, position }) => status === 'refused' || position > home.queuePosition)
-    .map(transactionOf);
+export function withQueuedSales(home: Home, uncounted: Transaction[], presentDay: string): Home {
   const latest = [...home.latest, ...uncounted.slice(-LATEST_TRANSACTIONS)]
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
     .slice(0, LATEST_TRANSACTIONS);
