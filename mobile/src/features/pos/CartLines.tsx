@@ -38,7 +38,7 @@ export function CartLines({ lines }: { lines: SaleItem[] }): ReactElement {
 function CartLine({ line, onQuantity }: { line: SaleItem; onQuantity: (qty: number) => void }): ReactElement {
   const { t } = useTranslation();
   const [isTyping, setIsTyping] = useState(false);
-  const name = line.name || t('receipt.unnamedItem');
+  const name = line.name || t('pos.typedLine');
 
   return (
     <View style={styles.line}>

@@ -70,7 +70,7 @@ function Chip({ cart, state, onPress }: { cart: Cart; state: State; onPress: () 
         <Badge tone={tones[state]} label={t(`pos.parked.${state}`)} />
       </View>
       <Text variant="caption" color="muted" numberOfLines={1} style={styles.names}>
-        {cart.items.map((line) => line.name || t('receipt.unnamedItem')).join(', ')}
+        {cart.items.map((line) => line.name || t('pos.typedLine')).join(', ')}
       </Text>
     </Pressable>
   );

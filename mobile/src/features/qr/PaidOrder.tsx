@@ -47,7 +47,7 @@ export function PaidOrder({ order, payment, closesSale, onDone }: Props): ReactE
             label={t('receipt.title')}
             onPress={() => openReceipt(payment, { closesSale })}
           />
-          <Button variant="primaryOnPaid" label={closesSale ? t('receipt.nextSale') : t('common.done')} onPress={onDone} />
+          <Button variant="primaryOnPaid" label={closesSale ? t('pos.nextSale') : t('common.done')} onPress={onDone} />
         </>
       }
     >
