@@ -15,7 +15,7 @@ describe('POS cash sale', () => {
   });
 
   test('the total is 18,000 and the change 2,000', async () => {
-    expect(await screen.findByText('Rp18.000')).toBeVisible();
+    expect(await screen.findByLabelText('Total: Rp18.000')).toBeVisible();
     expect(await screen.findByLabelText('Change: Rp2.000')).toBeVisible();
   });
 

@@ -18,7 +18,11 @@ export function CartActions({ cart }: { cart: Cart }): ReactElement {
 
   return (
     <View style={styles.actions}>
-      <Button variant="plain" label={t('pos.discount')} onPress={() => setOpenSheet('discount')} />
+      <Button
+        variant="plain"
+        label={cart.discount > 0 ? `${t('pos.discount')} ${formatRupiah(cart.discount)}` : t('pos.discount')}
+        onPress={() => setOpenSheet('discount')}
+      />
       <Button variant="plain" label={t('pos.park')} onPress={() => dispatch(cartParked())} />
       <Button variant="plain" label={t('pos.clear')} onPress={() => setOpenSheet('clear')} />
       {openSheet === 'discount' && (

@@ -5,7 +5,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { quantitySet } from '../../store/cartsSlice';
 import { useAppDispatch } from '../../store/store';
 import { IconButton } from '../../ui/IconButton';
@@ -13,12 +13,9 @@ import { Text } from '../../ui/Text';
 import { space, TOUCH_TARGET } from '../../ui/theme';
 import { NumberSheet } from './NumberSheet';
 
-const MOST_SHARE_OF_HEIGHT = 0.2;
-
-/** Follows the newest line, and scrolls once the lines would crowd out the products. */
+/** Scrolls to each new line. */
 export function CartLines({ lines }: { lines: SaleItem[] }): ReactElement {
   const dispatch = useAppDispatch();
-  const { height } = useWindowDimensions();
   const list = useRef<ScrollView>(null);
 
   return (
@@ -26,7 +23,7 @@ export function CartLines({ lines }: { lines: SaleItem[] }): ReactElement {
       ref={list}
       persistentScrollbar
       onContentSizeChange={() => list.current?.scrollToEnd()}
-      style={[styles.list, { maxHeight: height * MOST_SHARE_OF_HEIGHT }]}
+      style={styles.list}
     >
       {lines.map((line, lineIndex) => (
         <CartLine key={lineIndex} line={line} onQuantity={(qty) => dispatch(quantitySet({ lineIndex, qty }))} />
@@ -79,7 +76,7 @@ function CartLine({ line, onQuantity }: { line: SaleItem; onQuantity: (qty: numb
 }
 
 const styles = StyleSheet.create({
-  list: { marginRight: -space.md },
+  list: { flex: 1, marginRight: -space.md },
   line: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
   quantity: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },

@@ -3,49 +3,59 @@ import { formatRupiah } from '@qris/core/rules/rupiah';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../store/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Fact } from '../../ui/Fact';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { useIsKeyboardOpen } from '../../ui/useIsKeyboardOpen';
 import { CartActions } from './CartActions';
 import { CartLines } from './CartLines';
 import { EarlierPayments } from './EarlierPayments';
+import { TypedLineButton } from './TypedLineButton';
+
+/** The panel keeps one height, empty or full, so that it never grows over a tile between two quick taps. */
+const SHARE_OF_HEIGHT = 0.3;
 
 export function CartPanel(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
   const cart = useAppSelector((state) => state.carts.current);
-  // The keyboard and the whole cart together would leave no room for what is being searched for.
-  const isFolded = useIsKeyboardOpen();
+  const isKeyboardOpen = useIsKeyboardOpen();
+  // With the keyboard open, the panel folds to its button to leave room for what is being searched for.
+  const size = isKeyboardOpen ? null : { height: height * SHARE_OF_HEIGHT * Math.max(1, Math.sqrt(fontScale)) };
 
   if (cart === null) {
     return (
-      <Text color="muted" centered>
-        {t('pos.emptyCart')}
-      </Text>
+      <View style={[styles.empty, size]}>
+        {!isKeyboardOpen && (
+          <Text color="muted" centered>
+            {t('pos.emptyCart')}
+          </Text>
+        )}
+        <TypedLineButton isLabelled />
+      </View>
     );
   }
 
   return (
-    <View>
-      {!isFolded && (
-        <>
-          <EarlierPayments cart={cart} />
-          {cart.items.length >= MAX_LINES && (
-            <Banner tone="waiting" message={t('pos.cartFull', { lines: MAX_LINES })} />
-          )}
-          <CartLines lines={cart.items} />
-          {cart.discount > 0 && <Fact label={t('pos.discount')} value={formatRupiah(-cart.discount)} />}
-          <CartActions cart={cart} />
-        </>
-      )}
-      <Button
-        label={t('pos.charge', { total: formatRupiah(totalOf(cart)) })}
-        onPress={() => navigation.navigate('Charge', { cart })}
-      />
-    </View>
+    <>
+      <EarlierPayments cart={cart} />
+      {cart.items.length >= MAX_LINES && <Banner tone="waiting" message={t('pos.cartFull', { lines: MAX_LINES })} />}
+      <View style={size}>
+        {!isKeyboardOpen && <CartLines lines={cart.items} />}
+        {!isKeyboardOpen && <CartActions cart={cart} />}
+        <Button
+          label={t('pos.charge', { total: formatRupiah(totalOf(cart)) })}
+          onPress={() => navigation.navigate('Charge', { cart })}
+        />
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { justifyContent: 'center', gap: space.md },
+});

@@ -1,10 +1,12 @@
 import { changeFor, totalOf } from '@qris/core/rules/cart';
+import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackParams } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Fact } from '../../ui/Fact';
 import { Figure } from '../../ui/Figure';
 import { Keypad } from '../../ui/Keypad';
 import { Screen } from '../../ui/Screen';
@@ -20,6 +22,7 @@ export function CashScreen({ route }: NativeStackScreenProps<StackParams, 'Cash'
 
   return (
     <Screen footer={<Button label={t('pos.recordSale')} disabled={change < 0} onPress={() => record(tendered)} />}>
+      <Fact label={t('pos.total')} value={formatRupiah(totalOf(cart))} />
       <EarlierPayments cart={cart} />
       {failure !== null && <Banner tone="failed" message={failure} />}
       {change < 0 ? (

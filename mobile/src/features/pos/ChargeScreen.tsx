@@ -13,6 +13,8 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Figure } from '../../ui/Figure';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { cartText } from './cartText';
 import { EarlierPayments } from './EarlierPayments';
 import { useCashSale } from './useCashSale';
 import { useQrisSale } from './useQrisSale';
@@ -25,13 +27,17 @@ export function ChargeScreen({ navigation, route }: NativeStackScreenProps<Stack
   const qris = useQrisSale(cart);
   const total = totalOf(cart);
   const takesQris = useMerchant().data?.status === 'active' && total > 0;
-  const failure = cash.failure ?? qris.failure;
+  const failure = cash.failure ?? (qris.failure && `${qris.failure}\n${t('pos.cashStillWorks')}`);
 
   return (
     <Screen footer={takesQris && <Button icon={QrCode} label={t('pos.qris')} onPress={qris.showCode} />}>
       <EarlierPayments cart={cart} />
+      <Figure label={t('pos.total')} value={total}>
+        <Text color="muted" centered numberOfLines={5}>
+          {cartText(t, cart.items)}
+        </Text>
+      </Figure>
       {failure !== null && <Banner tone="failed" message={failure} />}
-      <Figure label={t('pos.total')} value={total} />
       <Section title={t('pos.cash')}>
         <ButtonRow>
           <Button tall variant="secondary" icon={Banknote} label={t('pos.exact')} onPress={() => cash.record(total)} />

@@ -11,6 +11,7 @@ import { Badge } from '../../ui/Badge';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors, type Tone } from '../../ui/theme';
 import { useQrOrder } from '../qr/useQrOrder';
+import { cartText } from './cartText';
 
 type State = QrOrder['status'] | 'cart';
 
@@ -34,13 +35,15 @@ export function ParkedCarts(): ReactElement | null {
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
-      {parked.map((cart) =>
-        cart.awaitedOrderId === null ? (
-          <Chip key={cart.id} cart={cart} state="cart" onPress={() => dispatch(cartResumed(cart.id))} />
-        ) : (
-          <CodeChip key={cart.id} cart={cart} orderId={cart.awaitedOrderId} />
-        ),
-      )}
+      {[...parked]
+        .reverse()
+        .map((cart) =>
+          cart.awaitedOrderId === null ? (
+            <Chip key={cart.id} cart={cart} state="cart" onPress={() => dispatch(cartResumed(cart.id))} />
+          ) : (
+            <CodeChip key={cart.id} cart={cart} orderId={cart.awaitedOrderId} />
+          ),
+        )}
     </ScrollView>
   );
 }
@@ -70,7 +73,7 @@ function Chip({ cart, state, onPress }: { cart: Cart; state: State; onPress: () 
         <Badge tone={tones[state]} label={t(`pos.parked.${state}`)} />
       </View>
       <Text variant="caption" color="muted" numberOfLines={1} style={styles.names}>
-        {cart.items.map((line) => line.name || t('pos.typedLine')).join(', ')}
+        {cartText(t, cart.items)}
       </Text>
     </Pressable>
   );

@@ -17,12 +17,17 @@ import { useAddItem } from './useAddItem';
 const typedLineSchema = z.object({ name: textSchema(MAX_PRODUCT_NAME_LENGTH), price: positiveRupiahSchema });
 
 /** Adds a line that is an amount with no product. */
-export function TypedLineButton(): ReactElement {
+export function TypedLineButton({ isLabelled = false }: { isLabelled?: boolean }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const action = { icon: Calculator, label: t('pos.typeAmount'), onPress: () => setIsOpen(true) };
   return (
     <>
-      <IconButton icon={Calculator} label={t('pos.typeAmount')} onPress={() => setIsOpen(true)} />
+      {isLabelled ? (
+        <Button variant="secondary" {...action} label={t('pos.sellWithoutProduct')} />
+      ) : (
+        <IconButton {...action} />
+      )}
       {isOpen && <TypedLineSheet onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -53,7 +53,7 @@ test('offline, QRIS says so and the cart is kept', async () => {
   phone.network.turnOff();
   await press('Charge Rp25.000');
   await press('QRIS');
-  await see("You're offline");
+  await see(/You're offline/);
 
   goBack();
 
@@ -87,7 +87,7 @@ test('the goods count once when a cart is charged again and both codes are paid'
 
   await world.gateway.pay({ payload: firstPayload, late: true });
 
-  expect(await goodsSold(world)).toMatchObject([{ qty: 1 }]);
+  expect(await goodsSold(world)).toMatchObject([{ quantity: 1 }]);
 });
 
 test('the goods count once when cash replaces a code that is then paid late', async () => {
@@ -99,7 +99,7 @@ test('the goods count once when cash replaces a code that is then paid late', as
 
   await world.gateway.pay({ payload, late: true });
 
-  expect(await goodsSold(world)).toMatchObject([{ method: 'cash', qty: 1 }]);
+  expect(await goodsSold(world)).toMatchObject([{ method: 'cash', quantity: 1 }]);
 });
 
 test('a parked code turns Paid while the next customer is served', async () => {
