@@ -3,6 +3,8 @@ import { openPos, ringUp, takeCash } from '../../mobile/test/pos';
 import { see, untilGone } from '../../mobile/test/user';
 import { addProduct } from '../support/products';
 
+const NOT_SYNCED = /^Not synced/;
+
 describe('Offline cash sale', () => {
   beforeEach(async () => {
     await addProduct(shop, { name: 'Kopi', price: 10_000 });
@@ -15,11 +17,11 @@ describe('Offline cash sale', () => {
   test('after reconnecting, the sale appears on the server once only', async () => {
     await ringUp('Kopi');
     await takeCash();
-    await see('Not synced');
+    await see(NOT_SYNCED);
 
     phone.network.turnOn();
 
-    await untilGone('Not synced');
+    await untilGone(NOT_SYNCED);
     expect(await shop.transactions()).toMatchObject([{ type: 'cash_in', gross: 10_000 }]);
   });
 
@@ -28,13 +30,13 @@ describe('Offline cash sale', () => {
     await openPos();
     await ringUp('Kopi');
     await takeCash();
-    await see('Not synced');
+    await see(NOT_SYNCED);
 
     restartApp();
     phone.network.turnOn();
 
     await see('1 transaction');
-    await untilGone('Not synced');
+    await untilGone(NOT_SYNCED);
     expect(await shop.transactions()).toMatchObject([{ type: 'cash_in', gross: 10_000 }]);
   });
 });

@@ -3,7 +3,6 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../../api/errorText';
-import { LastUpdated } from '../../api/LastUpdated';
 import { useHome } from '../../api/useHome';
 import { useMerchant } from '../../api/useMerchant';
 import { NoteStatusBar } from '../../navigation/NoteStatusBar';
@@ -13,8 +12,8 @@ import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { useSinglePress } from '../../ui/useSinglePress';
 import { ShopStatusBanner } from '../onboarding/ShopStatusBanner';
+import { SyncBanner } from '../saleQueue/SyncBanner';
 import { useUncountedSales } from '../saleQueue/useUncountedSales';
-import { WaitingSales } from '../saleQueue/WaitingSales';
 import { Balance } from './Balance';
 import { HomeHead } from './HomeHead';
 import { LatestTransactions } from './LatestTransactions';
@@ -54,8 +53,7 @@ export function HomeScreen(): ReactElement {
         refreshing={refresh.isRunning}
       >
         {home.data?.balance !== undefined && <Balance value={home.data.balance} />}
-        {home.data && <LastUpdated query={home} />}
-        <WaitingSales />
+        <SyncBanner query={home} />
         {merchant.data && <ShopStatusBanner merchant={merchant.data} />}
         <Shortcuts isActive={isActive} />
         {figures && <LatestTransactions transactions={figures.latest} />}

@@ -12,7 +12,7 @@ import { NoProducts } from '../products/NoProducts';
 import { ProductSearchField } from '../products/ProductSearchField';
 import { useProducts } from '../products/useProducts';
 import { useProductSearch } from '../products/useProductSearch';
-import { WaitingSales } from '../saleQueue/WaitingSales';
+import { UnsyncedCount } from '../saleQueue/UnsyncedCount';
 import { ParkedCarts } from './ParkedCarts';
 import { ProductGrid } from './ProductGrid';
 import { TypedLineButton } from './TypedLineButton';
@@ -26,17 +26,15 @@ export function ProductPicker(): ReactElement {
 
   return (
     <>
-      <View style={styles.head}>
-        <View style={styles.tools}>
-          <View style={styles.search}>
-            <ProductSearchField value={search} onChangeText={setSearch} />
-          </View>
-          <TypedLineButton />
-          {role === 'owner' && (
-            <IconButton icon={Package} label={t('products.title')} onPress={() => navigation.navigate('Products')} />
-          )}
+      <View style={styles.tools}>
+        <View style={styles.search}>
+          <ProductSearchField value={search} onChangeText={setSearch} />
         </View>
-        <WaitingSales />
+        <UnsyncedCount />
+        <TypedLineButton />
+        {role === 'owner' && (
+          <IconButton icon={Package} label={t('products.title')} onPress={() => navigation.navigate('Products')} />
+        )}
       </View>
       <ParkedCarts />
       {products === undefined ? (
@@ -49,7 +47,6 @@ export function ProductPicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  head: { gap: space.sm, paddingHorizontal: space.margin, paddingVertical: space.sm },
-  tools: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  tools: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.margin },
   search: { flex: 1, marginRight: space.xs },
 });

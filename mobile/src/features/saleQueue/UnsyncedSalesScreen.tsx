@@ -1,3 +1,4 @@
+import { totalOf } from '@qris/core/rules/cart';
 import { FlashList } from '@shopify/flash-list';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QueuedSale } from '../../offline/queuedSales';
 import { useAppSelector } from '../../store/store';
+import { Amount } from '../../ui/Amount';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -19,8 +21,9 @@ export function UnsyncedSalesScreen(): ReactElement {
   const { t } = useTranslation();
   const refused = useAppSelector(selectRefusedSales);
   const waiting = useAppSelector(selectWaitingSales);
+  const sales = [...refused, ...waiting];
 
-  if (refused.length + waiting.length === 0) {
+  if (sales.length === 0) {
     return (
       <Screen>
         <EmptyState icon={CloudCheck} title={t('saleQueue.allSynced')} />
@@ -30,14 +33,15 @@ export function UnsyncedSalesScreen(): ReactElement {
   return (
     <Screen scrolls={false}>
       <FlashList
-        data={[...refused, ...waiting]}
+        data={sales}
         keyExtractor={(sale) => sale.request.id}
         getItemType={(sale) => sale.status}
         renderItem={({ item }) => <UnsyncedSale sale={item} />}
         ListHeaderComponent={
-          <Text color="muted" style={styles.explanation}>
-            {t('saleQueue.explanation')}
-          </Text>
+          <View style={styles.head}>
+            <Amount value={sales.reduce((sum, sale) => sum + totalOf(sale.request), 0)} />
+            <Text color="muted">{t('saleQueue.explanation')}</Text>
+          </View>
         }
       />
     </Screen>
@@ -56,6 +60,6 @@ function UnsyncedSale({ sale }: { sale: QueuedSale }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  explanation: { paddingHorizontal: space.margin, paddingVertical: space.md },
+  head: { gap: space.xs, paddingHorizontal: space.margin, paddingVertical: space.md },
   sale: { paddingHorizontal: space.margin },
 });

@@ -2,17 +2,16 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '../../session/useSignOut';
-import { useAppSelector } from '../../store/store';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
-import { selectRefusedSales, selectWaitingSales } from '../saleQueue/selectors';
+import { useUnsyncedSummary } from '../saleQueue/useUnsyncedSummary';
 
 export function SignOutButton({ variant = 'secondary' }: { variant?: 'secondary' | 'plain' }): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const [isAsking, setIsAsking] = useState(false);
-  const unsynced = useAppSelector((state) => selectWaitingSales(state).length + selectRefusedSales(state).length);
-  const warning = unsynced > 0 ? `\n\n${t('saleQueue.staysOnPhone', { count: unsynced })}` : '';
+  const unsynced = useUnsyncedSummary();
+  const warning = unsynced ? `\n\n${t('saleQueue.staysOnPhone', { count: unsynced.count })}` : '';
 
   return (
     <>
