@@ -61,6 +61,15 @@ test('with no token, only the public routes answer', async ({ world, shop }) => 
   expect(routesThatLetIn(replies)).toEqual(new Set(OPEN_TO_ANYONE));
 });
 
+// A form is refused without its CSRF token whoever may post it, so for forms the walk above proves nothing.
+test("the back office's only public route is its sign-in", async ({ world }) => {
+  const backOffice = (await registeredRoutes(world)).filter(({ name }) => name.includes(' /back-office'));
+
+  const open = backOffice.filter(({ access }) => access !== 'operator').map(({ name }) => name);
+
+  expect(open).toEqual(['GET /back-office/sign-in', 'POST /back-office/sign-in']);
+});
+
 describe('a cashier', () => {
   test("reaches only the counter's routes", async ({ world, shop }) => {
     const cashier = await shop.addCashier();
@@ -90,6 +99,12 @@ describe("another shop's owner", () => {
     return walk(world, appRoutes, merchantId, neighbour.owner.token);
   }
 
+  test('gets past validation on every route, so that the walk reaches each operation', async ({ world, shop }) => {
+    const replies = await walkAsNeighbour(world, shop.id);
+
+    expect(replies.filter(({ status }) => status === 400)).toEqual([]);
+  });
+
   test("finds nothing under any of this shop's ids", async ({ world, shop }) => {
     const replies = await walkAsNeighbour(world, shop.id);
 
@@ -101,7 +116,7 @@ describe("another shop's owner", () => {
 
     const replies = await walkAsNeighbour(world, shop.id);
 
-    expect(replies.filter(({ body }) => ids.some((id) => body.includes(id)))).toEqual([]);
+    expect(replies.filter(({ sentId, body }) => ids.some((id) => id !== sentId && body.includes(id)))).toEqual([]);
   });
 
   test("changes nothing of this shop's", async ({ world, shop }) => {

@@ -1,4 +1,22 @@
-/** A valid body for each route that names something in its path, so that a call gets past validation to the lookup. */
-export const exampleBodies: Record<string, object> = {
-  'PUT /products/:id': { name: 'Es Jeruk', price: 7_000 },
-};
+import { PIN } from '../support/pin';
+import { cashSale } from '../support/sales';
+
+const profile = { businessName: 'Toko Sebelah', category: '5812', city: 'Bandung', postalCode: '40115' };
+const application = { ...profile, ownerName: 'Pemilik Toko', idNumber: '3273014501900001' };
+
+/** A valid body for each route that takes one, so that a call gets past validation. Any id in it is `id`. */
+export function exampleBodies(id: string): Record<string, object> {
+  return {
+    'POST /merchant/application': { id, ...application, consent: true },
+    'PUT /merchant/application': application,
+    'PUT /merchant/profile': profile,
+    'POST /staff/invitations': { id, name: 'Kasir Pagi', phone: '081234567890' },
+    'POST /pin': { id, pin: PIN },
+    'PUT /pin': { id, currentPin: PIN, pin: PIN },
+    'POST /pin/reset': { id, code: '123456', idNumber: application.idNumber, pin: PIN },
+    'POST /qr-orders': { id, amount: 1_000_000 },
+    'POST /products': { id, name: 'Es Jeruk', price: 7_000 },
+    'PUT /products/:id': { name: 'Es Jeruk', price: 7_000 },
+    'POST /sales': cashSale({ id }),
+  };
+}

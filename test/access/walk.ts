@@ -41,7 +41,7 @@ export async function belongingsOf({ db }: World, merchantId: string) {
   return belongings;
 }
 
-/** Calls each route once or, if its path takes an id, once for everything that the shop has. */
+/** Calls each route once or, if it takes an id, once for everything that the shop has. */
 export async function walk(world: World, routes: { name: string }[], merchantId: string, token?: string) {
   const ids = [
     merchantId,
@@ -49,12 +49,22 @@ export async function walk(world: World, routes: { name: string }[], merchantId:
   ];
   const headers = token ? { authorization: `Bearer ${token}` } : {};
 
+  // Routes that make something go last, or the caller would have things of its own under these ids.
+  const makes = ({ name }) => name.startsWith('POST') && !name.includes(':');
   const replies = [];
-  for (const { name } of routes) {
+  for (const { name } of [...routes.filter((route) => !makes(route)), ...routes.filter(makes)]) {
     const [method, path] = name.split(' ');
-    for (const url of new Set(ids.map((id) => path.replace(/:\w+/g, id)))) {
-      const reply = await world.server.http.inject({ method, url, headers, payload: exampleBodies[name] });
-      replies.push({ route: name, status: reply.statusCode, goesTo: reply.headers.location, body: reply.body });
+    const calls = ids.map((id) => ({ id, url: path.replace(/:\w+/g, id), payload: exampleBodies(id)[name] }));
+    const takesAnId = JSON.stringify(calls[0]).includes(ids[0]);
+    for (const { id, ...call } of takesAnId ? calls : calls.slice(0, 1)) {
+      const reply = await world.server.http.inject({ ...call, method, headers });
+      replies.push({
+        route: name,
+        sentId: id,
+        status: reply.statusCode,
+        goesTo: reply.headers.location,
+        body: reply.body,
+      });
     }
   }
   return replies;

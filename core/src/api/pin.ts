@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { isEasyPin } from '../rules/pin';
 import { codeSchema } from './auth';
-import { problem, timeSchema } from './fields';
+import { idSchema, problem, timeSchema } from './fields';
 import { idNumberSchema } from './onboarding';
 import type { Route } from './route';
 
 export const PIN_LENGTH = 6;
 
-export const pinSchema = z.string().regex(/^\d{6}$/, problem('not_six_digits'));
-export const newPinSchema = pinSchema.refine((pin) => !isEasyPin(pin), problem('easy_pin'));
+const pinSchema = z.string().regex(/^\d{6}$/, problem('not_six_digits'));
+const newPinSchema = pinSchema.refine((pin) => !isEasyPin(pin), problem('easy_pin'));
 
 const pinStateSchema = z.object({
   isSet: z.boolean(),
@@ -19,7 +19,17 @@ const pinStateSchema = z.object({
 });
 export type PinState = z.infer<typeof pinStateSchema>;
 
-export const pinResetSchema = z.object({ code: codeSchema, idNumber: idNumberSchema, pin: newPinSchema });
+// Each change has an id, so that repeating one whose reply was lost is not taken for a wrong guess.
+const firstPinSchema = z.object({ id: idSchema, pin: newPinSchema });
+export type FirstPin = z.infer<typeof firstPinSchema>;
+
+const pinChangeSchema = firstPinSchema.extend({ currentPin: pinSchema });
+export type PinChange = z.infer<typeof pinChangeSchema>;
+
+export const pinResetFormSchema = z.object({ code: codeSchema, idNumber: idNumberSchema, pin: newPinSchema });
+export type PinResetValues = z.infer<typeof pinResetFormSchema>;
+
+const pinResetSchema = pinResetFormSchema.extend({ id: idSchema });
 export type PinReset = z.infer<typeof pinResetSchema>;
 
 export const getPinStateRoute = {
@@ -33,7 +43,7 @@ export const setPinRoute = {
   method: 'POST',
   url: '/pin',
   config: { access: 'owner' },
-  schema: { summary: 'Set the first PIN', body: z.object({ pin: newPinSchema }), response: { 200: pinStateSchema } },
+  schema: { summary: 'Set the first PIN', body: firstPinSchema, response: { 200: pinStateSchema } },
 } satisfies Route;
 
 export const changePinRoute = {
@@ -42,7 +52,7 @@ export const changePinRoute = {
   config: { access: 'owner' },
   schema: {
     summary: 'Change the PIN',
-    body: z.object({ currentPin: pinSchema, pin: newPinSchema }),
+    body: pinChangeSchema,
     response: { 200: pinStateSchema },
   },
 } satisfies Route;

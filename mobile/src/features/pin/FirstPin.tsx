@@ -1,10 +1,10 @@
-import { getPinStateRoute, setPinRoute } from '@qris/core/api/pin';
+import { setPinRoute } from '@qris/core/api/pin';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
 import { errorText } from '../../api/errorText';
-import { useRefetch } from '../../api/useRefetch';
+import { useCreateOnce } from '../../api/useCreateOnce';
 import { NewPinEntry } from './NewPinEntry';
 import { useKeepPinState } from './usePinState';
 
@@ -12,15 +12,13 @@ export function FirstPin({ onSet }: { onSet: (pin: string) => void }): ReactElem
   const { t } = useTranslation();
   const api = useApi();
   const keepPinState = useKeepPinState();
-  const refetchPinState = useRefetch(getPinStateRoute);
+  const createOnce = useCreateOnce();
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (pin: string) => api.call(setPinRoute, { body: { pin } }),
+    mutationFn: (pin: string) => createOnce({ pin }, (id) => api.call(setPinRoute, { body: { id, pin } })),
     onSuccess(state, pin) {
       keepPinState(state);
       onSet(pin);
     },
-    // This try or an earlier one may have set the PIN, and lost only its reply.
-    onError: () => void refetchPinState(),
   });
 
   return (

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { lockPin } from '../../../../test/support/pin';
 import { advanceMinutes, openApp, phone, shop, world } from '../../../test/app';
 import { chooseNewPin, enterPin } from '../../../test/pin';
@@ -17,7 +18,7 @@ async function lockOnAnotherPhone() {
   await lockPin(shop);
 }
 
-beforeEach(() => shop.owner.post('/pin', { pin: '135790' }));
+beforeEach(() => shop.owner.post('/pin', { id: randomUUID(), pin: '135790' }));
 
 test('the current PIN confirms a new one', async () => {
   await beginChange();
@@ -25,7 +26,7 @@ test('the current PIN confirms a new one', async () => {
   await enterPin(CURRENT_PIN, '135790');
 
   await eventually(() => expect(phone.toasts).toEqual(['PIN changed']));
-  expect((await shop.owner.put('/pin', { currentPin: '246813', pin: '975310' })).status).toBe(200);
+  expect((await shop.owner.put('/pin', { id: randomUUID(), currentPin: '246813', pin: '975310' })).status).toBe(200);
 });
 
 test('wrong PINs count down to a lock, which says when it ends', async () => {
@@ -66,14 +67,14 @@ test('"Forgot PIN?" in the prompt leads to a reset', async () => {
   expect(await see(/owner's ID number and a code/)).toBeVisible();
 });
 
-test('after a lost reply, the prompt warns that the new PIN may already be the one', async () => {
+test('after a lost reply, entering the old PIN again finishes the change', async () => {
   await beginChange();
   phone.network.loseReplies();
   await enterPin(CURRENT_PIN, '135790');
   await see("You're offline");
   phone.network.turnOn();
 
-  await enterPin(/may have been changed/, '246813');
+  await enterPin(CURRENT_PIN, '135790');
 
   await eventually(() => expect(phone.toasts).toEqual(['PIN changed']));
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { openApp, phone, shop, world } from '../../../test/app';
 import { chooseNewPin } from '../../../test/pin';
 import { press, see, type } from '../../../test/user';
@@ -18,7 +19,7 @@ async function resetWith(code: string) {
 }
 
 beforeEach(async () => {
-  await shop.owner.post('/pin', { pin: '135790' });
+  await shop.owner.post('/pin', { id: randomUUID(), pin: '135790' });
   await openApp();
   await press('Settings');
   await press('Forgot PIN?');
@@ -31,7 +32,7 @@ test('the ID number and a fresh code replace the PIN, and Settings says how long
   await resetWith(sentCode());
 
   expect(await see(/No money can leave until 15 Mar 2025, 10:0\d WIB/)).toBeVisible();
-  expect((await shop.owner.put('/pin', { currentPin: '246813', pin: '975310' })).status).toBe(200);
+  expect((await shop.owner.put('/pin', { id: randomUUID(), currentPin: '246813', pin: '975310' })).status).toBe(200);
 });
 
 test('a wrong code is refused, and the ID number stays typed', async () => {

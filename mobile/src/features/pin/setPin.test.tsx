@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { openApp, phone, shop } from '../../../test/app';
 import { chooseNewPin, enterPin } from '../../../test/pin';
 import { press, see } from '../../../test/user';
@@ -13,7 +14,7 @@ test("a PIN typed twice becomes the shop's PIN", async () => {
 
   await see('Change PIN');
   expect(phone.toasts).toEqual(['PIN set']);
-  expect((await shop.owner.put('/pin', { currentPin: '135790', pin: '246813' })).status).toBe(200);
+  expect((await shop.owner.put('/pin', { id: randomUUID(), currentPin: '135790', pin: '246813' })).status).toBe(200);
 });
 
 test('the PIN is stored nowhere on the phone', async () => {

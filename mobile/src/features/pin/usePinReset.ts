@@ -1,16 +1,23 @@
-import { getPinStateRoute, pinResetSchema, resetPinRoute, type PinReset, type PinState } from '@qris/core/api/pin';
+import {
+  pinResetFormSchema,
+  resetPinRoute,
+  type PinReset,
+  type PinResetValues,
+  type PinState,
+} from '@qris/core/api/pin';
 import type { FormikContextType } from 'formik';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
-import { isRefusal, NetworkError } from '../../api/errors';
+import { isRefusal } from '../../api/errors';
+import { useCreateOnce } from '../../api/useCreateOnce';
 import { useForm } from '../../api/useForm';
 import { useFinish } from '../../navigation/useFinish';
 import { requestCode } from '../signIn/requestCode';
-import { useKeepPinState, usePinState } from './usePinState';
+import { useKeepPinState } from './usePinState';
 
 type PinResetForm = {
-  form: FormikContextType<PinReset>;
+  form: FormikContextType<PinResetValues>;
   sendCode: () => Promise<void>;
   /** Undefined while there is no code to enter. */
   resendAt: string | undefined;
@@ -22,29 +29,19 @@ export function usePinReset(phone: string, pin: string): PinResetForm {
   const api = useApi();
   const finish = useFinish();
   const keepPinState = useKeepPinState();
-  const pinState = usePinState();
-  const { form, attempt, error } = useForm(pinResetSchema, { idNumber: '', code: '', pin }, reset);
+  const createOnce = useCreateOnce();
+  const { form, attempt, error } = useForm(pinResetFormSchema, { idNumber: '', code: '', pin }, reset);
   const [resendAt, setResendAt] = useState<string>();
-  const beforeUnansweredTry = useRef<PinState>(undefined);
 
-  async function reset(body: PinReset): Promise<void> {
-    keepPinState((await stateIfAlreadyReset()) ?? (await sendReset(body)));
+  async function reset(values: PinResetValues): Promise<void> {
+    keepPinState(await createOnce({ pin }, (id) => sendReset({ id, ...values })));
     finish(t('pin.wasReset'));
-  }
-
-  /** A reset whose reply was lost has used up its code, and shows only as a new hold on the money. */
-  async function stateIfAlreadyReset(): Promise<PinState | null> {
-    const before = beforeUnansweredTry.current;
-    if (before === undefined) return null;
-    const state = await api.call(getPinStateRoute);
-    return state.moneyHeldUntil !== null && state.moneyHeldUntil !== before.moneyHeldUntil ? state : null;
   }
 
   async function sendReset(body: PinReset): Promise<PinState> {
     try {
       return await api.call(resetPinRoute, { body });
     } catch (failure) {
-      if (failure instanceof NetworkError) beforeUnansweredTry.current ??= pinState.data;
       const isCodeUsedUp = isRefusal(failure, 'wrong_id_number') || isRefusal(failure, 'pin_reset_locked');
       if (isCodeUsedUp) setResendAt(undefined);
       throw failure;

@@ -21,7 +21,6 @@ const en = {
 
   promptTitle: 'Confirm with your PIN',
   confirmChange: 'Enter your current PIN.',
-  mayHaveChanged: 'Your PIN may have been changed. If the old one is refused, enter the new one.',
   wrong_one: 'Wrong PIN. {{count}} try left.',
   wrong_other: 'Wrong PIN. {{count}} tries left.',
   locked: 'Your PIN is locked',
@@ -61,7 +60,6 @@ const id: typeof en = {
 
   promptTitle: 'Konfirmasi dengan PIN',
   confirmChange: 'Masukkan PIN lama Anda.',
-  mayHaveChanged: 'PIN mungkin sudah berubah. Jika PIN lama ditolak, masukkan PIN baru.',
   wrong_one: 'PIN salah. Sisa {{count}} percobaan.',
   wrong_other: 'PIN salah. Sisa {{count}} percobaan.',
   locked: 'PIN Anda terkunci',

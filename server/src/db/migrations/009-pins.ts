@@ -2,6 +2,7 @@ export const pins = `
 create table pins (
   merchant_id uuid primary key references merchants,
   hash text not null,
+  change_id uuid not null,
   failure_count integer not null default 0,
   locked_until timestamptz,
   reset_failure_count integer not null default 0,

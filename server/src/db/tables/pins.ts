@@ -3,6 +3,8 @@ import type { Generated, Selectable } from 'kysely';
 export type PinsTable = {
   merchantId: string;
   hash: string;
+  /** The id of the request that last set the PIN. */
+  changeId: string;
   /** Wrong PINs in a row, at any prompt. */
   failureCount: Generated<number>;
   lockedUntil: Date | null;

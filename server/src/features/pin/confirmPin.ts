@@ -12,14 +12,16 @@ const LOCK_MINUTES = 30;
 type Tally = Pick<PinRow, 'failureCount' | 'lockedUntil'>;
 
 /**
- * Returns only for the right PIN. The slow hash runs outside any lock, and its result is given out only after the guess
+ * Returns only for the right PIN, with the hash that it matched.
+ *
+ * The slow hash runs outside any lock, and its result is given out only after the guess
  * has been counted under the row's lock. So parallel guesses get three answers between them, like any others.
  */
 export async function confirmPin(
   { db, clock, settings }: Services,
   { merchantId }: Member,
   pin: string,
-): Promise<void> {
+): Promise<string> {
   const now = clock.now();
   const { hash, lockedUntil } = await readPin(db, merchantId);
   refuseUntil('pin_locked', lockedUntil, now);
@@ -37,6 +39,7 @@ export async function confirmPin(
   // Thrown only after the commit, which they would otherwise roll back along with the count.
   refuseUntil('pin_locked', tally.lockedUntil, now);
   if (tally.failureCount > 0) throw new Refusal('wrong_pin', { triesLeft: MAX_FAILURES - tally.failureCount });
+  return hash;
 }
 
 function afterFailure(tally: Tally, now: Date): Tally {

@@ -1,4 +1,5 @@
 import { verify } from '@node-rs/argon2';
+import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { lockPin, offerPin, PIN, WRONG_PIN } from '../../../../test/support/pin';
 import { test } from '../../../../test/support/serverTest';
@@ -8,23 +9,30 @@ test('a new shop is asked to set a PIN', async ({ shop }) => {
 });
 
 test.for(['111111', '123456', '13579', 'abcdef'])('%s is refused as a PIN', async (pin, { shop }) => {
-  expect(await shop.owner.post('/pin', { pin })).toMatchObject({ status: 400 });
+  expect(await shop.owner.post('/pin', { id: randomUUID(), pin })).toMatchObject({ status: 400 });
 });
 
 describe('with a PIN set', () => {
-  test.beforeEach(({ shop }) => shop.owner.post('/pin', { pin: PIN }));
+  test.beforeEach(({ shop }) => shop.owner.post('/pin', { id: randomUUID(), pin: PIN }));
 
   test('setting another without the first is refused', async ({ shop }) => {
-    const { body } = await shop.owner.post('/pin', { pin: '908172' });
+    const { body } = await shop.owner.post('/pin', { id: randomUUID(), pin: '908172' });
 
     expect(body.code).toBe('pin_already_set');
   });
 
   test('after a change, only the new PIN works', async ({ shop }) => {
-    await shop.owner.put('/pin', { currentPin: PIN, pin: '908172' });
+    await shop.owner.put('/pin', { id: randomUUID(), currentPin: PIN, pin: '908172' });
 
     expect(await offerPin(shop, PIN)).toMatchObject({ code: 'wrong_pin' });
     expect(await offerPin(shop, '908172')).toMatchObject({ isSet: true });
+  });
+
+  test('a change sent again is not a wrong guess', async ({ shop }) => {
+    const change = { id: randomUUID(), currentPin: PIN, pin: '908172' };
+    await shop.owner.put('/pin', change);
+
+    expect(await shop.owner.put('/pin', change)).toMatchObject({ status: 200 });
   });
 
   test("the stored hash can't be tried without the server's key", async ({ world }) => {

@@ -32,3 +32,9 @@ export async function updatePin(db: Database, merchantId: string, change: Partia
 export function refuseUntil(code: RefusalCode, until: Date | null, now: Date): void {
   if (until && now < until) throw new Refusal(code, { retryAt: until.toISOString() });
 }
+
+/** Whether the request with this id has already set the PIN. */
+export async function wasApplied(db: Database, merchantId: string, changeId: string): Promise<boolean> {
+  const row = await db.selectFrom('pins').select('changeId').where('merchantId', '=', merchantId).executeTakeFirst();
+  return row?.changeId === changeId;
+}

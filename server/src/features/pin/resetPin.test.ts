@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createClient } from '../../../../test/support/client';
 import { lockPin, offerPin, PIN } from '../../../../test/support/pin';
@@ -14,13 +15,19 @@ const OTHER_ID_NUMBER = '3171010101800002';
 async function reset(world: World, shop: Shop, fields = {}) {
   await world.stranger.post('/auth/otp/request', { phone: shop.owner.phone });
   const code = world.otpSender.lastCode(shop.owner.phone);
-  const { body } = await shop.owner.post('/pin/reset', { code, idNumber: ID_NUMBER, pin: NEW_PIN, ...fields });
+  const { body } = await shop.owner.post('/pin/reset', {
+    id: randomUUID(),
+    code,
+    idNumber: ID_NUMBER,
+    pin: NEW_PIN,
+    ...fields,
+  });
   return body;
 }
 
 test.beforeEach(async ({ world, shop }) => {
   await shop.update({ encryptedIdNumber: encryptNumber(world.services.settings.secret, shop.id, ID_NUMBER) });
-  await shop.owner.post('/pin', { pin: PIN });
+  await shop.owner.post('/pin', { id: randomUUID(), pin: PIN });
 });
 
 test('a fresh code and the ID number replace a PIN, even a locked one', async ({ world, shop }) => {
@@ -53,7 +60,12 @@ test("a reset ends the owner's other sessions, and not this one", async ({ world
 });
 
 test('the ID number without a code resets nothing', async ({ shop }) => {
-  const { body } = await shop.owner.post('/pin/reset', { code: '123456', idNumber: ID_NUMBER, pin: NEW_PIN });
+  const { body } = await shop.owner.post('/pin/reset', {
+    id: randomUUID(),
+    code: '123456',
+    idNumber: ID_NUMBER,
+    pin: NEW_PIN,
+  });
 
   expect(body.code).toBe('invalid_code');
   expect(await offerPin(shop, PIN)).toMatchObject({ isSet: true });
@@ -68,4 +80,12 @@ test('five wrong ID numbers lock out the right one', async ({ world, shop }) => 
   for (let guess = 0; guess < 5; guess++) await reset(world, shop, { idNumber: OTHER_ID_NUMBER });
 
   expect(await reset(world, shop)).toMatchObject({ code: 'pin_reset_locked' });
+});
+
+test('a day later, there are five tries at the ID number again', async ({ world, shop }) => {
+  for (let guess = 0; guess < 5; guess++) await reset(world, shop, { idNumber: OTHER_ID_NUMBER });
+
+  world.clock.advanceMinutes(24 * 60);
+
+  expect(await reset(world, shop, { idNumber: OTHER_ID_NUMBER })).toMatchObject({ code: 'wrong_id_number' });
 });

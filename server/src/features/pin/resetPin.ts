@@ -7,7 +7,7 @@ import { readIdentity } from '../merchant/identity';
 import { readMerchant } from '../merchant/merchant';
 import { consumeCode } from '../sign-in/consumeCode';
 import { hashPin } from './pinHash';
-import { getPinState, readPin, refuseUntil, updatePin } from './pins';
+import { getPinState, readPin, refuseUntil, updatePin, wasApplied } from './pins';
 
 /** Time for an owner whose phone and ID card were both taken to have the shop suspended. */
 const MONEY_HOLD_HOURS = 24;
@@ -22,13 +22,21 @@ export async function resetPin(
   request: PinReset,
 ): Promise<PinState> {
   const { db, clock, settings } = services;
+  if (await wasApplied(db, owner.merchantId, request.id)) return getPinState(services, owner.merchantId);
+
   await consumeCode(services, session.phone, request.code);
   await confirmIdNumber(services, owner, request.idNumber);
 
   const hash = await hashPin(settings.secret, request.pin);
   const moneyHeldUntil = dayjs(clock.now()).add(MONEY_HOLD_HOURS, 'hours').toDate();
   await db.transaction().execute(async (commit) => {
-    await updatePin(commit, owner.merchantId, { hash, moneyHeldUntil, failureCount: 0, lockedUntil: null });
+    await updatePin(commit, owner.merchantId, {
+      changeId: request.id,
+      hash,
+      moneyHeldUntil,
+      failureCount: 0,
+      lockedUntil: null,
+    });
     await endOtherSessions(commit, session);
   });
   return getPinState(services, owner.merchantId);
@@ -42,9 +50,9 @@ async function confirmIdNumber(services: Services, { merchantId }: Member, idNum
   const lockedUntil = await services.db.transaction().execute(async (commit) => {
     const current = await readPin(commit, merchantId);
     refuseUntil('pin_reset_locked', current.resetLockedUntil, now);
-    const resetFailureCount = isRight ? 0 : current.resetFailureCount + 1;
-    const resetLockedUntil = resetFailureCount < MAX_FAILURES ? null : dayjs(now).add(LOCK_HOURS, 'hours').toDate();
-    await updatePin(commit, merchantId, { resetFailureCount, resetLockedUntil });
+    const failures = isRight ? 0 : current.resetFailureCount + 1;
+    const resetLockedUntil = failures < MAX_FAILURES ? null : dayjs(now).add(LOCK_HOURS, 'hours').toDate();
+    await updatePin(commit, merchantId, { resetFailureCount: resetLockedUntil ? 0 : failures, resetLockedUntil });
     return resetLockedUntil;
   });
 

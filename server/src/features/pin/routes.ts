@@ -8,10 +8,10 @@ import { changePin, setFirstPin } from './setPin';
 
 export function addPinRoutes(api: Api, services: Services): void {
   api.route({ ...getPinStateRoute, handler: (request) => getPinState(services, memberOf(request).merchantId) });
-  api.route({ ...setPinRoute, handler: (request) => setFirstPin(services, memberOf(request), request.body.pin) });
+  api.route({ ...setPinRoute, handler: (request) => setFirstPin(services, memberOf(request), request.body) });
   api.route({
     ...changePinRoute,
-    handler: (request) => changePin(services, memberOf(request), request.body.currentPin, request.body.pin),
+    handler: (request) => changePin(services, memberOf(request), request.body),
   });
   api.route({
     ...resetPinRoute,
