@@ -1,11 +1,12 @@
 import { PIN } from '../support/pin';
 import { cashSale } from '../support/sales';
+import type { World } from '../support/world';
 
 const profile = { businessName: 'Toko Sebelah', category: '5812', city: 'Bandung', postalCode: '40115' };
 const application = { ...profile, ownerName: 'Pemilik Toko', idNumber: '3273014501900001' };
 
 /** A valid body for each route that takes one, so that a call gets past validation. Any id in it is `id`. */
-export function exampleBodies(id: string): Record<string, object> {
+export function exampleBodies(world: World, id: string): Record<string, object> {
   return {
     'POST /merchant/application': { id, ...application, consent: true },
     'PUT /merchant/application': application,
@@ -17,6 +18,6 @@ export function exampleBodies(id: string): Record<string, object> {
     'POST /qr-orders': { id, amount: 1_000_000 },
     'POST /products': { id, name: 'Es Jeruk', price: 7_000 },
     'PUT /products/:id': { name: 'Es Jeruk', price: 7_000 },
-    'POST /sales': cashSale({ id }),
+    'POST /sales': cashSale(world, { id }),
   };
 }

@@ -54,7 +54,7 @@ export async function walk(world: World, routes: { name: string }[], merchantId:
   const replies = [];
   for (const { name } of [...routes.filter((route) => !makes(route)), ...routes.filter(makes)]) {
     const [method, path] = name.split(' ');
-    const calls = ids.map((id) => ({ id, url: path.replace(/:\w+/g, id), payload: exampleBodies(id)[name] }));
+    const calls = ids.map((id) => ({ id, url: path.replace(/:\w+/g, id), payload: exampleBodies(world, id)[name] }));
     const takesAnId = JSON.stringify(calls[0]).includes(ids[0]);
     for (const { id, ...call } of takesAnId ? calls : calls.slice(0, 1)) {
       const reply = await world.server.http.inject({ ...call, method, headers });
