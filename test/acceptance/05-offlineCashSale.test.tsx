@@ -1,9 +1,14 @@
-import { openApp, phone, restartApp, shop } from '../../mobile/test/app';
+import { screen } from '@testing-library/react-native';
+import { openApp, phone, renderApp, restartApp, shop } from '../../mobile/test/app';
 import { openPos, ringUp, takeCash } from '../../mobile/test/pos';
-import { see, untilGone } from '../../mobile/test/user';
+import { press, see, untilGone } from '../../mobile/test/user';
 import { addProduct } from '../support/products';
 
-const NOT_SYNCED = /^Not synced/;
+async function sellCoffee() {
+  await ringUp('Kopi');
+  await takeCash();
+  await press('Next sale');
+}
 
 describe('Offline cash sale', () => {
   beforeEach(async () => {
@@ -15,28 +20,26 @@ describe('Offline cash sale', () => {
   });
 
   test('after reconnecting, the sale appears on the server once only', async () => {
-    await ringUp('Kopi');
-    await takeCash();
-    await see(NOT_SYNCED);
+    await sellCoffee();
+    await press('1 sale waiting to sync');
 
     phone.network.turnOn();
 
-    await untilGone(NOT_SYNCED);
+    await see('All sales are synced');
     expect(await shop.transactions()).toMatchObject([{ type: 'cash_in', gross: 10_000 }]);
   });
 
   test('an app started with no network sells too, and syncs at its next start', async () => {
     restartApp();
     await openPos();
-    await ringUp('Kopi');
-    await takeCash();
-    await see(NOT_SYNCED);
+    await sellCoffee();
+    screen.unmount();
 
-    restartApp();
     phone.network.turnOn();
+    renderApp();
 
     await see('1 transaction');
-    await untilGone(NOT_SYNCED);
+    await untilGone(/waiting to sync/);
     expect(await shop.transactions()).toMatchObject([{ type: 'cash_in', gross: 10_000 }]);
   });
 });

@@ -16,7 +16,7 @@ const en = {
   itemsMissing: "This sale's items couldn't be loaded. They appear once you're connected.",
   unsynced: {
     waiting: "Saved on this phone. It is sent by itself once you're connected.",
-    refused: "The server refused this sale, so it isn't counted. Review it from the POS.",
+    refused: "The server refused this sale, so it isn't in your reports. Review it from the POS.",
   },
 };
 
@@ -38,7 +38,7 @@ const id: typeof en = {
   itemsMissing: 'Rincian barang belum bisa dimuat. Rincian muncul setelah ada koneksi.',
   unsynced: {
     waiting: 'Tersimpan di HP ini. Terkirim otomatis setelah ada koneksi.',
-    refused: 'Penjualan ini ditolak server, jadi belum dihitung. Periksa dari Kasir.',
+    refused: 'Penjualan ini ditolak server, jadi belum masuk laporan. Periksa dari Kasir.',
   },
 };
 
