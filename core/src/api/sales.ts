@@ -54,6 +54,8 @@ const saleSchema = z.object({
   /** What paid for it. It is marked extra if another charge of the same cart was paid first. */
   transaction: transactionSchema.nullable(),
   replacesSaleId: idSchema.nullable(),
+  /** The first charge of this cart to be paid, which may be this one. Null while the cart is unpaid. */
+  paidSaleId: idSchema.nullable(),
   cashierUid: idSchema,
   createdAt: timeSchema,
 });

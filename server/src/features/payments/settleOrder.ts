@@ -1,7 +1,7 @@
 import type { Commit } from '../../db/database';
 import type { TransactionRow } from '../../db/tables/ledger';
 import { changeOrder, readOrder, statusAt } from '../qr-orders/orders';
-import { isCartPaid } from '../sales/carts';
+import { cancelOtherCodes, isCartPaid } from '../sales/carts';
 import { findSaleOfOrder } from '../sales/getSale';
 import { paySale } from '../sales/paySale';
 import { judgePayment } from './judgePayment';
@@ -32,6 +32,9 @@ export async function settleOrder(
   if (!paysOrder) return marked;
 
   await changeOrder(commit, order, { status: 'paid', transactionId: credit.id, confirmedUnpaid: false });
-  if (sale) await paySale(commit, sale, marked);
+  if (sale) {
+    await paySale(commit, sale, marked);
+    await cancelOtherCodes(commit, sale, now);
+  }
   return marked;
 }

@@ -36,10 +36,23 @@ test('a replaced code paid first makes its replacement the extra payment', async
   const second = await charge(shop, qrisSale(world, { replacesSaleId: first.id }));
 
   await world.gateway.pay({ ...first.qrOrder, late: true });
-  await world.gateway.pay(second.qrOrder);
+  await world.gateway.pay({ ...second.qrOrder, late: true });
 
   expect(await shop.transactions()).toMatchObject([{ oddities: ['late'] }, { oddities: ['extra'] }]);
   expect(await goodsSold(world)).toMatchObject([{ quantity: 2 }]);
+});
+
+test('paying a replaced code late withdraws its replacement, which names the sale that was paid', async ({
+  world,
+  shop,
+}) => {
+  const first = await charge(shop, qrisSale(world));
+  const second = await charge(shop, qrisSale(world, { replacesSaleId: first.id }));
+
+  await world.gateway.pay({ ...first.qrOrder, late: true });
+
+  const { body } = await shop.owner.get(`/sales/${second.id}`);
+  expect(body).toMatchObject({ status: 'cancelled', paidSaleId: first.id });
 });
 
 test('a code paid after its cart was paid in cash is credited as an extra payment', async ({ world, shop }) => {

@@ -7,6 +7,7 @@ import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
 import { getQrOrder } from '../qr-orders/getQrOrder';
 import { getTransaction } from '../transactions/getTransaction';
+import { findPaidSaleId } from './carts';
 
 export async function getSale(services: Services, member: Member, id: string): Promise<Sale> {
   const sale = await findSale(services.db, id);
@@ -29,6 +30,7 @@ export async function getSale(services: Services, member: Member, id: string): P
     qrOrder,
     transaction: transactionId ? await getTransaction(services, member, transactionId) : null,
     replacesSaleId: sale.replacesSaleId,
+    paidSaleId: sale.countsGoods ? id : await findPaidSaleId(services.db, sale),
     cashierUid: sale.cashierUid,
     createdAt: sale.createdAt.toISOString(),
   };

@@ -7,7 +7,7 @@ import type { Member } from '../../sessions/sessions';
 import { requireActive } from '../merchant/merchant';
 import { insertOrder } from '../qr-orders/insertOrder';
 import { prepareCode } from '../qr-orders/prepareCode';
-import { cancelReplacedCodes, isCartPaid } from './carts';
+import { cancelOtherCodes, isCartPaid } from './carts';
 import { insertSale, isSaleRetry } from './insertSale';
 
 /** The sale is stored with its order, so it counts when it is paid even if the phone has died by then. */
@@ -25,7 +25,7 @@ function storeWithOrder({ db, clock }: Services, member: Member, request: SaleRe
     const now = clock.now();
     const sale = await insertSale(commit, member, request, now);
     if (await isCartPaid(commit, sale)) throw new Refusal('sale_already_paid');
-    await cancelReplacedCodes(commit, sale, now);
+    if (sale.replacesSaleId) await cancelOtherCodes(commit, sale, now);
 
     const order = { id: sale.id, amount: sale.total, note: null, createdBy: sale.cashierUid };
     return insertOrder(commit, activeMerchant, order, now);

@@ -8,7 +8,7 @@ import { withMerchantLock } from '../../db/withMerchantLock';
 import { postTransactions } from '../../ledger/postTransactions';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
-import { cancelReplacedCodes, isCartPaid } from './carts';
+import { cancelOtherCodes, isCartPaid } from './carts';
 import { insertSale, isSaleRetry } from './insertSale';
 import { paySale } from './paySale';
 import { advanceQueue } from './queues';
@@ -21,7 +21,7 @@ export function sellForCash({ db, clock }: Services, member: Member, request: Sa
 
     const now = clock.now();
     const sale = await insertSale(commit, member, request, believableTime(new Date(request.createdAt), merchant, now));
-    await cancelReplacedCodes(commit, sale, now);
+    if (sale.replacesSaleId) await cancelOtherCodes(commit, sale, now);
     await takeCash(commit, sale, now);
   });
 }
