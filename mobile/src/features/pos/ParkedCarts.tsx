@@ -10,8 +10,8 @@ import { Amount } from '../../ui/Amount';
 import { Badge } from '../../ui/Badge';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors, type Tone } from '../../ui/theme';
-import { useQrOrder } from '../qr/useQrOrder';
 import { cartText } from './cartText';
+import { useDecidingOrder } from './useDecidingOrder';
 
 type State = QrOrder['status'] | 'cart';
 
@@ -51,7 +51,7 @@ export function ParkedCarts(): ReactElement | null {
 /** It stays once paid, until it is opened, so that the goods get handed over. */
 function CodeChip({ cart, orderId }: { cart: Cart; orderId: string }): ReactElement {
   const navigation = useNavigation();
-  const state = useQrOrder(orderId).data?.status ?? 'open';
+  const state = useDecidingOrder(orderId).data?.status ?? 'open';
   return <Chip cart={cart} state={state} onPress={() => navigation.navigate('SaleQr', { orderId })} />;
 }
 

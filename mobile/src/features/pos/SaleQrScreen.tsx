@@ -6,14 +6,14 @@ import { allCarts, cartClosed, cartResumed } from '../../store/cartsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/store';
 import { Button } from '../../ui/Button';
 import { OrderStages } from '../qr/OrderStages';
-import { useQrOrder } from '../qr/useQrOrder';
+import { useDecidingOrder } from './useDecidingOrder';
 
 /** The cart is parked for as long as its code waits, so leaving this screen is all it takes to serve the next customer. */
 export function SaleQrScreen({ navigation, route }: NativeStackScreenProps<StackParams, 'SaleQr'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { orderId } = route.params;
-  const query = useQrOrder(orderId);
+  const query = useDecidingOrder(orderId);
   const status = query.data?.status;
   const cart = useAppSelector((state) => allCarts(state.carts).find(({ orderIds }) => orderIds.includes(orderId)));
   const cartId = cart?.id;

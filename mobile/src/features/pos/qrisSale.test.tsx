@@ -79,6 +79,18 @@ test('a cart that was given back warns once its old code is paid', async () => {
   expect(await see(/An earlier code for this cart has been paid/)).toBeVisible();
 });
 
+test("a cart's second code turns to Paid when its first is paid late", async () => {
+  const firstPayload = await takeQris();
+  await cancelCode();
+  await press('Close');
+  await takeQris();
+
+  await world.gateway.pay({ payload: firstPayload, late: true });
+  await press('Next sale');
+
+  expect(await see('Tap a product, or type an amount.')).toBeVisible();
+});
+
 test('the goods count once when a cart is charged again and both codes are paid', async () => {
   const firstPayload = await takeQris();
   await cancelCode();
