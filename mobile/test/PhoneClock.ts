@@ -1,6 +1,6 @@
 import type { Clock, Stop } from '../src/device/Device';
 
-type Timer = { dueAt: number; callback: () => void };
+type Timer = { milliseconds: number; dueAt: number; callback: () => void };
 
 /** Runs at the pace of real time, and can jump ahead. */
 export class PhoneClock implements Clock {
@@ -13,7 +13,7 @@ export class PhoneClock implements Clock {
   }
 
   after(milliseconds: number, callback: () => void): Stop {
-    const timer = { dueAt: this.now() + milliseconds, callback };
+    const timer = { milliseconds, dueAt: this.now() + milliseconds, callback };
     this.arm(timer);
     return () => this.disarm(timer);
   }
@@ -27,6 +27,14 @@ export class PhoneClock implements Clock {
         if (timer.dueAt <= this.now()) timer.callback();
         else this.arm(timer);
       }
+    }
+  }
+
+  /** Fires the timers that were set for exactly this long, and leaves the time and all others as they are. */
+  skipWaitsOf(milliseconds: number): void {
+    for (const timer of [...this.timers.keys()].filter((set) => set.milliseconds === milliseconds)) {
+      this.disarm(timer);
+      timer.callback();
     }
   }
 

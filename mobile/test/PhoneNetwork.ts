@@ -9,6 +9,8 @@ type Link = { phoneSide: Socket; serverSide: Socket; isStream: boolean; isDead: 
 /** A TCP relay between the phone and the real server, which fails in the ways that a mobile network does. */
 export class PhoneNetwork {
   readonly connected = createFlag(true);
+  /** How many times the server has answered 500. */
+  failuresReceived = 0;
   private state: 'on' | 'off' | 'hanging' | 'losingReplies' = 'on';
   private readonly links = new Set<Link>();
   private tripwire: { text: string; action: () => void } | null = null;
@@ -95,6 +97,7 @@ export class PhoneNetwork {
     if (this.state === 'off' || isLostReply) {
       this.cut(link);
     } else if (!link.isDead) {
+      if (bytes.includes('HTTP/1.1 500')) this.failuresReceived += 1;
       to.write(bytes);
     }
   }

@@ -1,5 +1,5 @@
 import type { RefusalBody } from '@qris/core/api/refusals';
-import { createSaleRoute } from '@qris/core/api/sales';
+import { createSaleRoute, getSaleRoute } from '@qris/core/api/sales';
 import type { Api } from '../../api/createApi';
 import { isRefusal, NetworkError, Refusal } from '../../api/errors';
 import type { Clock, Stop } from '../../device/Device';
@@ -9,8 +9,11 @@ import { recordAnswer, requeueSale } from './saleQueueThunks';
 import { selectWaitingSales } from './selectors';
 
 const RETRY_MILLISECONDS = 10_000;
+/** After this many failures of the server on one sale, the sale itself may be the cause. */
+const FAILURES_BEFORE_PASSING = 3;
 
 type Services = { api: Api; store: AppStore; clock: Clock };
+type Outcome = 'answered' | 'unanswered' | 'serverFailed';
 
 /**
  * Sends the shop's waiting sales until stopped, one at a time and oldest first. A sale stops waiting only when the
@@ -20,6 +23,7 @@ export function syncSales(services: Services): Stop {
   const { api, store, clock } = services;
   let isSending = false;
   let isStopped = false;
+  let serverFailures = 0;
   let cancelRetry: Stop | undefined;
 
   async function drain(): Promise<void> {
@@ -27,12 +31,17 @@ export function syncSales(services: Services): Stop {
     if (sale === undefined || isSending || isStopped || cancelRetry !== undefined) return;
 
     isSending = true;
-    let wasAnswered = false;
+    let outcome: Outcome = 'unanswered';
     try {
-      wasAnswered = await sendSale(services, sale);
+      outcome = await sendSale(services, sale);
+      serverFailures = outcome === 'serverFailed' ? serverFailures + 1 : 0;
+      if (serverFailures === FAILURES_BEFORE_PASSING) {
+        serverFailures = 0;
+        await letOthersPass(services, sale);
+      }
     } finally {
       isSending = false;
-      if (wasAnswered) void drain();
+      if (outcome === 'answered') void drain();
       else cancelRetry = clock.after(RETRY_MILLISECONDS, retryNow);
     }
   }
@@ -57,24 +66,28 @@ export function syncSales(services: Services): Stop {
   };
 }
 
-/** Says whether the server judged the sale, by taking it or refusing it. */
-async function sendSale({ api, store }: Services, sale: QueuedSale): Promise<boolean> {
+async function sendSale({ api, store }: Services, sale: QueuedSale): Promise<Outcome> {
   const { id } = store.getState().saleQueue;
   const queue = id === undefined ? undefined : { id, position: sale.position };
   let refusal: RefusalBody | null = null;
   try {
     await api.call(createSaleRoute, { body: { ...sale.request, method: 'cash', queue } });
   } catch (error) {
-    if (isNotTheSalesFault(error)) return false;
-    if (!(error instanceof Refusal)) {
-      // The server failed. In case this sale is the cause, the others go first.
-      await store.dispatch(requeueSale(sale));
-      return false;
-    }
+    if (isNotTheSalesFault(error)) return 'unanswered';
+    if (!(error instanceof Refusal)) return 'serverFailed';
     refusal = { code: error.code, message: error.message };
   }
   await store.dispatch(recordAnswer(sale, refusal));
-  return true;
+  return 'answered';
+}
+
+/** Only a sale that the server is sure it hasn't got may move. Home would count any other again at its new position. */
+async function letOthersPass({ api, store }: Services, sale: QueuedSale): Promise<void> {
+  try {
+    await api.call(getSaleRoute, { params: { id: sale.request.id } });
+  } catch (error) {
+    if (isRefusal(error, 'not_found')) await store.dispatch(requeueSale(sale));
+  }
 }
 
 function isNotTheSalesFault(error: unknown): boolean {
