@@ -11,6 +11,7 @@ export type StreamUpdate = {
   payments: StreamedPayment[];
   /** True if there were events of any kind. */
   hasChanges: boolean;
+  eventTypes: ReadonlySet<string>;
   /** True for a socket's first update, whose events happened while the phone wasn't listening. */
   afterGap: boolean;
   cursor: number;
@@ -30,6 +31,7 @@ export function followStream(device: Device, start: Hello, listener: StreamListe
   let cursor = start.cursor;
   let deliveredCursor = start.cursor;
   const undelivered: StreamedPayment[] = [];
+  let eventTypes = new Set<string>();
   let failures = 0;
   /** Ends the socket, or the wait for the next one. */
   let stopAttempt = connect();
@@ -42,12 +44,22 @@ export function followStream(device: Device, start: Hello, listener: StreamListe
       failures = 0;
       cursor = nextCursor;
       undelivered.push(...events.flatMap(({ event }) => ('transaction' in event ? event.transaction : [])));
+      events.forEach(({ event }) => eventTypes.add(event.type));
       if (caughtUp) {
         const hasChanges = cursor !== deliveredCursor;
         const afterGap = updates === 0;
         deliveredCursor = cursor;
         updates += 1;
-        listener.onUpdate({ payments: undelivered.splice(0), hasChanges, afterGap, cursor, serverTime, openedAt });
+        listener.onUpdate({
+          payments: undelivered.splice(0),
+          hasChanges,
+          eventTypes,
+          afterGap,
+          cursor,
+          serverTime,
+          openedAt,
+        });
+        eventTypes = new Set();
       }
     }
 

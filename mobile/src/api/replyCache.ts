@@ -23,7 +23,7 @@ export async function openReplyCache(database: Database): Promise<ReplyCache> {
   });
 
   queryClient.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success' && !event.query.meta?.savesItself) {
+    if (event.type === 'updated' && event.action.type === 'success' && !event.query.meta?.syncsItself) {
       const { queryHash, state } = event.query;
       const reply = { key: queryHash, json: JSON.stringify(state.data), savedAt: state.dataUpdatedAt };
       saved.set(reply.key, reply);

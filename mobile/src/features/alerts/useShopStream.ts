@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useApi } from '../../api/ApiContext';
 import { followStream, type StreamUpdate } from '../../api/followStream';
@@ -8,6 +8,7 @@ import { readValue, writeValue } from '../../offline/storedValues';
 import { endSession } from '../../session/sessionThunks';
 import { useSession } from '../../session/useSession';
 import { useAppDispatch } from '../../store/store';
+import { syncProducts } from '../products/useProducts';
 import { throttle } from './throttle';
 import { useAnnouncer } from './useAnnouncer';
 
@@ -25,7 +26,8 @@ export function useShopStream(): void {
   const refreshNow = (): void => void refetchFromScratch(queryClient);
   const [refreshSoon] = useState(() => throttle(device.clock, REFRESH_PAUSE_MILLISECONDS, refreshNow));
 
-  const onUpdate = useEffectEvent(({ payments, hasChanges, afterGap, cursor, serverTime, openedAt }: StreamUpdate) => {
+  const onUpdate = useEffectEvent((update: StreamUpdate) => {
+    const { payments, hasChanges, eventTypes, afterGap, cursor, serverTime, openedAt } = update;
     if (afterGap) {
       // This may be the launch's first word from the server, and a payment's age needs the right time.
       connection.noteReply(serverTime, openedAt);
@@ -34,6 +36,7 @@ export function useShopStream(): void {
       void writeValue(device.database, storedStreamCursor, cursor);
       if (afterGap || payments.length > 0) refreshNow();
       else refreshSoon();
+      if (afterGap || eventTypes.has('products')) void syncProducts(queryClient);
       void announce({ payments, afterGap });
     } else if (connection.offline.get() || hasFailedQuery(queryClient)) {
       void testConnection(queryClient);
@@ -55,8 +58,15 @@ export function useShopStream(): void {
 
 /** A request already under way may have been answered before the event, so it is dropped. */
 async function refetchFromScratch(queryClient: QueryClient): Promise<void> {
-  await queryClient.cancelQueries();
-  await queryClient.invalidateQueries();
+  const replies: QueryFilters = { predicate: (query) => !query.meta?.syncsItself };
+  const failedSyncs: QueryFilters = {
+    predicate: ({ meta, state }) => Boolean(meta?.syncsItself) && state.status === 'error',
+  };
+  await queryClient.cancelQueries(replies);
+  await Promise.all([
+    queryClient.invalidateQueries(replies),
+    queryClient.invalidateQueries(failedSyncs, { cancelRefetch: false }),
+  ]);
 }
 
 function hasFailedQuery(queryClient: QueryClient): boolean {

@@ -65,7 +65,7 @@ function DeleteProduct({ product: { id, name } }: { product: Product }): ReactEl
     // Lets the screen close without asking about unsaved changes.
     setSubmitting(true);
     try {
-      rememberProduct(await api.call(deleteProductRoute, { params: { id } }));
+      await rememberProduct(await api.call(deleteProductRoute, { params: { id } }));
       finish(t('products.deleted', { name }));
     } finally {
       setSubmitting(false);

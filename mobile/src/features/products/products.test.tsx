@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addProduct, stockProducts } from '../../../../test/support/products';
-import { openApp, phone, restartApp, shop, untilLive, world } from '../../../test/app';
+import { openApp, phone, renderApp, restartApp, shop, untilLive, world } from '../../../test/app';
 import { signIn, signOut } from '../../../test/signIn';
 import { eventually, press, see, type, untilGone } from '../../../test/user';
 
@@ -88,7 +88,7 @@ describe('managing products', () => {
     await press('Save');
 
     await untilGone('Product name');
-    expect(screen.getByText('Rp12.000')).toBeVisible();
+    expect(await see('Rp12.000')).toBeVisible();
   });
 
   test('deleting a half-edited product leads straight back to the list', async () => {
@@ -130,6 +130,51 @@ describe("the phone's copy", () => {
     await type('Search by name or SKU', 'P600');
 
     expect(await see('Produk 600')).toBeVisible();
+  });
+
+  test('resumes a first download that was cut off', async () => {
+    await stockProducts(world, shop, 600);
+    phone.network.whenPhoneSends('GET /products?cursor=250 ', () => phone.network.turnOff());
+    renderApp();
+    await signIn(shop.owner.phone);
+    await eventually(() => expect(phone.network.connected.get()).toBe(false));
+    let startedOver = false;
+    phone.network.whenPhoneSends('GET /products ', () => (startedOver = true));
+
+    restartApp();
+    phone.network.turnOn();
+
+    await untilSaved(600);
+    expect(startedOver).toBe(false);
+  });
+
+  test('is not asked for again because a payment came', async () => {
+    await addProduct(shop, coffee);
+    await openProducts();
+    await see('Kopi Susu');
+    let wasAskedFor = false;
+    phone.network.whenPhoneSends('GET /products', () => (wasAskedFor = true));
+
+    await shop.paySticker(50_000);
+    await screen.findByText('Rp49.850', { includeHiddenElements: true });
+
+    expect(wasAskedFor).toBe(false);
+  });
+
+  test('keeps a new price though the signal went just after it was saved', async () => {
+    await addProduct(shop, coffee);
+    await openProducts();
+    await press(/Kopi Susu/);
+    await type('Price', '12000');
+    phone.network.killStreamSilently();
+    phone.network.whenPhoneSends('GET /products', () => phone.network.turnOff());
+    await press('Save');
+    await see(/^You're offline. Changing products/);
+
+    restartApp();
+    await goToProducts();
+
+    expect(await see('Rp12.000')).toBeVisible();
   });
 
   test('loses a product that is deleted on another phone', async () => {

@@ -1,4 +1,4 @@
-import { listProductsRoute, type ProductPage } from '@qris/core/api/products';
+import { listProductsRoute, type Product, type ProductPage } from '@qris/core/api/products';
 import { z } from 'zod';
 import type { Database } from '../../device/Device';
 import { readValue, writeValue, type StoredValue } from '../../offline/storedValues';
@@ -20,7 +20,8 @@ export async function loadCatalog(database: Database, merchantId: string): Promi
   const rows = rowsSchema.parse(await database.query('SELECT json FROM products'));
   const products = productsSchema.safeParse(rows.map(({ json }) => JSON.parse(json)));
   if (progress?.merchantId === merchantId && products.success) {
-    return withProducts({ ...emptyCatalog, cursor: progress.cursor }, products.data);
+    const own = products.data.filter((product) => product.merchantId === merchantId);
+    return withProducts({ ...emptyCatalog, cursor: progress.cursor }, own);
   }
 
   await writeValue(database, storedProgress, null);
@@ -30,10 +31,16 @@ export async function loadCatalog(database: Database, merchantId: string): Promi
 
 /** The cursor is written last, so an app that is killed in between fetches the page again. */
 export async function savePage(database: Database, merchantId: string, page: ProductPage): Promise<void> {
-  if (page.items.length > 0) {
-    const placeholders = page.items.map(() => '(?, ?)').join(', ');
-    const values = page.items.flatMap((product) => [product.id, JSON.stringify(product)]);
-    await database.query(`REPLACE INTO products (id, json) VALUES ${placeholders}`, values);
-  }
+  await saveProducts(database, page.items);
   await writeValue(database, storedProgress, { merchantId, cursor: page.resumeCursor });
+}
+
+export async function saveProducts(database: Database, products: Product[]): Promise<void> {
+  if (products.length === 0) return;
+  await database.query(
+    `INSERT INTO products (id, json) VALUES ${products.map(() => '(?, ?)').join(', ')}
+     ON CONFLICT (id) DO UPDATE SET json = excluded.json
+     WHERE excluded.json ->> 'version' > products.json ->> 'version'`,
+    products.flatMap((product) => [product.id, JSON.stringify(product)]),
+  );
 }

@@ -28,7 +28,7 @@ export function useProductForm(product: Product | undefined): Form<ProductValues
 
   async function save(values: ProductValues): Promise<void> {
     const saved = await send(values);
-    rememberProduct(saved);
+    await rememberProduct(saved);
     finish(t('products.saved', { name: saved.name }));
   }
 

@@ -1,10 +1,17 @@
 import { listProductsRoute, type Product } from '@qris/core/api/products';
-import { useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useApi } from '../../api/ApiContext';
 import { queryKeyOf } from '../../api/useRouteQuery';
 import { useDevice } from '../../device/DeviceContext';
 import { useMember } from '../../session/useMember';
 import { productsOnSale, withProducts, type Catalog } from './catalog';
+import { saveProducts } from './savedCatalog';
 import { syncCatalog } from './syncCatalog';
 
 const queryKey = queryKeyOf(listProductsRoute);
@@ -20,10 +27,19 @@ export function useProductSync(): void {
   useQuery({ ...useCatalogOptions(), notifyOnChangeProps: [] });
 }
 
-/** Shows a product as a reply gave it, without waiting for the next sync. */
-export function useRememberProduct(): (product: Product) => void {
+/** A sync under way may miss the latest change, but on a bad signal it is too dear to drop, so another follows it. */
+export async function syncProducts(queryClient: QueryClient): Promise<void> {
+  const startOrJoin = (): Promise<void> => queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
+  if (queryClient.isFetching({ queryKey }) > 0) await startOrJoin();
+  await startOrJoin();
+}
+
+/** Saves and shows a product as a reply gave it, without waiting for the next sync. */
+export function useRememberProduct(): (product: Product) => Promise<void> {
+  const { database } = useDevice();
   const queryClient = useQueryClient();
-  return (product) => {
+  return async (product) => {
+    await saveProducts(database, [product]);
     queryClient.setQueryData<Catalog>(queryKey, (catalog) => catalog && withProducts(catalog, [product]));
     void queryClient.invalidateQueries({ queryKey });
   };
@@ -35,7 +51,7 @@ function useCatalogOptions(): UseQueryOptions<Catalog, Error, Product[]> {
   const { merchantId } = useMember();
   return {
     queryKey,
-    meta: { savesItself: true },
+    meta: { syncsItself: true },
     structuralSharing: false,
     queryFn({ client, signal }) {
       const show = (catalog: Catalog): void => void client.setQueryData(queryKey, catalog);
