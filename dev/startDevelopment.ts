@@ -30,6 +30,7 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
   const gateway = new FakeGateway({ clock, memory });
   const otpSender = new FakeOtpSender({ log: printCode, memory });
   const mailer = new FakeMailer(memory);
+  const publicUrl = new URL(settings.publicUrl ?? `http://${LOOPBACK}`).origin;
   const services = {
     db,
     clock,
@@ -37,12 +38,13 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
     gateway,
     otpSender,
     mailer,
-    settings: { databaseUrl, secret: SECRET, proxyCount: 0 },
+    settings: { databaseUrl, publicUrl, secret: SECRET, proxyCount: 0 },
   };
   await seedDemo(services, gateway, memory);
 
   const { http, dueWork } = createServer(services);
   const serverUrl = await http.listen({ host: settings.host, port: settings.port });
+  if (settings.publicUrl === undefined) services.settings.publicUrl = serverUrl; // The port is known only now.
   gateway.deliverTo(serverUrl);
   dueWork.start();
 

@@ -16,6 +16,8 @@ export type Services = {
   settings: {
     /** The address behind `db`, for the one connection that listens for events. */
     databaseUrl: string;
+    /** Where payers reach the server, with no slash at the end. */
+    publicUrl: string;
     /** Every key is derived from it. */
     secret: string;
     /** How many proxies stand in front of the server, and so may name the caller's address. */

@@ -24,7 +24,12 @@ export async function startWorld() {
     otpSender: new FakeOtpSender(),
     mailer: new FakeMailer(),
   };
-  const settings = { databaseUrl, secret: 'a secret for tests, and for nothing else', proxyCount: 0 };
+  const settings = {
+    databaseUrl,
+    publicUrl: 'http://127.0.0.1',
+    secret: 'a secret for tests, and for nothing else',
+    proxyCount: 0,
+  };
   const stops: (() => Promise<void>)[] = [];
 
   /** Each server has its own connections and memory, as another process would. */
@@ -40,6 +45,7 @@ export async function startWorld() {
   }
 
   const { url, server, services } = await startServer();
+  settings.publicUrl = url; // The port is known only now.
   const { db } = services;
   const surroundings = { ...fakes, db, url, settings };
   fakes.gateway.deliverTo(url);

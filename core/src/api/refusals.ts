@@ -37,6 +37,11 @@ export const refusals = {
   unknown_cashier: { status: 422, message: 'This sale names a cashier who was never in this shop' },
   sale_already_paid: { status: 409, message: "An earlier charge of this cart was paid. Don't charge again." },
 
+  invoice_not_draft: { status: 409, message: 'Only a draft can be edited or deleted' },
+  invoice_not_open: { status: 409, message: 'This invoice is not open' },
+  invoice_recurs: { status: 409, message: "A recurring invoice's due date moves only when it is paid" },
+  due_date_past: { status: 422, message: 'The due date has passed' },
+
   pin_not_set: { status: 409, message: 'Set a PIN first' },
   pin_already_set: { status: 409, message: 'This shop already has a PIN' },
   /** Comes with `triesLeft`. */

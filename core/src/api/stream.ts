@@ -25,6 +25,8 @@ const shopEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('merchant') }),
   /** A product was added, changed or deleted: fetch the changes. */
   z.object({ type: z.literal('products') }),
+  /** An invoice changed. Only the owner gets this. */
+  z.object({ type: z.literal('invoice'), id: idSchema }),
 ]);
 export type ShopEvent = z.infer<typeof shopEventSchema>;
 

@@ -1,6 +1,9 @@
 /** The 13 digits that a QRIS payload holds. There is no other cap on amounts. */
 export const MAX_RUPIAH = 9_999_999_999_999;
 
+/** Bank Indonesia's cap on one QRIS payment. The acquirer enforces it, and the app only warns. */
+export const NATIONAL_PAYMENT_CAP = 10_000_000;
+
 export type RupiahProblem = 'required' | 'not_whole_rupiah' | 'amount_too_small' | 'amount_too_large';
 export type ParsedRupiah = { ok: true; amount: number } | { ok: false; problem: RupiahProblem };
 

@@ -9,6 +9,8 @@ export function eventAsSeenBy(role: Role, event: ShopEvent): ShopEvent | null {
     case 'transaction':
       if (!typesSeenBy(role).includes(event.transaction.type)) return null;
       return { ...event, transaction: asSeenBy(role, event.transaction) };
+    case 'invoice':
+      return role === 'owner' ? event : null;
     case 'qr_order':
     case 'merchant':
     case 'products':

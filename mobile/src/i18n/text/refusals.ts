@@ -35,6 +35,11 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   unknown_cashier: 'This sale names a cashier who was never in this shop.',
   sale_already_paid: "An earlier charge of this cart was paid. Don't charge again.",
 
+  invoice_not_draft: 'Only a draft can be edited or deleted.',
+  invoice_not_open: 'This invoice is not open.',
+  invoice_recurs: "A recurring invoice's due date moves only when it is paid.",
+  due_date_past: 'This due date has passed. Choose today or later.',
+
   pin_not_set: 'Set a PIN first.',
   pin_already_set: 'This shop already has a PIN.',
   wrong_pin: 'Wrong PIN.',
@@ -81,6 +86,11 @@ const id: typeof en = {
   nothing_to_pay: 'Pembayaran QRIS paling sedikit Rp1.',
   unknown_cashier: 'Kasir pada penjualan ini tidak pernah terdaftar di toko ini.',
   sale_already_paid: 'Keranjang ini sudah dibayar sebelumnya. Jangan tagih lagi.',
+
+  invoice_not_draft: 'Hanya draf yang bisa diubah atau dihapus.',
+  invoice_not_open: 'Tagihan ini sedang tidak aktif.',
+  invoice_recurs: 'Jatuh tempo tagihan berkala hanya bergeser setelah dibayar.',
+  due_date_past: 'Tanggal jatuh tempo sudah lewat. Pilih hari ini atau sesudahnya.',
 
   pin_not_set: 'Buat PIN dulu.',
   pin_already_set: 'Usaha ini sudah punya PIN.',

@@ -12,6 +12,7 @@ import { merchantSearch } from './011-merchant-search';
 import { reusedReferences } from './012-reused-references';
 import { products } from './013-products';
 import { sales } from './014-sales';
+import { invoices } from './015-invoices';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -29,4 +30,5 @@ export const migrations: Record<string, string> = {
   '012-reused-references': reusedReferences,
   '013-products': products,
   '014-sales': sales,
+  '015-invoices': invoices,
 };

@@ -1,4 +1,5 @@
 import type { InvitationRow } from './invitations';
+import type { InvoicesTable } from './invoices';
 import type { DailyTotalsTable, EventsTable, TransactionsTable, TransfersTable } from './ledger';
 import type { AuditLogTable, OperatorAttemptsTable, OperatorRow, OperatorSessionsTable } from './operators';
 import type { OutgoingMailTable } from './mail';
@@ -26,6 +27,7 @@ export type Tables = {
   qrOrders: QrOrdersTable;
   payments: PaymentsTable;
   cases: CasesTable;
+  invoices: InvoicesTable;
 
   sales: SalesTable;
   dailyGoods: DailyGoodsTable;

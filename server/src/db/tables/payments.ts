@@ -8,6 +8,8 @@ export type QrOrdersTable = Claimable & {
   reference: string;
   acquirerMerchantId: string;
   acquirerReference: string | null;
+  /** Set on a code that a payer asked for on an invoice's page. */
+  invoiceId: string | null;
   amount: number;
   note: string | null;
   payload: string | null;
