@@ -3,10 +3,14 @@ import { MAX_LINES, MAX_QUANTITY, subtotalOf } from '@qris/core/rules/cart';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+const goodsSchema = saleRequestSchema.pick({ items: true, discount: true });
+type Goods = z.infer<typeof goodsSchema>;
+
 /** A cart's id becomes its sale's if it is paid in cash, so it can't be rung up twice. */
-const cartSchema = saleRequestSchema.pick({ id: true, items: true, discount: true }).extend({
-  /** The QR orders shown for it, oldest first. Any of them may still be paid late. */
-  orderIds: z.array(z.string()),
+const cartSchema = goodsSchema.extend({
+  id: z.string(),
+  /** The codes shown for it, oldest first, and what each was for. Any of them may still be paid late. */
+  codes: z.array(goodsSchema.extend({ orderId: z.string() })),
   /** The order that it is parked to wait for. Until that closes, the cart can't be changed. */
   awaitedOrderId: z.string().nullable(),
 });
@@ -28,11 +32,9 @@ export const cartsSlice = createSlice({
       carts,
       { payload: { item, newCartId } }: PayloadAction<{ item: Omit<SaleItem, 'qty'>; newCartId: string }>,
     ) {
-      carts.current ??= { id: newCartId, items: [], discount: 0, orderIds: [], awaitedOrderId: null };
+      carts.current ??= { id: newCartId, items: [], discount: 0, codes: [], awaitedOrderId: null };
       const { items } = carts.current;
-      const line = items.find(
-        ({ productId, name, price }) => productId === item.productId && name === item.name && price === item.price,
-      );
+      const line = items.find((other) => isSameItem(other, item));
       if (line) line.qty = Math.min(line.qty + 1, MAX_QUANTITY);
       else if (items.length < MAX_LINES) items.push({ ...item, qty: 1 });
     },
@@ -54,11 +56,25 @@ export const cartsSlice = createSlice({
 
     cartParked: (carts) => parkCurrent(carts),
 
-    codeShown(carts, { payload: orderId }: PayloadAction<string>) {
-      if (carts.current === null) return;
-      carts.current.orderIds.push(orderId);
-      carts.current.awaitedOrderId = orderId;
-      parkCurrent(carts);
+    codeShown(carts, { payload: { cartId, orderId } }: PayloadAction<{ cartId: string; orderId: string }>) {
+      const cart = allCarts(carts).find(({ id }) => id === cartId);
+      if (cart === undefined) return;
+      cart.codes.push({ orderId, items: cart.items, discount: cart.discount });
+      cart.awaitedOrderId = orderId;
+      if (cart === carts.current) parkCurrent(carts);
+    },
+
+    /** A code pays for what it was shown for. Anything rung up since then stays, as a new cart. */
+    codePaid(carts, { payload: { orderId, newCartId } }: PayloadAction<{ orderId: string; newCartId: string }>) {
+      function whatIsLeftOf(cart: Cart): Cart | null {
+        const code = cart.codes.find((shown) => shown.orderId === orderId);
+        if (code === undefined) return cart;
+        const unpaid = subtract(cart, code);
+        return unpaid.items.length === 0 ? null : { id: newCartId, ...unpaid, codes: [], awaitedOrderId: null };
+      }
+
+      carts.current &&= whatIsLeftOf(carts.current);
+      carts.parked = carts.parked.map(whatIsLeftOf).filter((cart) => cart !== null);
     },
 
     /** Whatever was being rung up is parked in its place. */
@@ -70,7 +86,7 @@ export const cartsSlice = createSlice({
       carts.current = { ...cart, awaitedOrderId: null };
     },
 
-    /** It was paid for, or cleared. */
+    /** It was paid in cash, or cleared. */
     cartClosed(carts, { payload: cartId }: PayloadAction<string>) {
       if (carts.current?.id === cartId) carts.current = null;
       carts.parked = carts.parked.filter(({ id }) => id !== cartId);
@@ -78,8 +94,17 @@ export const cartsSlice = createSlice({
   },
 });
 
-export const { cartsRestored, itemAdded, quantitySet, discountSet, cartParked, codeShown, cartResumed, cartClosed } =
-  cartsSlice.actions;
+export const {
+  cartsRestored,
+  itemAdded,
+  quantitySet,
+  discountSet,
+  cartParked,
+  codeShown,
+  codePaid,
+  cartResumed,
+  cartClosed,
+} = cartsSlice.actions;
 
 export function allCarts({ current, parked }: Carts): Cart[] {
   return current === null ? parked : [current, ...parked];
@@ -88,4 +113,17 @@ export function allCarts({ current, parked }: Carts): Cart[] {
 function parkCurrent(carts: Carts): void {
   if (carts.current) carts.parked.push(carts.current);
   carts.current = null;
+}
+
+function subtract(goods: Goods, paid: Goods): Goods {
+  const paidQuantityOf = (line: SaleItem): number => paid.items.find((other) => isSameItem(other, line))?.qty ?? 0;
+  const items = goods.items
+    .map((line) => ({ ...line, qty: line.qty - paidQuantityOf(line) }))
+    .filter((line) => line.qty > 0);
+  const unusedDiscount = Math.max(goods.discount - paid.discount, 0);
+  return { items, discount: Math.min(unusedDiscount, subtotalOf(items)) };
+}
+
+function isSameItem(line: SaleItem, item: Omit<SaleItem, 'qty'>): boolean {
+  return line.productId === item.productId && line.name === item.name && line.price === item.price;
 }

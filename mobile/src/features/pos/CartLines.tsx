@@ -13,18 +13,18 @@ import { Text } from '../../ui/Text';
 import { space, TOUCH_TARGET } from '../../ui/theme';
 import { NumberSheet } from './NumberSheet';
 
-/** Scrolls to each new line. */
 export function CartLines({ lines }: { lines: SaleItem[] }): ReactElement {
   const dispatch = useAppDispatch();
   const list = useRef<ScrollView>(null);
+  const lineCount = useRef(0);
+
+  function showAnyNewLine(): void {
+    if (lines.length > lineCount.current) list.current?.scrollToEnd();
+    lineCount.current = lines.length;
+  }
 
   return (
-    <ScrollView
-      ref={list}
-      persistentScrollbar
-      onContentSizeChange={() => list.current?.scrollToEnd()}
-      style={styles.list}
-    >
+    <ScrollView ref={list} persistentScrollbar onContentSizeChange={showAnyNewLine} style={styles.list}>
       {lines.map((line, lineIndex) => (
         <CartLine key={lineIndex} line={line} onQuantity={(qty) => dispatch(quantitySet({ lineIndex, qty }))} />
       ))}

@@ -8,7 +8,7 @@ import { useQrOrder } from '../qr/useQrOrder';
 
 /** A cart that was given back may yet be paid through one of its old codes. This warns before it is charged again. */
 export function EarlierPayments({ cart }: { cart: Cart }): ReactElement[] {
-  return cart.orderIds.map((orderId) => <EarlierPayment key={orderId} orderId={orderId} />);
+  return cart.codes.map(({ orderId }) => <EarlierPayment key={orderId} orderId={orderId} />);
 }
 
 function EarlierPayment({ orderId }: { orderId: string }): ReactElement | null {
@@ -21,7 +21,7 @@ function EarlierPayment({ orderId }: { orderId: string }): ReactElement | null {
   return (
     <Banner
       tone="paid"
-      message={t('pos.alreadyPaid')}
+      message={t('pos.alreadyPaid', amountsOf(order))}
       action={{ label: t('pos.viewPayment'), onPress: () => navigation.navigate('SaleQr', { orderId }) }}
     />
   );

@@ -1,10 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/DeviceContext';
 import type { StackParams } from '../../navigation/routes';
-import { allCarts, cartClosed, cartResumed } from '../../store/cartsSlice';
+import { allCarts, cartResumed, codePaid } from '../../store/cartsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/store';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { OrderStages } from '../qr/OrderStages';
 import { useDecidingOrder } from './useDecidingOrder';
 
@@ -12,28 +14,29 @@ import { useDecidingOrder } from './useDecidingOrder';
 export function SaleQrScreen({ navigation, route }: NativeStackScreenProps<StackParams, 'SaleQr'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { newId } = useDevice();
   const { orderId } = route.params;
   const query = useDecidingOrder(orderId);
-  const status = query.data?.status;
-  const cart = useAppSelector((state) => allCarts(state.carts).find(({ orderIds }) => orderIds.includes(orderId)));
+  const order = query.data;
+  const cart = useAppSelector((state) =>
+    allCarts(state.carts).find(({ codes }) => codes.some((code) => code.orderId === orderId)),
+  );
   const cartId = cart?.id;
 
   useEffect(() => {
-    if (cartId === undefined) return;
-    if (status === 'paid') dispatch(cartClosed(cartId));
-    if (status === 'expired' || status === 'cancelled') dispatch(cartResumed(cartId));
-  }, [cartId, status, dispatch]);
-
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () =>
-        status === 'open' && <Button variant="plain" label={t('pos.park')} onPress={navigation.popToTop} />,
-    });
-  }, [navigation, status, t]);
+    if (cartId === undefined || order === undefined || order.status === 'open') return;
+    dispatch(order.status === 'paid' ? codePaid({ orderId: order.id, newCartId: newId() }) : cartResumed(cartId));
+  }, [cartId, order, dispatch, newId]);
 
   function chargeAgain(): void {
     if (cart) navigation.replace('Charge', { cart });
   }
 
-  return <OrderStages query={query} closesSale onNewCode={chargeAgain} />;
+  const whileWaiting = (
+    <ButtonRow>
+      <Button variant="secondary" label={t('pos.takeCash')} onPress={chargeAgain} />
+      <Button variant="secondary" label={t('pos.park')} onPress={navigation.popToTop} />
+    </ButtonRow>
+  );
+  return <OrderStages query={query} closesSale whileWaiting={whileWaiting} onNewCode={chargeAgain} />;
 }

@@ -91,6 +91,32 @@ test("a cart's second code turns to Paid when its first is paid late", async () 
   expect(await see('Tap a product, or type an amount.')).toBeVisible();
 });
 
+test('what was added after an old code was shown is still to be charged once that code is paid', async () => {
+  const payload = await takeQris();
+  await cancelCode();
+  await press('Close');
+  await ringUp('Es Teh');
+
+  await world.gateway.pay({ payload, late: true });
+  await press('View payment');
+  await press('Next sale');
+
+  expect(await see('Charge Rp5.000')).toBeVisible();
+});
+
+test('cash can be taken offline in place of a waiting code, which is then withdrawn', async () => {
+  await takeQris();
+  phone.network.turnOff();
+  await press('Take cash');
+  await press('Exact amount');
+  await see('Next sale');
+
+  phone.network.turnOn();
+
+  const orders = world.db.selectFrom('qrOrders').select('status');
+  await eventually(async () => expect(await orders.execute()).toEqual([{ status: 'cancelled' }]));
+});
+
 test('the goods count once when a cart is charged again and both codes are paid', async () => {
   const firstPayload = await takeQris();
   await cancelCode();

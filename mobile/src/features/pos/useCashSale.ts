@@ -10,7 +10,7 @@ import { queueSale } from '../saleQueue/saleQueueThunks';
 type CashSale = { record: (tendered: number) => Promise<void>; failure: string | null };
 
 /** Cash always goes through the phone's queue, so the receipt never waits for the network. */
-export function useCashSale({ id, items, discount, orderIds }: Cart): CashSale {
+export function useCashSale({ id, items, discount, codes }: Cart): CashSale {
   const { t } = useTranslation();
   const api = useApi();
   const dispatch = useAppDispatch();
@@ -27,7 +27,7 @@ export function useCashSale({ id, items, discount, orderIds }: Cart): CashSale {
     isTaken.current = true;
     const createdAt = new Date(api.now()).toISOString();
     try {
-      await dispatch(queueSale({ id, items, discount, tendered, createdAt, replacesSaleId: orderIds[0] }));
+      await dispatch(queueSale({ id, items, discount, tendered, createdAt, replacesSaleId: codes[0]?.orderId }));
     } catch {
       isTaken.current = false;
       return setFailure(t('pos.notRecorded'));

@@ -9,5 +9,6 @@ export function useDecidingOrder(saleId: string): UseQueryResult<QrOrder> {
   const status = useQrOrder(saleId).data?.status;
   const isClosed = status === 'cancelled' || status === 'expired';
   const sale = useRouteQuery(getSaleRoute, { params: { id: saleId } }, { enabled: isClosed });
-  return useQrOrder(sale.data?.paidSaleId ?? saleId);
+  const paidSaleId = isClosed ? sale.data?.paidSaleId : null;
+  return useQrOrder(paidSaleId ?? saleId);
 }

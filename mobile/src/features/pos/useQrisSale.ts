@@ -9,7 +9,7 @@ import { useRememberOrder } from '../qr/useQrOrder';
 
 type QrisSale = { showCode: () => Promise<void>; failure: string | null };
 
-export function useQrisSale({ items, discount, orderIds }: Cart): QrisSale {
+export function useQrisSale({ id: cartId, items, discount, codes }: Cart): QrisSale {
   const api = useApi();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -18,7 +18,7 @@ export function useQrisSale({ items, discount, orderIds }: Cart): QrisSale {
   const { attempt, failure } = useAttempt();
 
   async function showCode(): Promise<void> {
-    const content = { items, discount, replacesSaleId: orderIds[0] };
+    const content = { items, discount, replacesSaleId: codes[0]?.orderId };
     const createdAt = new Date(api.now()).toISOString();
     const { qrOrder } = await createOnce(content, (id) =>
       api.call(createSaleRoute, { body: { id, method: 'qris', createdAt, ...content } }),
@@ -28,7 +28,7 @@ export function useQrisSale({ items, discount, orderIds }: Cart): QrisSale {
     if (!navigation.isFocused()) return;
 
     rememberOrder(qrOrder);
-    dispatch(codeShown(qrOrder.id));
+    dispatch(codeShown({ cartId, orderId: qrOrder.id }));
     navigation.dispatch(StackActions.replace('SaleQr', { orderId: qrOrder.id }));
   }
 

@@ -24,9 +24,10 @@ type Props = {
   order: QrOrder;
   /** Only the server declares a code expired, so the end of the countdown is the cue to ask it. */
   onTimeUp: () => unknown;
+  moreButtons?: ReactElement;
 };
 
-export function OpenOrder({ order, onTimeUp }: Props): ReactElement {
+export function OpenOrder({ order, onTimeUp, moreButtons }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isOffline = useIsOffline();
@@ -65,6 +66,7 @@ export function OpenOrder({ order, onTimeUp }: Props): ReactElement {
               <Button variant="secondary" label={t('common.shareImage')} onPress={() => attempt(sharePicture)} />
             )}
           </ButtonRow>
+          {moreButtons}
           <Button label={t('qr.check')} onPress={() => attempt(checkNow)} />
         </>
       }

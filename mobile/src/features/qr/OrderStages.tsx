@@ -11,11 +11,13 @@ type Props = {
   query: UseQueryResult<QrOrder>;
   /** True in the POS, where Paid leads on to the next sale. */
   closesSale?: boolean;
+  /** More buttons for as long as the order is open. */
+  whileWaiting?: ReactElement;
   onNewCode: (closedOrder: QrOrder) => void;
 };
 
 /** The screen for whichever stage an order has reached. */
-export function OrderStages({ query, closesSale = false, onNewCode }: Props): ReactElement {
+export function OrderStages({ query, closesSale = false, whileWaiting, onNewCode }: Props): ReactElement {
   const navigation = useNavigation();
   const order = query.data;
   const payment = order?.payments.find(({ id }) => id === order.transactionId);
@@ -29,6 +31,6 @@ export function OrderStages({ query, closesSale = false, onNewCode }: Props): Re
 
   if (order === undefined) return <UnloadedScreen query={query} />;
   if (isPaid) return <PaidOrder order={order} payment={payment} closesSale={closesSale} onDone={leave} />;
-  if (order.status === 'open') return <OpenOrder order={order} onTimeUp={query.refetch} />;
+  if (order.status === 'open') return <OpenOrder order={order} onTimeUp={query.refetch} moreButtons={whileWaiting} />;
   return <ClosedOrder order={order} onNewCode={() => onNewCode(order)} onDone={leave} />;
 }

@@ -38,9 +38,10 @@ const en = {
   short: 'Still short',
   recordSale: 'Record sale',
   notRecorded: "This sale couldn't be saved on the phone. Free some storage, and try again.",
+  takeCash: 'Take cash',
   nextSale: 'Next sale',
   cashStillWorks: 'You can still take cash.',
-  alreadyPaid: "An earlier code for this cart has been paid. Don't charge it again.",
+  alreadyPaid: 'An earlier code for this cart has been paid, with {{received}}. View it before charging anything more.',
   viewPayment: 'View payment',
   partlyPaid: '{{received}} has already arrived for this cart. Take it off as a discount, or give it back.',
 };
@@ -85,9 +86,10 @@ const id: typeof en = {
   short: 'Masih kurang',
   recordSale: 'Catat penjualan',
   notRecorded: 'Penjualan gagal disimpan di HP. Kosongkan sebagian memori, lalu coba lagi.',
+  takeCash: 'Ganti tunai',
   nextSale: 'Transaksi baru',
   cashStillWorks: 'Pembayaran tunai tetap bisa.',
-  alreadyPaid: 'Kode sebelumnya untuk keranjang ini sudah dibayar. Jangan tagih lagi.',
+  alreadyPaid: 'Kode sebelumnya untuk keranjang ini sudah dibayar {{received}}. Lihat dulu sebelum menagih lagi.',
   viewPayment: 'Lihat pembayaran',
   partlyPaid: '{{received}} sudah masuk untuk keranjang ini. Jadikan diskon, atau kembalikan uangnya.',
 };
