@@ -3,6 +3,7 @@ import chimeUrl from '../../mobile/assets/sounds/chime.wav?url';
 import { createFlag } from '../../mobile/src/device/createFlag';
 import type { Device, Flag } from '../../mobile/src/device/Device';
 import { systemClock } from '../../mobile/src/device/systemClock';
+import { BrowserDayPicker } from './BrowserDayPicker';
 import { openTabDatabase } from './openTabDatabase';
 
 /** As long as Android shows a long toast. */
@@ -39,6 +40,7 @@ export async function createBrowserDevice(): Promise<Device> {
       requestPermission: async () => true,
       save: async (uri) => download('saved.png', uri),
     },
+    DayPicker: BrowserDayPicker,
     connected: browserFlag(() => navigator.onLine, ['online', 'offline']),
     foreground: browserFlag(() => !document.hidden, ['visibilitychange']),
     // A computer's screen needs no holding awake.

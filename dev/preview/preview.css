@@ -52,3 +52,10 @@ div:has(+ input[role='switch']) {
 #phone input {
   outline: none;
 }
+
+input[type='date'] {
+  padding: 14px 12px;
+  font:
+    16px system-ui,
+    sans-serif;
+}

@@ -4,6 +4,7 @@ import type { Database, Device } from '../src/device/Device';
 import { openTestDatabase } from './openTestDatabase';
 import { PhoneClock } from './PhoneClock';
 import { PhoneNetwork } from './PhoneNetwork';
+import { TestDayPicker } from './TestDayPicker';
 
 /** A Device that keeps what its user would have seen and heard. */
 export class TestPhone implements Device {
@@ -43,6 +44,7 @@ export class TestPhone implements Device {
     return this.awakeHolds > 0;
   }
 
+  DayPicker = TestDayPicker;
   newId = () => randomUUID();
   toast = (title: string) => void this.toasts.push(title);
   chime = async () => void (this.chimes += 1);

@@ -23,6 +23,12 @@ export async function type(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label, {}, OFTEN), text);
 }
 
+/** Opens the calendar with a button or a day's field, and picks a day such as `2025-03-20`. */
+export async function pickDay(name: string | RegExp, day: string) {
+  await press(name);
+  await type('Day picker', day);
+}
+
 /** Waits for an assertion to hold. */
 export function eventually(assertion: () => unknown) {
   return waitFor(assertion, OFTEN);

@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
 /** All that the app needs from the phone. Each part does one thing and decides nothing, so tests reach every decision. */
@@ -21,6 +22,8 @@ export type Device = {
   shareText: (text: string) => Promise<void>;
   shareImage: (uri: string) => Promise<void>;
   gallery: Gallery;
+  /** The phone's own calendar, which is open for as long as it is mounted. */
+  DayPicker: ComponentType<DayPickerProps>;
   /** Whether the phone believes that it has a connection. Only a hint: requests decide what is offline. */
   connected: Flag;
   /** False while the app is in the background. */
@@ -72,4 +75,14 @@ type Gallery = {
   /** Asks the user if the system still allows that, and says whether pictures may be added. */
   requestPermission: () => Promise<boolean>;
   save: (uri: string) => Promise<void>;
+};
+
+/** Days are written as `2025-03-01`. `day` is selected at first, and lies within the bounds. */
+export type DayPickerProps = {
+  title: string;
+  day: string;
+  earliest?: string;
+  latest?: string;
+  onPick: (day: string) => void;
+  onDismiss: () => void;
 };

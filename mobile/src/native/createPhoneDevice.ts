@@ -6,6 +6,7 @@ import type { Device } from '../device/Device';
 import { systemClock } from '../device/systemClock';
 import { loadChime } from './chime';
 import { openDatabase } from './database';
+import { DayPicker } from './DayPicker';
 import { watchConnection, watchForeground } from './flags';
 import { gallery } from './gallery';
 import { keepAwake } from './keepAwake';
@@ -32,6 +33,7 @@ export function createPhoneDevice({ serverUrl }: { serverUrl: string }): Device 
     },
     shareImage: (uri) => shareAsync(uri, { mimeType: 'image/png' }),
     gallery,
+    DayPicker,
     connected: watchConnection(),
     foreground: watchForeground(),
     keepAwake,

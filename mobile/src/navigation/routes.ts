@@ -1,3 +1,4 @@
+import type { Invoice } from '@qris/core/api/invoices';
 import type { Product } from '@qris/core/api/products';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -24,6 +25,7 @@ export type StackParams = {
   Products: undefined;
   Product: { product: Product } | undefined;
   UnsyncedSales: undefined;
+  InvoiceForm: { draft?: Invoice; copyOf?: Invoice } | undefined;
   Settings: undefined;
   Profile: undefined;
   Staff: undefined;
