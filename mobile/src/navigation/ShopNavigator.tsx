@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShopStream } from '../features/alerts/useShopStream';
+import { ExtendInvoiceScreen } from '../features/invoices/ExtendInvoiceScreen';
+import { InvoiceScreen } from '../features/invoices/InvoiceScreen';
+import { InvoicesScreen } from '../features/invoices/InvoicesScreen';
 import { CorrectionScreen } from '../features/onboarding/CorrectionScreen';
 import { ChangePinScreen } from '../features/pin/ChangePinScreen';
 import { ResetPinScreen } from '../features/pin/ResetPinScreen';
@@ -52,6 +55,13 @@ export function ShopNavigator(): ReactElement {
             name="Product"
             component={ProductScreen}
             options={({ route }) => ({ title: t(route.params ? 'products.edit' : 'products.add') })}
+          />
+          <Stack.Screen name="Invoices" component={InvoicesScreen} options={{ title: t('invoices.title') }} />
+          <Stack.Screen name="Invoice" component={InvoiceScreen} options={{ title: t('invoices.one') }} />
+          <Stack.Screen
+            name="ExtendInvoice"
+            component={ExtendInvoiceScreen}
+            options={{ title: t('invoices.extend') }}
           />
           <Stack.Screen name="Staff" component={StaffScreen} options={{ title: t('staff.title') }} />
           <Stack.Screen name="InviteCashier" component={InviteCashierScreen} options={{ title: t('staff.invite') }} />

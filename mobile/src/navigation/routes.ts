@@ -26,6 +26,9 @@ export type StackParams = {
   Product: { product: Product } | undefined;
   UnsyncedSales: undefined;
   InvoiceForm: { draft?: Invoice; copyOf?: Invoice } | undefined;
+  Invoices: undefined;
+  Invoice: { invoiceId: string };
+  ExtendInvoice: { invoice: Invoice };
   Settings: undefined;
   Profile: undefined;
   Staff: undefined;

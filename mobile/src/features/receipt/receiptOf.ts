@@ -25,12 +25,14 @@ const SALE_REFERENCE_LENGTH = 8;
 export function receiptOf(t: TFunction, language: Language, { merchant, transaction, basket }: Subject): Receipt {
   // Cash has no RRN. The start of its sale's id is the same before and after it is synced.
   const reference = transaction.rrn ?? transaction.saleId?.slice(0, SALE_REFERENCE_LENGTH).toUpperCase();
+  // An invoice is paid by QRIS, and its payment's note holds its number and title.
+  const isForInvoice = transaction.type === 'invoice_in';
   const facts = [
-    { label: t('receipt.method'), value: t(`transactions.type.${transaction.type}`) },
+    { label: t('receipt.method'), value: t(`transactions.type.${isForInvoice ? 'qris_in' : transaction.type}`) },
     { label: t('receipt.paidWith'), value: transaction.payerIssuer },
     { label: t('receipt.time'), value: formatDayAndTime(transaction.createdAt, language) },
     { label: t('receipt.reference'), value: reference },
-    { label: t('receipt.note'), value: transaction.note },
+    { label: t(isForInvoice ? 'transactions.type.invoice_in' : 'receipt.note'), value: transaction.note },
   ];
   return {
     shopName: merchant.businessName,

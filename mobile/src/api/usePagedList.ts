@@ -1,0 +1,49 @@
+import type { List } from '@qris/core/api/fields';
+import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { z } from 'zod';
+import { useApi, useReplyCache } from './ApiContext';
+import type { ApiRequest, TypedRoute, UrlFields } from './request';
+import { queryKeyOf } from './useRouteQuery';
+
+/** Each page at hand is fetched again at every refresh, so a list reopens short however far it was scrolled. */
+const PAGES_RESTORED = 3;
+
+type Cursor = string | null;
+
+/** The items of a paged route, as far as they have been loaded. Its first pages are saved, like any reply. */
+export function usePagedList<Item, Params extends UrlFields = never, Query extends UrlFields = never>(
+  route: TypedRoute<List<Item>, Params, Query, never>,
+  request: NoInfer<ApiRequest<Params, Query, never>> = {},
+): UseInfiniteQueryResult<Item[]> {
+  const api = useApi();
+  const replyCache = useReplyCache();
+  const queryKey = [...queryKeyOf(route, request), 'pages'];
+
+  function fetchPage({ pageParam }: { pageParam: Cursor }): Promise<List<Item>> {
+    const query = { ...request.query, cursor: pageParam ?? undefined };
+    return api.call<List<Item>, UrlFields, UrlFields>(route, { params: request.params, query });
+  }
+
+  function restorePages(): InfiniteData<List<Item>, Cursor> | undefined {
+    const schema = z.object({ pages: z.array(route.schema.response[200]), pageParams: z.array(z.string().nullable()) });
+    const saved = replyCache.restore(queryKey, schema);
+    return (
+      saved && { pages: saved.pages.slice(0, PAGES_RESTORED), pageParams: saved.pageParams.slice(0, PAGES_RESTORED) }
+    );
+  }
+
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: fetchPage,
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: itemsOf<Item>,
+    initialData: restorePages,
+    initialDataUpdatedAt: () => replyCache.savedAt(queryKey),
+    gcTime: 0,
+  });
+}
+
+function itemsOf<Item>({ pages }: { pages: List<Item>[] }): Item[] {
+  return pages.flatMap((page) => page.items);
+}

@@ -1,0 +1,43 @@
+import { getInvoiceRoute, type Invoice } from '@qris/core/api/invoices';
+import { formatDay } from '@qris/core/rules/jakartaTime';
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { queryKeyOf } from '../../api/useRouteQuery';
+import { useLanguage } from '../../i18n/useLanguage';
+import { Amount } from '../../ui/Amount';
+import { ListRow } from '../../ui/ListRow';
+import { InvoiceBadge } from './InvoiceBadge';
+
+export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { id, number, customerName, dueDate, status } = invoice;
+
+  const details = [customerName ? `${number} · ${customerName}` : number];
+  if (dueDate !== null && status === 'open')
+    details.push(t('invoices.message.due', { day: formatDay(dueDate, language) }));
+
+  function open(): void {
+    // Its screen then shows at once, even offline.
+    queryClient.setQueryData(queryKeyOf(getInvoiceRoute, { params: { id } }), invoice);
+    navigation.navigate('Invoice', { invoiceId: id });
+  }
+
+  return (
+    <ListRow
+      title={invoice.title}
+      subtitle={details.join('\n')}
+      onPress={open}
+      trailing={
+        <>
+          <Amount size="row" value={invoice.total} />
+          <InvoiceBadge invoice={invoice} />
+        </>
+      }
+    />
+  );
+}
