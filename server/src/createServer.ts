@@ -2,6 +2,8 @@ import { addBackOffice } from './back-office/addBackOffice';
 import { createDueWork, type DueWork } from './due-work/createDueWork';
 import { addStreamRoute } from './events/routes';
 import { addHomeRoutes } from './features/home/routes';
+import { expireInvoices } from './features/invoices/expireInvoices';
+import { addInvoiceRoutes } from './features/invoices/routes';
 import { addMerchantRoutes } from './features/merchant/routes';
 import { addOnboardingRoutes } from './features/onboarding/routes';
 import { followUpDueOrders } from './features/payments/followUpOrder';
@@ -39,7 +41,13 @@ export function createServer(services: Services): Server {
   http.register((office: Api) => addBackOffice(office, services));
   http.register(addAssets);
 
-  const dueWork = createDueWork(services, [followUpDueOrders, sendDueMail, forgetOldCodes, forgetEndedSessions]);
+  const dueWork = createDueWork(services, [
+    followUpDueOrders,
+    expireInvoices,
+    sendDueMail,
+    forgetOldCodes,
+    forgetEndedSessions,
+  ]);
   http.addHook('onClose', dueWork.stop);
   return { http, dueWork };
 }
@@ -59,5 +67,6 @@ async function addAppApi(api: Api, services: Services): Promise<void> {
   addPaymentRoutes(api, services);
   addProductRoutes(api, services);
   addSaleRoutes(api, services);
+  addInvoiceRoutes(api, services);
   addTransactionRoutes(api, services);
 }

@@ -1,3 +1,4 @@
+import { INVOICE } from '../support/invoices';
 import { PIN } from '../support/pin';
 import { cashSale } from '../support/sales';
 import type { World } from '../support/world';
@@ -18,6 +19,9 @@ export function exampleBodies(world: World, id: string): Record<string, object> 
     'POST /qr-orders': { id, amount: 1_000_000 },
     'POST /products': { id, name: 'Es Jeruk', price: 7_000 },
     'PUT /products/:id': { name: 'Es Jeruk', price: 7_000 },
+    'POST /invoices': { id, ...INVOICE },
+    'PUT /invoices/:id': INVOICE,
+    'POST /invoices/:id/extend': { dueDate: '2030-01-01' },
     'POST /sales': cashSale(world, { id }),
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { succeeding } from '../support/client';
+import { INVOICE, payByLink } from '../support/invoices';
 import { PIN } from '../support/pin';
 import { cashSale, qrisSale } from '../support/sales';
 import type { Shop } from '../support/shop';
@@ -19,4 +20,7 @@ export async function furnishShop(world: World, shop: Shop) {
 
   await create('/sales', cashSale(world, { queue: { id: randomUUID(), position: 1 } }));
   await world.gateway.pay((await create('/sales', qrisSale(world))).qrOrder);
+
+  await create('/invoices', { ...INVOICE, status: 'draft' });
+  await payByLink(world, await create('/invoices', { ...INVOICE, type: 'reusable' }));
 }

@@ -1,6 +1,6 @@
 import type { Database } from '../../db/database';
 import type { AuditAction } from '../../db/tables/operators';
-import { PAGE_LIMIT, toPage, type Paged } from '../paging';
+import { PAGE_LIMIT, toPage, type Paged } from '../../db/paging';
 
 export type AuditLine = {
   sequence: number;

@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database';
 import type { CaseRow } from '../../db/tables/payments';
 import { Refusal } from '../../Refusal';
-import { PAGE_LIMIT, toPage, type Paged } from '../paging';
+import { PAGE_LIMIT, toPage, type Paged } from '../../db/paging';
 import { paths } from '../paths';
 
 export type CaseList = { show: 'open' | 'closed'; cursor?: number };

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import type { MerchantRow } from '../../db/tables/people';
 import { Table, type Column } from '../../web/parts';
 import { Layout } from '../Layout';
-import { NextPage, type Paged } from '../paging';
+import type { Paged } from '../../db/paging';
+import { NextPage } from '../paging';
 import { merchantPath } from '../paths';
 import type { LedgerLine } from './readLedger';
 

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import type { MerchantRow } from '../../db/tables/people';
 import { Refusal } from '../../Refusal';
-import { PAGE_LIMIT, toPage, type Paged } from '../paging';
+import { PAGE_LIMIT, toPage, type Paged } from '../../db/paging';
 import { writeTimeCursor, type TimeCursor } from '../timeCursor';
 
 export type MerchantWithOwner = MerchantRow & { ownerPhone: string };

@@ -3,7 +3,8 @@ import { Field } from '../../web/fields';
 import { Section, Table, type Column } from '../../web/parts';
 import { Form } from '../Form';
 import { Layout } from '../Layout';
-import { NextPage, type Paged } from '../paging';
+import type { Paged } from '../../db/paging';
+import { NextPage } from '../paging';
 import { paths } from '../paths';
 import { programPath, type ListedProgram } from './programs';
 

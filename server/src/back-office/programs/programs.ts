@@ -4,7 +4,7 @@ import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import { FormProblem } from '../../web/rejection';
 import type { Operator } from '../operators/sessions';
-import { PAGE_LIMIT, toPage, type Paged } from '../paging';
+import { PAGE_LIMIT, toPage, type Paged } from '../../db/paging';
 import { paths } from '../paths';
 import { writeAudit } from '../writeAudit';
 

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Table, type Column } from '../../web/parts';
 import { Layout } from '../Layout';
 import { merchantColumns } from '../merchants/merchantColumns';
-import { NextPage, type Paged } from '../paging';
+import type { Paged } from '../../db/paging';
+import { NextPage } from '../paging';
 import type { Applicant } from './readQueue';
 
 const columns: Column<Applicant>[] = [

@@ -1,8 +1,8 @@
 import type { QrOrder } from '@qris/core/api/qrOrders';
 import type { Oddity } from '@qris/core/api/transactions';
 
-/** `paidElsewhere` when what the order is for has been paid some other way, such as by a later charge of its cart. */
-type Order = Pick<QrOrder, 'amount' | 'status'> & { paidElsewhere: boolean };
+/** `isOwed` is false once the order's cart was paid by another charge, or its invoice has closed. */
+type Order = Pick<QrOrder, 'amount' | 'status'> & { isOwed: boolean };
 type Verdict = { paysOrder: boolean; oddities: Oddity[] };
 
 /** What money that arrived for an order means for it. The money itself is credited whatever the answer. */
@@ -10,7 +10,7 @@ export function judgePayment(amount: number, order: Order): Verdict {
   if (order.status === 'paid') return { paysOrder: false, oddities: ['extra'] };
 
   const paysOrder = amount >= order.amount;
-  if (order.paidElsewhere) return { paysOrder, oddities: ['extra'] };
+  if (!order.isOwed) return { paysOrder, oddities: ['extra'] };
 
   const oddities: Oddity[] = [];
   if (order.status !== 'open') oddities.push('late');

@@ -8,7 +8,7 @@ import type { ActiveMerchant } from '../merchant/merchant';
 
 const CODE_LIFETIME_MINUTES = 15;
 
-type NewOrder = Pick<QrOrderRow, 'id' | 'amount' | 'note' | 'createdBy'>;
+type NewOrder = Pick<QrOrderRow, 'id' | 'amount' | 'note' | 'createdBy'> & { invoiceId?: string };
 
 /** Stores an order with no code yet. It is claimed for the caller, who calls `prepareCode` after the commit. */
 export function insertOrder(commit: Commit, merchant: ActiveMerchant, order: NewOrder, now: Date): Promise<QrOrderRow> {

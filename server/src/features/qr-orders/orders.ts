@@ -28,6 +28,7 @@ export function findOrder(db: Database, id: string): Promise<QrOrderRow | undefi
 export async function readOwnOrder(db: Database, member: Member, id: string): Promise<QrOrderRow> {
   const order = await findOrder(db, id);
   if (order?.merchantId !== member.merchantId) throw new Refusal('not_found');
+  if (order.invoiceId !== null && member.role !== 'owner') throw new Refusal('not_found');
   return order;
 }
 
@@ -50,13 +51,26 @@ export function changeOrderIf(
   });
 }
 
-/**
- * Cancels an order as part of other work. Due work tells the acquirer, as soon as nobody holds a claim on the order.
- * The commit must hold the merchant's lock.
- */
+/** Cancels an order as part of other work. The commit must hold the merchant's lock. */
 export async function cancelIfOpen(commit: Commit, order: QrOrderRow, now: Date): Promise<void> {
   if (statusAt(order, now) !== 'open') return;
-  await changeOrder(commit, order, { status: 'cancelled', nextCheckAt: sql`coalesce(claimed_until, ${now})` });
+  await changeOrder(commit, order, cancellation(now));
+}
+
+/** No phone watches these orders, so there are no events. The commit must hold the merchant's lock. */
+export async function cancelOrdersOfInvoice(commit: Commit, invoiceId: string, now: Date): Promise<void> {
+  await commit
+    .updateTable('qrOrders')
+    .set(cancellation(now))
+    .where('invoiceId', '=', invoiceId)
+    .where('status', '=', 'open')
+    .where('expiresAt', '>', now)
+    .execute();
+}
+
+/** Due work then tells the acquirer, as soon as nobody holds a claim on the order. */
+function cancellation(now: Date): OrderChange {
+  return { status: 'cancelled', nextCheckAt: sql`coalesce(claimed_until, ${now})` };
 }
 
 /** Gives up the claim on an order. One that was cancelled under the claim is due at once, to tell the acquirer. */
