@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShopStream } from '../features/alerts/useShopStream';
+import { InvoiceFormScreen } from '../features/invoiceForm/InvoiceFormScreen';
 import { ExtendInvoiceScreen } from '../features/invoices/ExtendInvoiceScreen';
 import { InvoiceScreen } from '../features/invoices/InvoiceScreen';
 import { InvoicesScreen } from '../features/invoices/InvoicesScreen';
@@ -62,6 +63,13 @@ export function ShopNavigator(): ReactElement {
             name="ExtendInvoice"
             component={ExtendInvoiceScreen}
             options={{ title: t('invoices.extend') }}
+          />
+          <Stack.Screen
+            name="InvoiceForm"
+            component={InvoiceFormScreen}
+            options={({ route }) => ({
+              title: t(route.params?.draft ? 'invoiceForm.editTitle' : 'invoiceForm.newTitle'),
+            })}
           />
           <Stack.Screen name="Staff" component={StaffScreen} options={{ title: t('staff.title') }} />
           <Stack.Screen name="InviteCashier" component={InviteCashierScreen} options={{ title: t('staff.invite') }} />

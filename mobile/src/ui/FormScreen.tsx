@@ -3,27 +3,30 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Banner } from './Banner';
-import { Button } from './Button';
+import { Button, type Action } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { DiscardGuard } from './DiscardGuard';
 import { Screen } from './Screen';
 
 type Props<Values> = {
   form: FormikContextType<Values>;
   submitLabel: string;
+  /** A second way to submit, beside the main button. */
+  otherSubmit?: Action;
   /** Why the last submission failed. */
   failure: string | null;
   children: ReactNode;
 };
 
 /** A screen that is one Formik form. It may leave without a question while `onSubmit` is running. */
-export function FormScreen<Values>({ form, submitLabel, failure, children }: Props<Values>): ReactElement {
+export function FormScreen<Values>({ form, submitLabel, otherSubmit, failure, children }: Props<Values>): ReactElement {
   const { t } = useTranslation();
   // The field at fault may be scrolled out of view.
   const message = form.submitCount > 0 && !form.isValid ? t('common.checkFields') : failure;
 
-  function submit(): Promise<void> {
+  function submit(send: Action['onPress']): unknown {
     Keyboard.dismiss();
-    return form.submitForm();
+    return form.isSubmitting ? undefined : send();
   }
 
   return (
@@ -32,7 +35,17 @@ export function FormScreen<Values>({ form, submitLabel, failure, children }: Pro
         footer={
           <>
             {message !== null && <Banner tone="failed" message={message} />}
-            <Button label={submitLabel} onPress={submit} />
+            <ButtonRow>
+              {otherSubmit && (
+                <Button
+                  tall
+                  variant="secondary"
+                  label={otherSubmit.label}
+                  onPress={() => submit(otherSubmit.onPress)}
+                />
+              )}
+              <Button label={submitLabel} onPress={() => submit(form.submitForm)} />
+            </ButtonRow>
           </>
         }
       >

@@ -79,6 +79,20 @@ describe('managing products', () => {
     expect(screen.getByLabelText('Product name')).toHaveDisplayValue('Es Teh');
   });
 
+  test('a price corrected after a lost reply makes no second product', async () => {
+    await fillNewProduct('Es Teh', '50000');
+    phone.network.loseReplies();
+    await press('Save');
+    await see("You're offline");
+    phone.network.turnOn();
+
+    await type('Price', '5000');
+    await press('Save');
+
+    await untilGone('Product name');
+    expect(await productsOnServer()).toMatchObject([{ price: 5_000 }]);
+  });
+
   test('a product is repriced', async () => {
     await addProduct(shop, coffee);
     await openProducts();

@@ -2,7 +2,7 @@ import { positiveRupiahSchema, typedRupiahSchema } from '@qris/core/api/fields';
 import { createProductRoute, productFieldsSchema, updateProductRoute, type Product } from '@qris/core/api/products';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
-import { useCreateOnce } from '../../api/useCreateOnce';
+import { useCreateOrEdit } from '../../api/useCreateOrEdit';
 import { useForm, type FieldRefusal, type Form } from '../../api/useForm';
 import { useFinish } from '../../navigation/useFinish';
 import { useRememberProduct } from './useProducts';
@@ -16,18 +16,16 @@ const fieldRefusals: FieldRefusal[] = [{ code: 'sku_taken', field: 'sku' }];
 export function useProductForm(product: Product | undefined): Form<ProductValues> {
   const { t } = useTranslation();
   const api = useApi();
-  const createOnce = useCreateOnce();
+  const createOrEdit = useCreateOrEdit(product?.id);
   const rememberProduct = useRememberProduct();
   const finish = useFinish();
 
-  function send(values: ProductValues): Promise<Product> {
-    const fields = formSchema.parse(values);
-    if (product) return api.call(updateProductRoute, { params: { id: product.id }, body: fields });
-    return createOnce(fields, (id) => api.call(createProductRoute, { body: { id, ...fields } }));
-  }
-
   async function save(values: ProductValues): Promise<void> {
-    const saved = await send(values);
+    const fields = formSchema.parse(values);
+    const saved = await createOrEdit({
+      create: (id) => api.call(createProductRoute, { body: { id, ...fields } }),
+      edit: (id) => api.call(updateProductRoute, { params: { id }, body: fields }),
+    });
     await rememberProduct(saved);
     finish(t('products.saved', { name: saved.name }));
   }

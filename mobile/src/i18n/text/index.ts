@@ -1,6 +1,7 @@
 export { alerts } from './alerts';
 export { common } from './common';
 export { home } from './home';
+export { invoiceForm } from './invoiceForm';
 export { invoices } from './invoices';
 export { offline } from './offline';
 export { onboarding } from './onboarding';
