@@ -24,6 +24,7 @@ import { addHealthRoute } from './http/health';
 import { addOpenApi } from './http/openApi';
 import { protect } from './http/protect';
 import { sendDueMail } from './mail/sendDueMail';
+import { addPayPage } from './pay-page/addPayPage';
 import type { Services } from './services';
 import { enforceAccess } from './sessions/access';
 import { forgetEndedSessions } from './sessions/forgetEndedSessions';
@@ -39,6 +40,7 @@ export function createServer(services: Services): Server {
   addNoticeWebhook(http, services);
   http.register((api: Api) => addAppApi(api, services));
   http.register((office: Api) => addBackOffice(office, services));
+  http.register((pages: Api) => addPayPage(pages, services));
   http.register(addAssets);
 
   const dueWork = createDueWork(services, [

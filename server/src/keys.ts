@@ -6,7 +6,7 @@ type KeyPurpose =
   | 'identity numbers'
   | 'operator passwords'
   | 'operator codes'
-  | 'back-office cookies'
+  | 'cookies'
   | 'back-office forms';
 
 /** A key of its own for each purpose, so that what one of them reveals is no use against another. */

@@ -13,6 +13,11 @@ const OPEN_TO_ANYONE = [
   'GET /stream',
   'GET /back-office/sign-in',
   'GET /assets/:name',
+  'GET /pay/:token',
+  'POST /pay/:token',
+  'GET /pay/:token/:orderId',
+  'GET /pay/:token/:orderId/qris.png',
+  'GET /pay/:token/:orderId/state',
 ];
 
 const OPEN_TO_A_CASHIER = [

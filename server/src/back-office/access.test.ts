@@ -40,3 +40,15 @@ test('an unknown address gets a page, with the way back', async ({ world }) => {
     text: expect.stringContaining('Back to the start'),
   });
 });
+
+test.for([
+  ['https://pay.example.com', true],
+  ['http://192.168.1.20:3000', false],
+])('at %s, whether cookies need HTTPS is %s', async ([publicUrl, isSecure], { world }) => {
+  world.services.settings.publicUrl = publicUrl;
+  const { url } = await world.startServer();
+
+  const { headers } = await createVisitor(url).get('/back-office/sign-in');
+
+  expect(headers.get('set-cookie').includes('; Secure')).toBe(isSecure);
+});

@@ -1,4 +1,3 @@
-import cookies from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import type { FastifyRequest } from 'fastify';
 import type { Api } from '../http/api';
@@ -21,7 +20,6 @@ export const forOperators = { access: 'operator' } as const;
 /** Sends strangers to sign in, and accepts a POST only from a form that this server gave to this session. */
 export async function guardBackOffice(office: Api, services: Services): Promise<void> {
   const { secret } = services.settings;
-  await office.register(cookies, { secret: keyFor(secret, 'back-office cookies') });
   await office.register(csrfProtection, {
     cookieKey: CSRF_COOKIE,
     cookieOpts: cookieOptions,

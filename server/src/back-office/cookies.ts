@@ -7,12 +7,7 @@ export const CSRF_COOKIE = 'csrf';
 /** Carries a form's confirmation across its redirect. */
 export const CONFIRMATION_COOKIE = 'confirmation';
 
-export const cookieOptions: CookieSerializeOptions = {
-  path: BACK_OFFICE_PATH,
-  httpOnly: true,
-  secure: true,
-  sameSite: 'lax',
-};
+export const cookieOptions: CookieSerializeOptions = { path: BACK_OFFICE_PATH };
 
 /** Whom a CSRF token is good for. The library refuses an empty name. */
 export function csrfAudience(request: FastifyRequest): string {

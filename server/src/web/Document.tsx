@@ -1,13 +1,14 @@
+import type { Language } from '@qris/core/rules/language';
 import type { FastifyReply } from 'fastify';
 import type { ReactElement, ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
-type Props = { title: string; stylesheet: string; children: ReactNode };
+type Props = { title: string; stylesheet: string; language?: Language; head?: ReactNode; children: ReactNode };
 
 /** `stylesheet` names a file in `public/`, which adds to `base.css`. */
-export function Document({ title, stylesheet, children }: Props): ReactElement {
+export function Document({ title, stylesheet, language = 'en', head, children }: Props): ReactElement {
   return (
-    <html lang="en">
+    <html lang={language}>
       <head>
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -16,6 +17,7 @@ export function Document({ title, stylesheet, children }: Props): ReactElement {
         <link rel="icon" href="/assets/icon.svg" />
         <link rel="stylesheet" href="/assets/base.css" />
         <link rel="stylesheet" href={`/assets/${stylesheet}`} />
+        {head}
       </head>
       <body>{children}</body>
     </html>

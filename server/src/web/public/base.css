@@ -1,24 +1,45 @@
 :root {
   color-scheme: light dark;
-  --paper: light-dark(#ffffff, #171214);
-  --wash: light-dark(#f7f2f3, #251e21);
-  --line: light-dark(#e4dadd, #3b3135);
+  --paper: #ffffff;
+  --wash: #f7f2f3;
+  --line: #e4dadd;
   --outline: #8c7e83;
-  --ink: light-dark(#21161a, #f6eff1);
-  --muted: light-dark(#66585d, #b9abb0);
-  --brand: light-dark(#a3123f, #ff9db6);
-  --on-brand: light-dark(#ffffff, #3d0416);
-  --brand-wash: light-dark(#fbe9ee, #3f1623);
-  --note: light-dark(#8e0f37, #5e0c26);
+  --ink: #21161a;
+  --muted: #66585d;
+  --brand: #a3123f;
+  --on-brand: #ffffff;
+  --brand-wash: #fbe9ee;
+  --note: #8e0f37;
   --on-note: #ffffff;
-  --paid: light-dark(#0b6b3f, #74d9a3);
-  --paid-wash: light-dark(#e3f4ea, #12301f);
-  --waiting: light-dark(#7a5200, #f2c661);
-  --waiting-wash: light-dark(#fff3d6, #352a0e);
-  --failed: light-dark(#a83400, #ffab85);
-  --failed-wash: light-dark(#ffece2, #3d1c0d);
+  --paid: #0b6b3f;
+  --paid-wash: #e3f4ea;
+  --waiting: #7a5200;
+  --waiting-wash: #fff3d6;
+  --failed: #a83400;
+  --failed-wash: #ffece2;
   --serif: 'IBM Plex Serif', ui-serif, serif;
   --margin: max(20px, (100% - 1200px) / 2);
+}
+
+/* Not light-dark(), which payers' older phones lack. */
+@media screen and (prefers-color-scheme: dark) {
+  :root {
+    --paper: #171214;
+    --wash: #251e21;
+    --line: #3b3135;
+    --ink: #f6eff1;
+    --muted: #b9abb0;
+    --brand: #ff9db6;
+    --on-brand: #3d0416;
+    --brand-wash: #3f1623;
+    --note: #5e0c26;
+    --paid: #74d9a3;
+    --paid-wash: #12301f;
+    --waiting: #f2c661;
+    --waiting-wash: #352a0e;
+    --failed: #ffab85;
+    --failed-wash: #3d1c0d;
+  }
 }
 
 * {
