@@ -1,7 +1,9 @@
 import dayjs from 'dayjs';
-import type { StandInNotice } from '../fakes/standInNotice';
+import { recordPayments } from '../../server/src/features/payments/recordPayments';
+import { readOrder } from '../../server/src/features/qr-orders/orders';
+import { toPayment, type StandInNotice } from '../fakes/standInNotice';
 import { chooseFrom, chooseNumber } from './chance';
-import { DEMO_NMID, type Demo } from './Demo';
+import { DEMO_NMID, servicesAt, type Demo } from './Demo';
 
 /** Hours in Jakarta. Mealtimes are listed more often, because they are busier. */
 const HOURS = [6, 7, 7, 8, 9, 10, 11, 12, 12, 12, 13, 13, 14, 15, 16, 17, 18, 18, 19, 19, 20];
@@ -30,6 +32,13 @@ export function noticeOf({ name, time }: Visit, amount: number): StandInNotice {
     issuer: chooseFrom(`issuer of ${name}`, ISSUERS),
     paidAt: time.toISOString(),
   };
+}
+
+export async function payOrder({ services, gateway }: Demo, visit: Visit, orderId: string): Promise<void> {
+  const order = await readOrder(services.db, orderId);
+  const notice = { ...noticeOf(visit, order.amount), orderRef: order.reference };
+  gateway.books.addPayment(notice);
+  await recordPayments(servicesAt(services, visit.time), [toPayment(notice)]);
 }
 
 function visitsOfDay(midnight: Date, { kind, fewestADay, mostADay }: Trade): Visit[] {

@@ -1,11 +1,8 @@
 import type { SaleRequest } from '@qris/core/api/sales';
 import { likelyTenders, totalOf } from '@qris/core/rules/cart';
-import { recordPayments } from '../../server/src/features/payments/recordPayments';
-import { readOrder } from '../../server/src/features/qr-orders/orders';
 import { createSale } from '../../server/src/features/sales/createSale';
-import { toPayment } from '../fakes/standInNotice';
 import { chooseFrom, chooseId } from './chance';
-import { noticeOf, visitsOf, type Visit } from './customers';
+import { payOrder, visitsOf, type Visit } from './customers';
 import { servicesAt, type Demo } from './Demo';
 import { demoOwner } from './owner';
 import { DISHES, DRINKS } from './products';
@@ -35,11 +32,4 @@ function ringUp({ name: visit, time }: Visit): SaleRequest {
   const method = chooseFrom(`method of ${visit}`, METHODS);
   const tendered = method === 'cash' ? chooseFrom(`cash of ${visit}`, [total, ...likelyTenders(total)]) : null;
   return { id: chooseId(visit), ...cart, method, tendered, createdAt: time.toISOString() };
-}
-
-async function payOrder({ services, gateway }: Demo, visit: Visit, orderId: string): Promise<void> {
-  const order = await readOrder(services.db, orderId);
-  const notice = { ...noticeOf(visit, order.amount), orderRef: order.reference };
-  gateway.books.addPayment(notice);
-  await recordPayments(servicesAt(services, visit.time), [toPayment(notice)]);
 }

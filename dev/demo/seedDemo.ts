@@ -6,6 +6,7 @@ import type { FakeGateway } from '../fakes/FakeGateway';
 import type { SavedMemory } from '../SavedMemory';
 import { seedCashier } from './cashier';
 import type { Demo } from './Demo';
+import { seedInvoices } from './invoices';
 import { seedOperator } from './operator';
 import { seedPayments } from './payments';
 import { seedPin } from './pin';
@@ -23,6 +24,7 @@ const parts: Record<string, (demo: Demo) => Promise<void>> = {
   pin: seedPin,
   products: seedProducts,
   sales: seedSales,
+  invoices: seedInvoices,
   payments: seedPayments,
 };
 
