@@ -98,7 +98,7 @@ export function nameSchema(maxLength: number): z.ZodString {
   return requiredTextSchema(maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
 }
 
-function isEmail(text: string): boolean {
+export function isEmail(text: string): boolean {
   return z.regexes.email.test(text);
 }
 

@@ -20,6 +20,8 @@ import { transactionSchema } from './transactions';
 
 export const MAX_INVOICE_TEXT_LENGTH = 100;
 const MAX_CONTACT_LENGTH = 254;
+/** Invoices and receipts together, for each shop and Jakarta day. */
+export const MAX_INVOICE_MAILS_A_DAY = 200;
 const MAX_USES = 1_000_000;
 
 export const INVOICE_STATUSES = ['draft', 'open', 'paid', 'inactive', 'expired'] as const;
@@ -92,6 +94,8 @@ const invoiceSchema = z.object({
   usesCount: z.int(),
   customerName: z.string().nullable(),
   customerContact: z.string().nullable(),
+  /** Whether publishing it mailed the customer. Null for a draft, and when the contact is not an email address. */
+  mailStatus: z.enum(['queued', 'over_limit']).nullable(),
   /** Null for a draft. */
   link: z.string().nullable(),
   status: z.enum(INVOICE_STATUSES),

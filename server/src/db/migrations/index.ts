@@ -13,6 +13,7 @@ import { reusedReferences } from './012-reused-references';
 import { products } from './013-products';
 import { sales } from './014-sales';
 import { invoices } from './015-invoices';
+import { invoiceMail } from './016-invoice-mail';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -31,4 +32,5 @@ export const migrations: Record<string, string> = {
   '013-products': products,
   '014-sales': sales,
   '015-invoices': invoices,
+  '016-invoice-mail': invoiceMail,
 };

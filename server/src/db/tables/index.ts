@@ -1,5 +1,5 @@
 import type { InvitationRow } from './invitations';
-import type { InvoicesTable } from './invoices';
+import type { InvoiceMailCountsTable, InvoicesTable } from './invoices';
 import type { DailyTotalsTable, EventsTable, TransactionsTable, TransfersTable } from './ledger';
 import type { AuditLogTable, OperatorAttemptsTable, OperatorRow, OperatorSessionsTable } from './operators';
 import type { OutgoingMailTable } from './mail';
@@ -28,6 +28,7 @@ export type Tables = {
   payments: PaymentsTable;
   cases: CasesTable;
   invoices: InvoicesTable;
+  invoiceMailCounts: InvoiceMailCountsTable;
 
   sales: SalesTable;
   dailyGoods: DailyGoodsTable;

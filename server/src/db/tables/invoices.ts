@@ -27,6 +27,9 @@ export type InvoicesTable = {
   customerContact: string | null;
   /** Of mail to the customer. */
   language: Language;
+  mailStatus: Invoice['mailStatus'];
   createdAt: Date;
 };
 export type InvoiceRow = Selectable<InvoicesTable>;
+
+export type InvoiceMailCountsTable = { merchantId: string; day: string; count: number };

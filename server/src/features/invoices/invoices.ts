@@ -53,6 +53,7 @@ export function toInvoice({ clock, settings }: Services, row: InvoiceRow): Invoi
     usesCount: row.usesCount,
     customerName: row.customerName,
     customerContact: row.customerContact,
+    mailStatus: row.mailStatus,
     link: status === 'draft' ? null : `${settings.publicUrl}${PAY_PATH}/${row.linkToken}`,
     status,
     createdAt: row.createdAt.toISOString(),

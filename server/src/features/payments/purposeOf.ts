@@ -4,6 +4,7 @@ import type { TransactionRow } from '../../db/tables/ledger';
 import type { QrOrderRow } from '../../db/tables/payments';
 import type { SaleRow } from '../../db/tables/sales';
 import { readInvoice } from '../invoices/invoices';
+import { mailReceipt } from '../invoices/mailCustomer';
 import { isOwed, payInvoice } from '../invoices/payInvoice';
 import { cancelOtherCodes, isCartPaid } from '../sales/carts';
 import { findSaleOfOrder } from '../sales/getSale';
@@ -28,8 +29,9 @@ function forInvoice(commit: Commit, invoice: InvoiceRow, now: Date): Purpose {
   return {
     isOwed: isOwed(invoice),
     marks: { type: 'invoice_in', sourceId: invoice.id, cashierUid: null },
-    async settle(): Promise<void> {
+    async settle(payment): Promise<void> {
       if (isOwed(invoice)) await payInvoice(commit, invoice, now);
+      await mailReceipt(commit, invoice, payment, now);
     },
   };
 }
