@@ -54,6 +54,11 @@ function Terms({ invoice }: { invoice: Invoice }): ReactElement {
       {recurs && <Fact label={t('invoices.facts.repeats')} value={t(`invoices.recurrence.${recurrence}`)} />}
       {dueDate !== null && status !== 'inactive' && <Fact label={dueLabel} value={formatDay(dueDate, language)} />}
       {type === 'reusable' && <Fact label={t('invoices.facts.uses')} value={uses} />}
+      {invoice.mailStatus === 'queued' && (
+        <Text variant="caption" color="muted">
+          {t('invoices.mailed')}
+        </Text>
+      )}
     </View>
   );
 }

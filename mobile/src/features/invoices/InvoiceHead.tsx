@@ -12,6 +12,8 @@ import { space } from '../../ui/theme';
 import { InvoiceBadge } from './InvoiceBadge';
 
 export function InvoiceHead({ invoice }: { invoice: Invoice }): ReactElement {
+  const { t } = useTranslation();
+  const needsSharing = invoice.status === 'open' && invoice.mailStatus === 'over_limit';
   return (
     <>
       <View>
@@ -23,6 +25,7 @@ export function InvoiceHead({ invoice }: { invoice: Invoice }): ReactElement {
         <Text variant="heading">{invoice.title}</Text>
       </View>
       <Notice invoice={invoice} />
+      {needsSharing && <Banner tone="waiting" message={t('invoices.mailOverLimit')} />}
     </>
   );
 }

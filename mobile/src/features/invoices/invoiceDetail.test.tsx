@@ -65,3 +65,11 @@ test('an overdue invoice offers a reminder that says what is owed', async () => 
   expect(phone.sharedTexts[0]).toContain('This is a reminder of invoice INV-0001');
   expect(phone.sharedTexts[0]).toContain('2 periods are unpaid, Rp300.000 in all.');
 });
+
+test('an invoice to an email address says that it is mailed', async () => {
+  await makeInvoice(shop, { customerContact: 'keuangan@example.com' });
+
+  await openInvoice();
+
+  expect(screen.getByText('The invoice and its receipts also go by email.')).toBeOnTheScreen();
+});
