@@ -1,9 +1,8 @@
-import jsQR from 'jsqr';
 import type { Page } from 'playwright-core';
-import { PNG } from 'pngjs';
 import { createServer } from 'vite';
 import { onTestFinished } from 'vitest';
 import { openPage } from './browser';
+import { decodeQr } from './decodeQr';
 import type { World } from './world';
 
 /** The app's preview in Chromium, talking to this server. */
@@ -30,10 +29,7 @@ export async function signInToPreview(page: Page, world: World, phone: string) {
 
 /** Reads the code on screen from its pixels, as a payer's camera would. */
 export async function scanPreview(page: Page) {
-  const picture = PNG.sync.read(await page.getByRole('img', { name: 'QRIS code' }).screenshot());
-  const reading = jsQR(new Uint8ClampedArray(picture.data), picture.width, picture.height);
-  if (reading === null) throw new Error("The code on screen can't be read");
-  return reading.data;
+  return decodeQr(await page.getByRole('img', { name: 'QRIS code' }).screenshot());
 }
 
 /** Call this before the step that opens the stream. */
