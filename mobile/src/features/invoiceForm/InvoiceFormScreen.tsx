@@ -18,14 +18,14 @@ export function InvoiceFormScreen({ route }: NativeStackScreenProps<StackParams,
   const { form, failure, saveDraft } = useInvoiceForm(route.params ?? {});
   const types = TYPES.map((value) => ({
     value,
-    label: t(`invoiceForm.types.${value}`),
+    label: t(`invoices.type.${value}`),
     detail: t(`invoiceForm.typeDetails.${value}`),
   }));
 
   return (
     <FormScreen
       form={form}
-      submitLabel={t('invoiceForm.publish')}
+      submitLabel={t('invoices.publish')}
       otherSubmit={{ label: t('invoiceForm.saveDraft'), onPress: saveDraft }}
       failure={failure}
     >

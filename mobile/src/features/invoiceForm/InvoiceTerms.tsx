@@ -15,7 +15,7 @@ export function InvoiceTerms(): ReactElement {
   const { type, recurrence } = useFormikContext<InvoiceValues>().values;
   const isReusable = type === 'reusable';
   const recurs = isReusable && recurrence !== 'none';
-  const recurrences = RECURRENCES.map((value) => ({ value, label: t(`invoiceForm.recurrences.${value}`) }));
+  const recurrences = RECURRENCES.map((value) => ({ value, label: t(`invoices.recurrence.${value}`) }));
 
   return (
     <>

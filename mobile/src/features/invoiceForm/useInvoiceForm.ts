@@ -1,23 +1,14 @@
-import {
-  createInvoiceRoute,
-  editInvoiceRoute,
-  getInvoiceRoute,
-  listInvoicesRoute,
-  type Invoice,
-  type InvoiceFields,
-} from '@qris/core/api/invoices';
+import { createInvoiceRoute, editInvoiceRoute, type Invoice, type InvoiceFields } from '@qris/core/api/invoices';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
 import { isRefusal } from '../../api/errors';
 import { useCreateOrEdit } from '../../api/useCreateOrEdit';
 import { useForm, type FieldRefusal, type Form } from '../../api/useForm';
-import { useRefetch } from '../../api/useRefetch';
-import { queryKeyOf } from '../../api/useRouteQuery';
 import { useDevice } from '../../device/DeviceContext';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useKeepInvoice } from '../invoices/useKeepInvoice';
 import { emptyInvoice, fieldsOf, invoiceFormSchema, valuesOf, type InvoiceValues } from './invoiceValues';
 
 type Origin = { draft?: Invoice; copyOf?: Invoice };
@@ -69,13 +60,11 @@ function useShowSaved({ draft }: Origin): (invoice: Invoice) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { toast } = useDevice();
-  const queryClient = useQueryClient();
-  const refetchInvoices = useRefetch(listInvoicesRoute);
+  const keepInvoice = useKeepInvoice();
 
   return (invoice) => {
     const { id, number, status } = invoice;
-    queryClient.setQueryData(queryKeyOf(getInvoiceRoute, { params: { id } }), invoice);
-    void refetchInvoices();
+    keepInvoice(invoice);
     toast(t(status === 'draft' ? 'invoiceForm.draftSaved' : 'invoiceForm.published', { number }));
     if (navigation.isFocused()) {
       navigation.dispatch(draft ? StackActions.pop() : StackActions.replace('Invoice', { invoiceId: id }));
