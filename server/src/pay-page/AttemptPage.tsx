@@ -35,6 +35,7 @@ export function AttemptPage({ link, attempt }: Props): ReactElement {
         <Banner tone="waiting">{text.partPayment(formatRupiah(received), formatRupiah(link.invoice.total))}</Banner>
       )}
       <Unpaid link={link} attempt={attempt} />
+      {link.closure !== null && !attempt.confirmedUnpaid && <Banner tone="waiting">{text.unconfirmed}</Banner>}
       {!attempt.confirmedUnpaid && (
         <a className="button" href={inLanguage(orderPath(link.token, attempt.id), language)}>
           {text.checkStatus}

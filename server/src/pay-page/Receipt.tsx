@@ -31,11 +31,9 @@ export function Receipt({ link, payment, received }: Props): ReactElement {
       </section>
       {payment.oddities.includes('extra') && <Banner tone="waiting">{text.extraPayment}</Banner>}
       {received > link.invoice.total && <Banner tone="waiting">{text.paidTooMuch(formatRupiah(received))}</Banner>}
+      <Facts facts={facts} />
       <InvoiceHeading link={link} />
-      <div>
-        <Lines link={link} />
-        <Facts facts={facts} />
-      </div>
+      <Lines link={link} />
       {link.closure === null && (
         <a className="button" href={inLanguage(invoicePath(link.token), language)}>
           {text.viewInvoice}

@@ -141,6 +141,16 @@ describe("a code's page", () => {
     expect((await payer.reload(page)).text).toContain("We can't confirm yet");
   });
 
+  test('still admits its doubt when the invoice closes meanwhile', async ({ world, shop }) => {
+    const invoice = await makeInvoice(shop);
+    const payer = payerOf(world, invoice);
+    const page = await payer.pressPay();
+    world.gateway.goDown();
+    await shop.owner.post(`/invoices/${invoice.id}/deactivate`);
+
+    expect((await payer.reload(page)).text).toMatch(/no longer active.*We can't confirm yet/);
+  });
+
   test('is no receipt for a part payment', async ({ world, shop }) => {
     const payer = payerOf(world, await makeInvoice(shop));
     const page = await payer.pressPay();

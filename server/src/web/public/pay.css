@@ -64,6 +64,12 @@ h2 {
   color: var(--ink);
 }
 
+.banner a {
+  display: block;
+  padding-top: 12px;
+  color: inherit;
+}
+
 .amount {
   font: 600 40px/48px var(--serif);
   font-variant-numeric: lining-nums tabular-nums;
