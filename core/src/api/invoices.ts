@@ -18,13 +18,13 @@ import {
 import type { Route } from './route';
 import { transactionSchema } from './transactions';
 
-export const MAX_INVOICE_TEXT_LENGTH = 100;
+const MAX_INVOICE_TEXT_LENGTH = 100;
 const MAX_CONTACT_LENGTH = 254;
 /** Invoices and receipts together, for each shop and Jakarta day. */
 export const MAX_INVOICE_MAILS_A_DAY = 200;
 const MAX_USES = 1_000_000;
 
-export const INVOICE_STATUSES = ['draft', 'open', 'paid', 'inactive', 'expired'] as const;
+const INVOICE_STATUSES = ['draft', 'open', 'paid', 'inactive', 'expired'] as const;
 
 const typeSchema = z.enum(['one_time', 'reusable']);
 const dueDateSchema = daySchema.regex(/^20/, problem('not_a_date'));
