@@ -8,7 +8,7 @@ export type TextFieldProps = TextInputProps & { label: string; hint?: string; er
 export function TextField({ label, hint, error, style, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const restingBorder = isFocused ? colors.brand : colors.outline;
+  const restingBorder = isFocused ? colors.ink : colors.outline;
   const borderColor = error ? colors.failed : restingBorder;
 
   return (
