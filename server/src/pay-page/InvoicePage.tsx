@@ -72,7 +72,7 @@ function EarlierAttempt({ link, attempt }: { link: Link; attempt: Attempt }): Re
   if (attempt.settledBy) {
     return (
       <Banner tone="paid">
-        {text.youPaid(formatDayAndTime(attempt.settledBy.createdAt, language))}{' '}
+        {text.paidOn(formatDayAndTime(attempt.settledBy.createdAt, language))}{' '}
         <a href={inLanguage(orderPath(link.token, attempt.id), language)}>{text.viewReceipt}</a>
       </Banner>
     );

@@ -13,6 +13,7 @@ type Props = { link: Link; payment: Settlement; received: number };
 export function Receipt({ link, payment, received }: Props): ReactElement {
   const { language, text } = useReader();
   const facts = {
+    [text.paidTo]: link.shop.name,
     [text.billedTo]: link.invoice.customerName,
     [text.time]: formatDayAndTime(payment.createdAt, language),
     [text.paidWith]: payment.payerIssuer ? `QRIS · ${payment.payerIssuer}` : 'QRIS',

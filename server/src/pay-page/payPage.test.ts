@@ -28,6 +28,12 @@ describe('opening a link', () => {
     expect(text).toContain('Nasi kotak 6 × Rp25.000 Rp150.000 Total Rp150.000 Due 31 Mar 2025');
   });
 
+  test.for(['.', '),'])('copied from a sentence with %s after it still works', async (punctuation, { world, shop }) => {
+    const { link } = await makeInvoice(shop);
+
+    expect((await payerOf(world, { link: link + punctuation }).open()).text).toContain('Pay Rp150.000');
+  });
+
   test('creates no code', async ({ world, shop }) => {
     await payerOf(world, await makeInvoice(shop)).open();
 

@@ -12,7 +12,7 @@ const en = {
   total: 'Total',
   pay: (amount: string) => `Pay ${amount}`,
   anyApp: 'Pay by QRIS, with any bank or e-wallet app.',
-  youPaid: (time: string) => `Your code was paid on ${time}.`,
+  paidOn: (time: string) => `Payment received on ${time}.`,
   viewReceipt: 'View receipt',
   viewInvoice: 'View invoice',
 
@@ -34,6 +34,7 @@ const en = {
 
   paid: 'Paid',
   keepReceipt: 'This page is your receipt.',
+  paidTo: 'Paid to',
   time: 'Time',
   paidWith: 'Paid with',
   reference: 'Reference',
@@ -78,7 +79,7 @@ const id: typeof en = {
   languageName: 'Indonesia',
   invoice: (number) => `Tagihan ${number}`,
   invoiceFrom: (number, shop) => `Tagihan ${number} dari ${shop}.`,
-  billedTo: 'Kepada',
+  billedTo: 'Ditagihkan ke',
   due: 'Jatuh tempo',
   overdue: 'Lewat jatuh tempo',
   repeats: 'Berulang',
@@ -86,7 +87,7 @@ const id: typeof en = {
   total: 'Total',
   pay: (amount) => `Bayar ${amount}`,
   anyApp: 'Bayar dengan QRIS, dari aplikasi bank atau dompet digital apa pun.',
-  youPaid: (time) => `Kode Anda sudah dibayar pada ${time}.`,
+  paidOn: (time) => `Pembayaran diterima pada ${time}.`,
   viewReceipt: 'Lihat bukti bayar',
   viewInvoice: 'Lihat tagihan',
 
@@ -104,6 +105,7 @@ const id: typeof en = {
 
   paid: 'Lunas',
   keepReceipt: 'Halaman ini adalah bukti bayar Anda.',
+  paidTo: 'Dibayar ke',
   time: 'Waktu',
   paidWith: 'Dibayar lewat',
   reference: 'No. referensi',
@@ -123,20 +125,20 @@ const id: typeof en = {
     paid: { title: 'Tagihan ini sudah lunas', detail: 'Tidak ada lagi yang perlu dibayar.' },
     inactive: {
       title: 'Tagihan ini sudah tidak aktif',
-      detail: 'Pembayaran sudah ditutup. Jika masih perlu membayar, minta tautan baru kepada penjual.',
+      detail: 'Pembayaran sudah ditutup. Jika masih perlu membayar, minta link baru kepada penjual.',
     },
     expired: {
       title: 'Tagihan ini sudah kedaluwarsa',
-      detail: 'Jatuh temponya sudah lewat. Minta penjual memperpanjangnya agar tautan ini bisa dipakai lagi.',
+      detail: 'Jatuh temponya sudah lewat. Minta penjual memperpanjangnya agar link ini bisa dipakai lagi.',
     },
     suspended: {
       title: 'Usaha ini sedang tidak bisa menerima pembayaran',
-      detail: 'Hubungi penjual, atau buka lagi tautan ini nanti.',
+      detail: 'Hubungi penjual, atau buka lagi link ini nanti.',
     },
   },
   unknownLink: {
     title: 'Tagihan tidak ditemukan',
-    detail: 'Pastikan tautannya lengkap, atau minta penjual mengirimnya lagi.',
+    detail: 'Pastikan link-nya lengkap, atau minta penjual mengirimnya lagi.',
   },
   busy: { title: 'Terlalu banyak permintaan', detail: 'Tunggu beberapa menit, lalu coba lagi.' },
   failed: { title: 'Terjadi kesalahan', detail: 'Coba lagi sebentar lagi. Jika sudah membayar, jangan bayar lagi.' },

@@ -10,6 +10,7 @@ async function poll() {
   if (document.hidden) return;
   const state = await fetchState();
   if (state && state.version !== version) {
+    scrollTo(0, 0);
     location.reload();
     return;
   }
