@@ -2,9 +2,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackParams } from '../../navigation/routes';
-import { ChoiceField } from '../../ui/ChoiceField';
 import { FormField } from '../../ui/FormField';
 import { FormScreen } from '../../ui/FormScreen';
+import { RadioList } from '../../ui/RadioList';
 import { Text } from '../../ui/Text';
 import { InvoiceLines } from './InvoiceLines';
 import { InvoiceTerms } from './InvoiceTerms';
@@ -29,7 +29,7 @@ export function InvoiceFormScreen({ route }: NativeStackScreenProps<StackParams,
       otherSubmit={{ label: t('invoiceForm.saveDraft'), onPress: saveDraft }}
       failure={failure}
     >
-      <ChoiceField name="type" label={t('invoiceForm.type')} choices={types} />
+      <RadioList choices={types} value={form.values.type} onChange={(type) => void form.setFieldValue('type', type)} />
       <FormField name="title" label={t('invoiceForm.title')} hint={t('invoiceForm.titleHint')} autoComplete="off" />
       <InvoiceLines />
       <InvoiceTotal />

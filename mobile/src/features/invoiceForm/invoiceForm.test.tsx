@@ -38,7 +38,7 @@ async function loseReplyTo(button: string) {
 test('a reusable invoice is published with every field', async () => {
   await fillNewInvoice();
   await type('Item 1: Quantity', '3');
-  await choose('Type', /^Reusable/);
+  await press(/^Reusable/, 'radio');
   await choose('Repeats', /Monthly/);
   await pickDay('First due date', '2025-03-31');
   await type('Maximum payments (optional)', '1.000');
@@ -89,7 +89,7 @@ test.each([
 
 test('a recurrence needs a due date', async () => {
   await fillNewInvoice();
-  await choose('Type', /^Reusable/);
+  await press(/^Reusable/, 'radio');
   await choose('Repeats', /Weekly/);
 
   await press('Publish');
@@ -99,11 +99,11 @@ test('a recurrence needs a due date', async () => {
 
 test('changing back to one-time drops the recurrence and the maximum', async () => {
   await fillNewInvoice();
-  await choose('Type', /^Reusable/);
+  await press(/^Reusable/, 'radio');
   await choose('Repeats', /Weekly/);
   await type('Maximum payments (optional)', '5');
 
-  await choose('Type', /^One-time/);
+  await press(/^One-time/, 'radio');
 
   expect(await submit('Publish')).toMatchObject([{ recurrence: 'none', maxUses: null }]);
 });

@@ -1,7 +1,6 @@
 const en = {
   newTitle: 'New invoice',
   editTitle: 'Edit draft',
-  type: 'Type',
   typeDetails: { one_time: 'Paid once, and then closed', reusable: 'One link for many payments, such as rent or dues' },
   title: 'Title',
   titleHint: 'Your customer sees this, such as "Catering, 20 March"',
@@ -23,7 +22,7 @@ const en = {
   customer: 'Customer (optional)',
   customerName: "Customer's name",
   customerContact: 'Phone or email',
-  customerContactHint: 'An email address is sent the invoice and its receipts',
+  customerContactHint: 'With an email address, the invoice and its receipts are mailed',
   saveDraft: 'Save draft',
   published: '{{number}} is ready to share',
   draftSaved: '{{number}} is saved as a draft',
@@ -33,10 +32,9 @@ const en = {
 const id: typeof en = {
   newTitle: 'Tagihan baru',
   editTitle: 'Ubah draf',
-  type: 'Jenis',
   typeDetails: {
     one_time: 'Dibayar sekali, lalu ditutup',
-    reusable: 'Satu tautan untuk banyak pembayaran, misalnya sewa atau iuran',
+    reusable: 'Satu link untuk banyak pembayaran, misalnya sewa atau iuran',
   },
   title: 'Judul',
   titleHint: 'Dilihat pelanggan, misalnya "Katering 20 Maret"',
@@ -54,7 +52,7 @@ const id: typeof en = {
     recurring: 'Maju satu periode setiap kali dibayar',
   },
   maxUses: 'Batas berapa kali dibayar (opsional)',
-  maxUsesHint: 'Tautan ditutup setelah batas ini tercapai',
+  maxUsesHint: 'Link ditutup setelah batas ini tercapai',
   customer: 'Pelanggan (opsional)',
   customerName: 'Nama pelanggan',
   customerContact: 'Nomor HP atau email',
