@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: space.sm, paddingHorizontal: space.margin },
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  chip: { paddingHorizontal: space.md, paddingVertical: 6, borderWidth: 1, borderRadius: radius.full },
+  chip: { paddingHorizontal: space.lg, paddingVertical: 6, borderWidth: 1, borderRadius: radius.full },
   pressed: { opacity: 0.6 },
 });

@@ -5,6 +5,7 @@ import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTimeText } from '../../api/useTimeText';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Amount } from '../../ui/Amount';
 import { Fact } from '../../ui/Fact';
@@ -12,11 +13,13 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
-export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement {
+type Props = { invoice: Invoice; lastPaidAt: string | undefined };
+
+export function InvoiceDetails({ invoice, lastPaidAt }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Terms invoice={invoice} />
+      <Terms invoice={invoice} lastPaidAt={lastPaidAt} />
       {invoice.link !== null && (
         <Section title={t('invoices.link')}>
           <Text color="muted" selectable>
@@ -38,9 +41,10 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement 
   );
 }
 
-function Terms({ invoice }: { invoice: Invoice }): ReactElement {
+function Terms({ invoice, lastPaidAt }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const timeText = useTimeText();
   const { type, status, recurrence, dueDate, usesCount, maxUses, customerName, customerContact } = invoice;
   const recurs = recurrence !== 'none';
   const dueLabel = recurs ? t('invoices.facts.periodDue', { period: usesCount + 1 }) : t('invoices.facts.dueDate');
@@ -48,6 +52,7 @@ function Terms({ invoice }: { invoice: Invoice }): ReactElement {
 
   return (
     <View>
+      {lastPaidAt !== undefined && <Fact label={t('invoices.facts.lastPaid')} value={timeText(lastPaidAt)} />}
       {customerName ? <Fact label={t('invoices.facts.customer')} value={customerName} /> : null}
       {customerContact ? <Fact label={t('invoices.facts.contact')} value={customerContact} /> : null}
       <Fact label={t('invoices.facts.type')} value={t(`invoices.type.${type}`)} />

@@ -15,11 +15,11 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
   const language = useLanguage();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const { id, number, customerName, dueDate, status } = invoice;
+  const { id, number, customerName, dueDate, status, type, usesCount } = invoice;
 
-  const details = [customerName ? `${number} · ${customerName}` : number];
-  if (dueDate !== null && status === 'open')
-    details.push(t('invoices.message.due', { day: formatDay(dueDate, language) }));
+  const timesPaid = type === 'reusable' && t('invoices.timesPaid', { uses: usesCount });
+  const due = status === 'open' && dueDate !== null && t('invoices.message.due', { day: formatDay(dueDate, language) });
+  const details = [[number, customerName, timesPaid].filter(Boolean).join(' · '), due].filter(Boolean);
 
   function open(): void {
     // Its screen then shows at once, even offline.

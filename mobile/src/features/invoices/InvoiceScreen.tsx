@@ -30,18 +30,24 @@ export function InvoiceScreen({ route }: NativeStackScreenProps<StackParams, 'In
     <>
       <InvoiceHead invoice={invoice.data} />
       <InvoiceActions invoice={invoice.data} />
-      <InvoiceDetails invoice={invoice.data} />
-      <Text variant="heading" role="heading">
-        {t('invoices.payments')}
-      </Text>
+      <InvoiceDetails invoice={invoice.data} lastPaidAt={payments.data?.[0]?.createdAt} />
     </>
   );
+  const footer = <MainAction invoice={invoice.data} />;
+  if (invoice.data.status === 'draft') return <Screen footer={footer}>{head}</Screen>;
 
   return (
-    <Screen scrolls={false} footer={<MainAction invoice={invoice.data} />}>
+    <Screen scrolls={false} footer={footer}>
       <PagedList
         list={payments}
-        head={head}
+        head={
+          <>
+            {head}
+            <Text variant="heading" role="heading">
+              {t('invoices.payments')}
+            </Text>
+          </>
+        }
         // A payment's note names this invoice, which needs no saying here.
         renderItem={(payment) => (
           <TransactionRow transaction={{ ...payment, note: null }} onPress={() => openReceipt(payment)} />
