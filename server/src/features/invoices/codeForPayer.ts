@@ -10,7 +10,7 @@ import { insertOrder } from '../qr-orders/insertOrder';
 import { findOrder, readOrder } from '../qr-orders/orders';
 import { prepareCode } from '../qr-orders/prepareCode';
 import { findLinkedInvoice } from './findLinkedInvoice';
-import { invoiceStatusAt, readInvoice } from './invoices';
+import { invoiceDeadline, invoiceStatusAt, readInvoice } from './invoices';
 
 /** Anyone with the link can ask for codes, and each one is polled at the acquirer until it ends. */
 const MAX_LIVE_CODES = 1_000;
@@ -44,7 +44,14 @@ function chooseOrder({ db, clock }: Services, invoice: Invoice, id: string): Pro
     if (liveOrders.length >= MAX_LIVE_CODES) throw new Refusal('too_many_requests');
 
     const note = `${invoice.number} ${invoice.title}`;
-    const order = { id, invoiceId: invoice.id, amount: invoice.total, note, createdBy: merchant.ownerUid };
+    const order = {
+      id,
+      invoiceId: invoice.id,
+      amount: invoice.total,
+      note,
+      deadline: invoiceDeadline(current),
+      createdBy: merchant.ownerUid,
+    };
     return { id, newOrder: await insertOrder(commit, activeMerchant, order, now) };
   });
 }

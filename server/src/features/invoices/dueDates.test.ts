@@ -14,6 +14,14 @@ test('a one-time invoice expires as its due date ends in Jakarta, with no due wo
   expect([invoice.status, (await rereadInvoice(shop, invoice)).status]).toEqual(['open', 'expired']);
 });
 
+test("a code made in an invoice's last minutes ends when the invoice does", async ({ world, shop }) => {
+  world.clock.setTo(LAST_MINUTE_OF_14_MARCH);
+
+  const order = await askForCode(world, await makeInvoice(shop, { dueDate: '2025-03-14' }));
+
+  expect(order.expiresAt).toEqual(new Date('2025-03-15T00:00:00+07:00'));
+});
+
 test('an expired invoice is listed as expired', async ({ world, shop }) => {
   const { id } = await makeInvoice(shop, { dueDate: '2025-03-14' });
   await makeInvoice(shop, { dueDate: '2025-03-15' });

@@ -1,5 +1,5 @@
 import type { Invoice } from '@qris/core/api/invoices';
-import { jakartaDay } from '@qris/core/rules/jakartaTime';
+import { endOfJakartaDay, jakartaDay } from '@qris/core/rules/jakartaTime';
 import { nextDueDate, periodsBehind } from '@qris/core/rules/recurrence';
 import type { Database } from '../../db/database';
 import type { InvoiceRow } from '../../db/tables/invoices';
@@ -11,9 +11,14 @@ import type { Member } from '../../sessions/sessions';
 export const PAY_PATH = '/pay';
 
 /** A one-time invoice is expired once its due date ends, whether or not anything has marked it so. */
-export function invoiceStatusAt({ status, type, firstDueDate }: InvoiceRow, now: Date): Invoice['status'] {
-  const isPastDue = firstDueDate !== null && firstDueDate < jakartaDay(now);
-  return status === 'open' && type === 'one_time' && isPastDue ? 'expired' : status;
+export function invoiceStatusAt(invoice: InvoiceRow, now: Date): Invoice['status'] {
+  const deadline = invoiceDeadline(invoice);
+  return invoice.status === 'open' && deadline !== null && now >= deadline ? 'expired' : invoice.status;
+}
+
+/** Null for an invoice that never expires. */
+export function invoiceDeadline({ type, firstDueDate }: InvoiceRow): Date | null {
+  return type === 'one_time' && firstDueDate !== null ? endOfJakartaDay(firstDueDate) : null;
 }
 
 export function invoiceNumber({ number }: InvoiceRow): string {

@@ -8,20 +8,26 @@ import type { ActiveMerchant } from '../merchant/merchant';
 
 const CODE_LIFETIME_MINUTES = 15;
 
-type NewOrder = Pick<QrOrderRow, 'id' | 'amount' | 'note' | 'createdBy'> & { invoiceId?: string };
+type NewOrder = Pick<QrOrderRow, 'id' | 'amount' | 'note' | 'createdBy'> & {
+  invoiceId?: string;
+  /** Ends the code early, when what it pays for closes before its time is up. */
+  deadline?: Date | null;
+};
 
 /** Stores an order with no code yet. It is claimed for the caller, who calls `prepareCode` after the commit. */
 export function insertOrder(commit: Commit, merchant: ActiveMerchant, order: NewOrder, now: Date): Promise<QrOrderRow> {
+  const { deadline, ...columns } = order;
+  const usualEnd = dayjs(now).add(CODE_LIFETIME_MINUTES, 'minutes').toDate();
   return commit
     .insertInto('qrOrders')
     .values({
-      ...order,
+      ...columns,
       ...claimedAt(now),
       merchantId: merchant.id,
       acquirerMerchantId: merchant.acquirerMerchantId,
       reference: newReference(),
       status: 'open',
-      expiresAt: dayjs(now).add(CODE_LIFETIME_MINUTES, 'minutes').toDate(),
+      expiresAt: deadline && deadline < usualEnd ? deadline : usualEnd,
       createdAt: now,
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
