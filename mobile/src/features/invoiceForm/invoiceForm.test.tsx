@@ -119,6 +119,17 @@ test('removing an item keeps the others', async () => {
   expect(await submit('Publish')).toMatchObject([{ lines: [{ desc: 'Listrik', qty: 1, price: 5_000 }] }]);
 });
 
+test("typing in one item doesn't redraw another", async () => {
+  await fillNewInvoice();
+  await press('Add an item');
+  const drawnBefore = (await screen.findByLabelText('Item 2: Description')).props;
+
+  await type('Item 1: Price each (Rp)', '7000');
+  await screen.findAllByText('Rp7.000');
+
+  expect(screen.getByLabelText('Item 2: Description').props).toBe(drawnBefore);
+});
+
 test('a total above the national cap gets a warning, not a refusal', async () => {
   await fillNewInvoice();
 
