@@ -1,11 +1,10 @@
-import { formatRupiah } from '@qris/core/rules/rupiah';
 import { randomUUID } from 'node:crypto';
 import type { ReactElement } from 'react';
 import { Banner } from '../web/parts';
 import { Code } from './Code';
 import { versionOf, type Attempt } from './findAttempt';
 import { Layout } from './Layout';
-import { Explanation, InvoiceHeading, PayButton } from './parts';
+import { Explanation, InvoiceHeading, PartPayment, PayButton } from './parts';
 import { orderPath, statePath } from './paths';
 import { inLanguage, useReader } from './reader';
 import type { Link } from './readLink';
@@ -31,9 +30,7 @@ export function AttemptPage({ link, attempt }: Props): ReactElement {
   const offersNewCode = attempt.status !== 'open' && link.closure === null;
   return (
     <Layout link={link} head={<Watcher link={link} attempt={attempt} />}>
-      {received > 0 && (
-        <Banner tone="waiting">{text.partPayment(formatRupiah(received), formatRupiah(link.invoice.total))}</Banner>
-      )}
+      {received > 0 && <PartPayment link={link} received={received} />}
       <Unpaid link={link} attempt={attempt} />
       {link.closure !== null && !attempt.confirmedUnpaid && <Banner tone="waiting">{text.unconfirmed}</Banner>}
       {!attempt.confirmedUnpaid && (

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Banner, Chip, Facts } from '../web/parts';
 import type { Attempt } from './findAttempt';
 import { Layout } from './Layout';
-import { Amount, Explanation, InvoiceHeading, Lines, PayButton } from './parts';
+import { Amount, Explanation, InvoiceHeading, Lines, PartPayment, PayButton } from './parts';
 import { orderPath } from './paths';
 import { inLanguage, useReader } from './reader';
 import type { Closure, Link } from './readLink';
@@ -77,6 +77,8 @@ function EarlierAttempt({ link, attempt }: { link: Link; attempt: Attempt }): Re
       </Banner>
     );
   }
+  if (attempt.received > 0) return <PartPayment link={link} received={attempt.received} />;
+
   const isInDoubt = attempt.status !== 'open' && !attempt.confirmedUnpaid;
   return isInDoubt ? <Banner tone="waiting">{text.unconfirmed}</Banner> : null;
 }

@@ -1,3 +1,4 @@
+import type { Database } from '../db/database';
 import type { TransactionRow } from '../db/tables/ledger';
 import type { QrOrderRow } from '../db/tables/payments';
 import { findOrder, statusAt } from '../features/qr-orders/orders';
@@ -21,12 +22,7 @@ export async function findAttempt({ db, clock }: Services, link: Link, orderId: 
   const order = await findOrder(db, orderId);
   if (order?.invoiceId !== link.invoice.id) return null;
 
-  const payments = await db
-    .selectFrom('transactions')
-    .select(['id', 'gross', 'rrn', 'payerIssuer', 'oddities', 'createdAt'])
-    .where('qrOrderId', '=', order.id)
-    .execute();
-
+  const payments = await paymentsFor(db, link, order.id);
   const now = clock.now();
   const status = statusAt(order, now);
   const { id, confirmedUnpaid, refusalMessage, expiresAt } = order;
@@ -39,8 +35,22 @@ export async function findAttempt({ db, clock }: Services, link: Link, orderId: 
     payload: status === 'open' && link.closure === null ? order.payload : null,
     secondsLeft: Math.max(0, Math.ceil((expiresAt.getTime() - now.getTime()) / 1000)),
     received: payments.reduce((sum, { gross }) => sum + gross, 0),
-    settledBy: payments.find((payment) => payment.id === order.transactionId) ?? null,
+    settledBy: payments.find((payment) => payment.id === payment.orderPaidBy) ?? null,
   };
+}
+
+type Payment = Settlement & { id: string; orderPaidBy: string | null };
+
+/** Oldest first. A one-time invoice is one debt, so money for any of its codes concerns whoever holds another. */
+function paymentsFor(db: Database, { invoice }: Link, orderId: string): Promise<Payment[]> {
+  const payments = db
+    .selectFrom('transactions')
+    .innerJoin('qrOrders', 'qrOrders.id', 'transactions.qrOrderId')
+    .select(['transactions.id', 'gross', 'rrn', 'payerIssuer', 'oddities', 'transactions.createdAt'])
+    .select('qrOrders.transactionId as orderPaidBy')
+    .orderBy('transactions.sequence');
+  if (invoice.type === 'reusable') return payments.where('qrOrderId', '=', orderId).execute();
+  return payments.where('type', '=', 'invoice_in').where('sourceId', '=', invoice.id).execute();
 }
 
 /** Changes whenever the attempt's page would. */

@@ -1,6 +1,7 @@
 import { lineTotal } from '@qris/core/rules/cart';
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { ReactElement } from 'react';
+import { Banner } from '../web/parts';
 import { invoicePath } from './paths';
 import { inLanguage, useReader } from './reader';
 import type { Link } from './readLink';
@@ -19,6 +20,11 @@ export function Explanation({ title, detail }: { title: string; detail: string }
       <p>{detail}</p>
     </section>
   );
+}
+
+export function PartPayment({ link, received }: { link: Link; received: number }): ReactElement {
+  const { text } = useReader();
+  return <Banner tone="waiting">{text.partPayment(formatRupiah(received), formatRupiah(link.invoice.total))}</Banner>;
 }
 
 export function InvoiceHeading({ link: { invoice } }: { link: Link }): ReactElement {

@@ -6,7 +6,7 @@ import { test } from '../../../test/support/serverTest';
 
 const REUSABLE = { type: 'reusable' };
 const orders = (world) => world.db.selectFrom('qrOrders').selectAll().orderBy('createdAt').execute();
-const payOnlyCode = async (world, options) =>
+const payFirstCode = async (world, options) =>
   world.gateway.pay({ payload: (await orders(world))[0].payload, ...options });
 
 /** One browser, reading in English. */
@@ -160,7 +160,7 @@ describe("a code's page", () => {
   test('is no receipt for a part payment', async ({ world, shop }) => {
     const payer = payerOf(world, await makeInvoice(shop));
     const page = await payer.pressPay();
-    await payOnlyCode(world, { amount: 100_000 });
+    await payFirstCode(world, { amount: 100_000 });
 
     expect((await payer.reload(page)).text).toMatch(/Rp100.000 of Rp150.000 has arrived.*Waiting for payment/);
   });
@@ -170,7 +170,7 @@ describe("a code's page", () => {
     const payer = payerOf(world, invoice);
     const page = await payer.pressPay();
     await payByLink(world, invoice);
-    await payOnlyCode(world, { late: true });
+    await payFirstCode(world, { late: true });
 
     expect((await payer.reload(page)).text).toMatch(/Paid Rp150.000.*had already closed/);
   });
@@ -191,11 +191,33 @@ describe('coming back through the link', () => {
     expect((await payer.open()).html).toContain(`name="orderId" value="${(await orders(world))[0].id}"`);
   });
 
+  test('recalls a part payment, also on the page of a new code', async ({ world, shop }) => {
+    const payer = payerOf(world, await makeInvoice(shop));
+    await payer.pressPay();
+    await payFirstCode(world, { amount: 100_000 });
+    await world.advanceMinutes(15);
+
+    expect((await payer.open()).text).toContain('Rp100.000 of Rp150.000 has arrived');
+    expect((await payer.pressPay()).text).toContain('Rp100.000 of Rp150.000 has arrived');
+  });
+
+  test('offers the receipt when an earlier code for a one-time invoice was paid late', async ({ world, shop }) => {
+    const payer = payerOf(world, await makeInvoice(shop));
+    await payer.pressPay();
+    await world.advanceMinutes(15);
+    const newCode = await payer.pressPay();
+
+    const { rrn } = await payFirstCode(world, { late: true });
+
+    expect((await payer.open()).text).toContain('View receipt');
+    expect((await payer.reload(newCode)).text).toContain(rrn);
+  });
+
   test('offers the receipt to the one who paid, and to nobody else', async ({ world, shop }) => {
     const invoice = await makeInvoice(shop, REUSABLE);
     const payer = payerOf(world, invoice);
     await payer.pressPay();
-    await payOnlyCode(world);
+    await payFirstCode(world);
 
     expect((await payer.open()).text).toContain('View receipt');
     expect((await payerOf(world, invoice).open()).text).not.toContain('View receipt');
@@ -205,7 +227,7 @@ describe('coming back through the link', () => {
 test("no page holds the customer's contact, or what the shop kept", async ({ world, shop }) => {
   const payer = payerOf(world, await makeInvoice(shop, { customerContact: 'pelanggan@example.com' }));
   const pages = [await payer.open(), await payer.pressPay()];
-  await payOnlyCode(world);
+  await payFirstCode(world);
   pages.push(await payer.reload(pages[1]), await payer.open());
 
   expect(pages.map(({ html }) => html).join()).not.toMatch(/pelanggan@|149\.?550/);
