@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../api/useIsOffline';
 import type { Cart } from '../../store/cartsSlice';
 import { Banner } from '../../ui/Banner';
 import { amountsOf } from '../qr/receivedFor';
@@ -15,8 +16,11 @@ function EarlierPayment({ orderId }: { orderId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const order = useQrOrder(orderId).data;
+  const isOffline = useIsOffline();
 
-  if (order === undefined || order.payments.length === 0) return null;
+  if (order === undefined || order.payments.length === 0) {
+    return isOffline && !order?.confirmedUnpaid ? <Banner tone="waiting" message={t('pos.mayBePaid')} /> : null;
+  }
   if (order.status !== 'paid') return <Banner tone="waiting" message={t('pos.partlyPaid', amountsOf(order))} />;
   return (
     <Banner

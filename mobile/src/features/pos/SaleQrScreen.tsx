@@ -1,5 +1,6 @@
+import { totalOf } from '@qris/core/rules/cart';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/DeviceContext';
 import type { StackParams } from '../../navigation/routes';
@@ -22,11 +23,14 @@ export function SaleQrScreen({ navigation, route }: NativeStackScreenProps<Stack
     allCarts(state.carts).find(({ codes }) => codes.some((code) => code.orderId === orderId)),
   );
   const cartId = cart?.id;
+  const [restId] = useState(() => newId());
+  const rest = useAppSelector((state) => allCarts(state.carts).find(({ id }) => id === restId));
+  const stillOwed = rest && { amount: totalOf(rest), onCharge: () => navigation.replace('Charge', { cart: rest }) };
 
   useEffect(() => {
     if (cartId === undefined || order === undefined || order.status === 'open') return;
-    dispatch(order.status === 'paid' ? codePaid({ orderId: order.id, newCartId: newId() }) : cartResumed(cartId));
-  }, [cartId, order, dispatch, newId]);
+    dispatch(order.status === 'paid' ? codePaid({ orderId: order.id, newCartId: restId }) : cartResumed(cartId));
+  }, [cartId, order, dispatch, restId]);
 
   function chargeAgain(): void {
     if (cart) navigation.replace('Charge', { cart });
@@ -38,5 +42,7 @@ export function SaleQrScreen({ navigation, route }: NativeStackScreenProps<Stack
       <Button variant="secondary" label={t('pos.park')} onPress={navigation.popToTop} />
     </ButtonRow>
   );
-  return <OrderStages query={query} closesSale whileWaiting={whileWaiting} onNewCode={chargeAgain} />;
+  return (
+    <OrderStages query={query} closesSale stillOwed={stillOwed} whileWaiting={whileWaiting} onNewCode={chargeAgain} />
+  );
 }

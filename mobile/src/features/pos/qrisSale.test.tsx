@@ -99,9 +99,18 @@ test('what was added after an old code was shown is still to be charged once tha
 
   await world.gateway.pay({ payload, late: true });
   await press('View payment');
-  await press('Next sale');
 
+  expect(await see(/Rp5\.000 is still to pay/)).toBeVisible();
   expect(await see('Charge Rp5.000')).toBeVisible();
+});
+
+test('offline, taking cash in place of a code warns that it may have been paid', async () => {
+  await takeQris();
+  phone.network.turnOff();
+
+  await press('Take cash');
+
+  expect(await see(/code may have been paid/)).toBeVisible();
 });
 
 test('cash can be taken offline in place of a waiting code, which is then withdrawn', async () => {

@@ -5,7 +5,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { UnloadedScreen } from '../../api/UnloadedScreen';
 import { ClosedOrder } from './ClosedOrder';
 import { OpenOrder } from './OpenOrder';
-import { PaidOrder } from './PaidOrder';
+import { PaidOrder, type StillOwed } from './PaidOrder';
 
 type Props = {
   query: UseQueryResult<QrOrder>;
@@ -13,11 +13,12 @@ type Props = {
   closesSale?: boolean;
   /** More buttons for as long as the order is open. */
   whileWaiting?: ReactElement;
+  stillOwed?: StillOwed;
   onNewCode: (closedOrder: QrOrder) => void;
 };
 
 /** The screen for whichever stage an order has reached. */
-export function OrderStages({ query, closesSale = false, whileWaiting, onNewCode }: Props): ReactElement {
+export function OrderStages({ query, closesSale = false, whileWaiting, stillOwed, onNewCode }: Props): ReactElement {
   const navigation = useNavigation();
   const order = query.data;
   const payment = order?.payments.find(({ id }) => id === order.transactionId);
@@ -30,7 +31,8 @@ export function OrderStages({ query, closesSale = false, whileWaiting, onNewCode
   }
 
   if (order === undefined) return <UnloadedScreen query={query} />;
-  if (isPaid) return <PaidOrder order={order} payment={payment} closesSale={closesSale} onDone={leave} />;
+  if (isPaid)
+    return <PaidOrder order={order} payment={payment} closesSale={closesSale} stillOwed={stillOwed} onDone={leave} />;
   if (order.status === 'open') return <OpenOrder order={order} onTimeUp={query.refetch} moreButtons={whileWaiting} />;
   return <ClosedOrder order={order} onNewCode={() => onNewCode(order)} onDone={leave} />;
 }

@@ -1,6 +1,7 @@
 import type { QrOrder } from '@qris/core/api/qrOrders';
 import type { Transaction } from '@qris/core/api/transactions';
 import { formatTime } from '@qris/core/rules/jakartaTime';
+import { formatRupiah } from '@qris/core/rules/rupiah';
 import { useIsFocused } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -19,22 +20,29 @@ import { useOpenReceipt } from '../receipt/useOpenReceipt';
 import { Oddities } from '../transactions/Oddities';
 import { amountsOf } from './receivedFor';
 
+/** Goods that were rung up after the paid code was shown. */
+export type StillOwed = { amount: number; onCharge: () => void };
+
 type Props = {
   order: QrOrder;
   /** The payment that made the order paid. */
   payment: Transaction;
   closesSale: boolean;
+  stillOwed?: StillOwed;
   onDone: () => void;
 };
 
 /** Fills the screen, to be read from the other side of the counter. */
-export function PaidOrder({ order, payment, closesSale, onDone }: Props): ReactElement {
+export function PaidOrder({ order, payment, closesSale, stillOwed, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const openReceipt = useOpenReceipt();
   const isFocused = useIsFocused();
   const isDark = useIsDark();
   const source = [payment.payerIssuer, formatTime(payment.createdAt, language)].filter(Boolean).join(' · ');
+  const mainAction = stillOwed
+    ? { label: t('pos.charge', { total: formatRupiah(stillOwed.amount) }), onPress: stillOwed.onCharge }
+    : { label: closesSale ? t('pos.nextSale') : t('common.done'), onPress: onDone };
 
   return (
     <Screen
@@ -47,7 +55,7 @@ export function PaidOrder({ order, payment, closesSale, onDone }: Props): ReactE
             label={t('receipt.title')}
             onPress={() => openReceipt(payment, { closesSale })}
           />
-          <Button variant="primaryOnPaid" label={closesSale ? t('pos.nextSale') : t('common.done')} onPress={onDone} />
+          <Button variant="primaryOnPaid" {...mainAction} />
         </>
       }
     >
@@ -71,6 +79,7 @@ export function PaidOrder({ order, payment, closesSale, onDone }: Props): ReactE
         </View>
         <Guilloche color="paper" height={56} />
       </View>
+      {stillOwed && <Banner tone="waiting" message={t('pos.stillOwed', { amount: formatRupiah(stillOwed.amount) })} />}
       <Oddities transaction={payment} />
       {order.payments.length > 1 && <Banner tone="waiting" message={t('qr.paidMoreThanOnce', amountsOf(order))} />}
     </Screen>
