@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDevice } from '../device/DeviceContext';
 import { isRefusal } from './errors';
 
@@ -10,15 +10,17 @@ type Calls<Saved> = { create: (id: string) => Promise<Saved>; edit: (id: string)
  */
 export function useCreateOrEdit(existingId: string | undefined): <Saved>(calls: Calls<Saved>) => Promise<Saved> {
   const { newId } = useDevice();
-  const [id] = useState(newId);
+  const [id] = useState(() => existingId ?? newId());
+  const exists = useRef(existingId !== undefined);
 
   return async ({ create, edit }) => {
-    if (existingId !== undefined) return edit(existingId);
+    if (exists.current) return edit(id);
     try {
       return await create(id);
     } catch (error) {
-      if (isRefusal(error, 'id_reused')) return edit(id);
-      throw error;
+      if (!isRefusal(error, 'id_reused')) throw error;
+      exists.current = true;
+      return edit(id);
     }
   };
 }

@@ -158,6 +158,21 @@ test('a draft whose reply was lost can be corrected and published, as one invoic
   expect(await submit('Publish')).toMatchObject([{ title: 'Sewa Maret', status: 'open' }]);
 });
 
+test('going back to the first title after two lost replies saves that title', async () => {
+  await fillNewInvoice();
+  await loseReplyTo('Save draft');
+  await type('Title', 'Sewa Maret');
+  phone.network.whenPhoneSends('PUT /invoices', () => phone.network.loseReplies());
+  await press('Save draft');
+  await eventually(async () => expect((await shop.owner.get('/invoices')).body.items[0].title).toBe('Sewa Maret'));
+  await see("You're offline");
+  phone.network.turnOn();
+
+  await type('Title', 'Sewa kios');
+
+  expect(await submit('Save draft')).toMatchObject([{ title: 'Sewa kios' }]);
+});
+
 test('a correction after a lost reply says that the invoice was published already', async () => {
   await fillNewInvoice();
   await loseReplyTo('Publish');
