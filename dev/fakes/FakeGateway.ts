@@ -1,3 +1,4 @@
+import type { BankDetails } from '@qris/core/api/bankAccounts';
 import { z } from 'zod';
 import type { Clock } from '../../server/src/ports/Clock';
 import type { Outcome } from '../../server/src/ports/Outcome';
@@ -6,12 +7,15 @@ import {
   type AcquirerOrder,
   type Notice,
   type PaymentGateway,
+  type Payout,
+  type PayoutStatus,
   type QrCode,
   type QrRequest,
   type QrStatus,
 } from '../../server/src/ports/PaymentGateway';
 import type { IncomingCall, Reply } from '../../server/src/ports/Webhook';
 import { AcquirerBooks, type BookedMerchant, type BookedOrder } from './AcquirerBooks';
+import { FakeBanks } from './FakeBanks';
 import { temporaryMemory, type Collection, type Memory } from './Memory';
 import { OutcomePlan, type PlannedOutcome } from './OutcomePlan';
 import { randomDigits, randomNmid } from './randomIds';
@@ -26,7 +30,7 @@ import {
 } from './standInNotice';
 import { writeDynamicQris, writeStaticQris } from './writeQris';
 
-export const GATEWAY_CALLS = ['qr', 'query', 'cancel'] as const;
+export const GATEWAY_CALLS = ['qr', 'query', 'cancel', 'account', 'payout', 'payout_query'] as const;
 type GatewayCall = (typeof GATEWAY_CALLS)[number];
 
 type Application = { name: string; city: string; postalCode: string; mcc: string; nmid?: string };
@@ -51,6 +55,7 @@ const noticeReplies = {
 /** Stands in for the acquirer. The port's methods come first, and then the controls for tests and the simulator. */
 export class FakeGateway implements PaymentGateway {
   readonly books: AcquirerBooks;
+  readonly banks: FakeBanks;
   private readonly clock: Clock;
   private readonly plan: OutcomePlan<GatewayCall>;
   private readonly switches: Collection<boolean>;
@@ -59,6 +64,7 @@ export class FakeGateway implements PaymentGateway {
   constructor({ clock, memory = temporaryMemory }: { clock: Clock; memory?: Memory }) {
     this.clock = clock;
     this.books = new AcquirerBooks(clock, memory);
+    this.banks = new FakeBanks(memory);
     this.plan = new OutcomePlan(memory, 'acquirer');
     this.switches = memory.collection('acquirer.switches', z.boolean());
   }
@@ -100,6 +106,22 @@ export class FakeGateway implements PaymentGateway {
     return { ...noticeReplies[notice.kind], headers: { 'x-timestamp': this.clock.now().toISOString() } };
   }
 
+  inquireAccount({ accountNumber }: BankDetails): Promise<Outcome<{ accountName: string }>> {
+    return this.answer('account', () => this.banks.inquire(accountNumber));
+  }
+
+  sendPayout(payout: Payout): Promise<Outcome<{ state: 'completed' | 'pending' }>> {
+    return this.answer(
+      'payout',
+      () => this.banks.send(payout, 'completed'),
+      () => this.banks.send(payout, 'pending'),
+    );
+  }
+
+  queryPayout({ reference }: Payout): Promise<Outcome<PayoutStatus>> {
+    return this.answer('payout_query', () => ({ kind: 'succeeded', value: this.banks.statusOf(reference) }));
+  }
+
   /** Registers a merchant, which a real acquirer does outside its API. One NMID always gets the same id. */
   enrol({ name, city, postalCode, mcc, nmid = randomNmid() }: Application): Enrolment {
     const merchant = { acquirerMerchantId: nmid.replace('ID', ''), nmid, name, city, postalCode, mcc };
@@ -111,7 +133,7 @@ export class FakeGateway implements PaymentGateway {
     this.serverUrl = serverUrl;
   }
 
-  /** Pays a code, or throws PaymentDeclined. */
+  /** Pays a code, or throws Declined. */
   async pay({ issuer = 'Sample Bank', notify = true, ...scan }: PayRequest): Promise<StandInNotice> {
     const paidAt = this.clock.now().toISOString();
     const notice = { rrn: randomDigits(12), ...scanCode(this.books, scan), issuer, paidAt };
@@ -163,8 +185,12 @@ export class FakeGateway implements PaymentGateway {
     return this.switches.get('down') ?? false;
   }
 
-  private answer<Value>(call: GatewayCall, work: () => Outcome<Value>): Promise<Outcome<Value>> {
-    return Promise.resolve(this.isDown() ? { kind: 'unknown' } : this.plan.answer(call, work));
+  private answer<Value>(
+    call: GatewayCall,
+    work: () => Outcome<Value>,
+    leaveUndecided?: () => void,
+  ): Promise<Outcome<Value>> {
+    return Promise.resolve(this.isDown() ? { kind: 'unknown' } : this.plan.answer(call, work, leaveUndecided));
   }
 
   private openOrder(merchant: BookedMerchant, { orderReference, amount, expiresAt }: QrRequest): BookedOrder {

@@ -25,14 +25,18 @@ export class OutcomePlan<Call extends string> {
     return this.plans.get(call)?.outcome ?? 'succeed';
   }
 
-  /** Ends a call as planned, which uses the plan up. `work` is what the provider does when the call reaches it. */
-  answer<Value>(call: Call, work: () => Outcome<Value>): Outcome<Value> {
+  /**
+   * Ends a call as planned, which uses the plan up. `work` is what the provider does when all goes well, and
+   * `leaveUndecided` is what it does, if anything, before a plain time-out.
+   */
+  answer<Value>(call: Call, work: () => Outcome<Value>, leaveUndecided?: () => void): Outcome<Value> {
     const plan = this.plans.get(call);
     if (plan === undefined || plan.outcome === 'succeed') return work();
 
     this.setNext(call, 'succeed');
     if (plan.outcome === 'refuse') return { kind: 'refused', message: plan.message ?? DEFAULT_REFUSAL };
     if (plan.outcome === 'succeed_then_timeout') work();
+    else leaveUndecided?.();
     return { kind: 'unknown' };
   }
 }

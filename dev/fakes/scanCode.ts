@@ -1,9 +1,7 @@
 import { parseQris, qrisRefusals, type QrisCode } from '@qris/core/rules/qris';
 import type { AcquirerBooks } from './AcquirerBooks';
+import { Declined } from './Declined';
 import type { StandInNotice } from './standInNotice';
-
-/** What a banking app would tell the payer, instead of paying. */
-export class PaymentDeclined extends Error {}
 
 export type Scan = {
   payload: string;
@@ -22,14 +20,14 @@ const closedOrderMessages = {
 /** Works out whom to pay and how much as a banking app does: from the payload alone, checked with the acquirer. */
 export function scanCode(books: AcquirerBooks, scan: Scan): Pick<StandInNotice, 'nmid' | 'orderRef' | 'amount'> {
   const reading = parseQris(scan.payload);
-  if (!reading.ok) throw new PaymentDeclined(qrisRefusals[reading.refusal]);
+  if (!reading.ok) throw new Declined(qrisRefusals[reading.refusal]);
   const { code } = reading;
 
   const merchant = books.merchants.get(code.accounts[0]?.merchantId ?? '');
-  if (merchant === undefined) throw new PaymentDeclined("This code is another acquirer's");
+  if (merchant === undefined) throw new Declined("This code is another acquirer's");
 
   const amount = scan.amount ?? code.amount;
-  if (amount === null) throw new PaymentDeclined('This code carries no amount, so enter one');
+  if (amount === null) throw new Declined('This code carries no amount, so enter one');
 
   if (code.kind === 'static') return { nmid: merchant.nmid, amount };
   return { nmid: merchant.nmid, orderRef: payableReference(books, code, scan), amount };
@@ -37,9 +35,9 @@ export function scanCode(books: AcquirerBooks, scan: Scan): Pick<StandInNotice, 
 
 function payableReference(books: AcquirerBooks, code: QrisCode, { late = false }: Scan): string {
   const order = books.orders.get(code.reference ?? '');
-  if (order === undefined) throw new PaymentDeclined("The acquirer doesn't know this code");
+  if (order === undefined) throw new Declined("The acquirer doesn't know this code");
 
   const state = books.stateOf(order);
-  if (state !== 'open' && !late) throw new PaymentDeclined(closedOrderMessages[state]);
+  if (state !== 'open' && !late) throw new Declined(closedOrderMessages[state]);
   return order.orderReference;
 }

@@ -1,11 +1,11 @@
 import { fieldProblems, isFieldProblem } from '@qris/core/api/fields';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { PaymentDeclined } from '../fakes/scanCode';
+import { Declined } from '../fakes/Declined';
 
 /** Answers with `{code, message}`, as the server does. The reader is a developer, so even a bug gives its message. */
 export function explainFailure(error: FastifyError, _request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  if (error instanceof PaymentDeclined) {
-    return reply.code(422).send({ code: 'payment_declined', message: error.message });
+  if (error instanceof Declined) {
+    return reply.code(422).send({ code: 'declined', message: error.message });
   }
 
   const [invalid] = error.validation ?? [];

@@ -8,6 +8,9 @@ const callLabels: Record<Call, string> = {
   qr: 'Make a code',
   query: 'Check a code',
   cancel: 'Cancel a code',
+  account: 'Check a bank account',
+  payout: 'Send a payout',
+  payout_query: 'Check a payout',
   otp: 'Send a sign-in code',
   mail: 'Send a mail',
 };
