@@ -1,4 +1,4 @@
-import { openApp, phone, world } from '../../../test/app';
+import { openApp, phone, shop, world } from '../../../test/app';
 import { amountsOnServer, cashSale, restartOfflineWith } from '../../../test/queuedSales';
 import { eventually } from '../../../test/user';
 
@@ -40,4 +40,20 @@ test("a sale that the server keeps failing on doesn't hold up the rest, and is k
   await retryUntilServerHas([2_000]);
   const rows = await phone.database.query('SELECT status FROM queued_sales WHERE id = ?', [first.id]);
   expect(rows).toEqual([{ status: 'waiting' }]);
+});
+
+test('a sale that the server has, but keeps failing to confirm, is looked up and keeps its position', async () => {
+  const first = cashSale(1_000);
+  await shop.owner.post('/sales', { ...first, method: 'cash' });
+  await openApp();
+  await restartOfflineWith([first, cashSale(2_000)]);
+  world.services.log.level = 'silent';
+  await runSql('alter table sale_queues add constraint outage check (position <> 1)');
+
+  phone.network.turnOn();
+
+  await retryUntilServerHas([1_000, 2_000]);
+  const rows = await phone.database.query('SELECT position, status FROM queued_sales WHERE id = ?', [first.id]);
+  expect(rows).toEqual([{ position: 1, status: 'synced' }]);
+  expect(phone.network.failuresReceived).toBe(3);
 });

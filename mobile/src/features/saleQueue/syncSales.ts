@@ -85,6 +85,7 @@ async function sendSale({ api, store }: Services, sale: QueuedSale): Promise<Out
 async function letOthersPass({ api, store }: Services, sale: QueuedSale): Promise<void> {
   try {
     await api.call(getSaleRoute, { params: { id: sale.request.id } });
+    await store.dispatch(recordAnswer(sale, null));
   } catch (error) {
     if (isRefusal(error, 'not_found')) await store.dispatch(requeueSale(sale));
   }
