@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +17,8 @@ type Props<Item> = {
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the list, above it. */
   head?: ReactNode;
+  /** What `head` shows. It is refreshed with the list, and "last updated" is its time. */
+  headQuery?: UseQueryResult;
   whenEmpty: ReactElement;
 };
 
@@ -25,12 +27,13 @@ export function PagedList<Item extends { id: string }>({
   list,
   renderItem,
   head,
+  headQuery,
   whenEmpty,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
-  const refresh = useSinglePress(() => list.refetch());
+  const refresh = useSinglePress(() => Promise.all([list.refetch(), headQuery?.refetch()]));
   const whenUnloaded = list.isError ? (
-    <ErrorState message={errorText(t, list.error)} onRetry={list.refetch} />
+    <ErrorState message={errorText(t, list.error)} onRetry={refresh.press} />
   ) : (
     <LoadingState />
   );
@@ -46,7 +49,7 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={
         <View style={styles.head}>
-          <LastUpdated query={list} />
+          <LastUpdated query={headQuery ?? list} />
           {head}
         </View>
       }

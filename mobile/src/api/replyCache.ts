@@ -9,6 +9,8 @@ export type ReplyCache = {
   /** The reply last saved, unless an older release gave it a shape that the schema refuses. */
   restore: <Data>(queryKey: QueryKey, schema: z.ZodType<Data>) => Data | undefined;
   savedAt: (queryKey: QueryKey) => number | undefined;
+  /** Takes a list's item as the reply of the item's own route, unless a newer reply is saved. */
+  seed: (queryKey: QueryKey, item: unknown, fetchedAt: number) => void;
   clear: () => Promise<void>;
 };
 
@@ -38,6 +40,10 @@ export async function openReplyCache(database: Database): Promise<ReplyCache> {
       return reply && schema.safeParse(JSON.parse(reply.json)).data;
     },
     savedAt: (queryKey) => saved.get(hashKey(queryKey))?.savedAt,
+    seed(queryKey, item, fetchedAt) {
+      const savedAt = saved.get(hashKey(queryKey))?.savedAt ?? 0;
+      if (fetchedAt > savedAt) queryClient.setQueryData(queryKey, item, { updatedAt: fetchedAt });
+    },
     async clear() {
       saved.clear();
       queryClient.clear();

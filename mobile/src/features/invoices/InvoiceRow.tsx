@@ -1,20 +1,20 @@
 import { getInvoiceRoute, type Invoice } from '@qris/core/api/invoices';
 import { formatDay } from '@qris/core/rules/jakartaTime';
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReplyCache } from '../../api/ApiContext';
 import { queryKeyOf } from '../../api/useRouteQuery';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Amount } from '../../ui/Amount';
 import { ListRow } from '../../ui/ListRow';
 import { InvoiceBadge } from './InvoiceBadge';
 
-export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
+export function InvoiceRow({ invoice, fetchedAt }: { invoice: Invoice; fetchedAt: number }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
+  const replyCache = useReplyCache();
   const { id, number, customerName, dueDate, status, type, usesCount } = invoice;
 
   const timesPaid = type === 'reusable' && t('invoices.timesPaid', { uses: usesCount });
@@ -23,7 +23,7 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
 
   function open(): void {
     // Its screen then shows at once, even offline.
-    queryClient.setQueryData(queryKeyOf(getInvoiceRoute, { params: { id } }), invoice);
+    replyCache.seed(queryKeyOf(getInvoiceRoute, { params: { id } }), invoice, fetchedAt);
     navigation.navigate('Invoice', { invoiceId: id });
   }
 

@@ -40,6 +40,7 @@ export function InvoiceScreen({ route }: NativeStackScreenProps<StackParams, 'In
     <Screen scrolls={false} footer={footer}>
       <PagedList
         list={payments}
+        headQuery={invoice}
         head={
           <>
             {head}

@@ -41,7 +41,7 @@ export function InvoicesScreen(): ReactElement {
       <PagedList
         key={filter}
         list={invoices}
-        renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
+        renderItem={(invoice) => <InvoiceRow invoice={invoice} fetchedAt={invoices.dataUpdatedAt} />}
         whenEmpty={whenEmpty}
       />
     </Screen>

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { makeInvoice } from '../../../../test/support/invoices';
-import { openApp, phone, restartApp, shop } from '../../../test/app';
-import { eventually, press, see } from '../../../test/user';
+import { makeInvoice, payByLink } from '../../../../test/support/invoices';
+import { openApp, phone, restartApp, shop, world } from '../../../test/app';
+import { eventually, goBack, press, see } from '../../../test/user';
 
 async function openInvoices() {
   await openApp();
@@ -58,4 +58,23 @@ test("a cashier's Home has no way to invoices", async () => {
   await see('Shop QR');
 
   expect(screen.queryByText('Invoices')).not.toBeOnTheScreen();
+});
+
+test('a paid invoice stays paid when it is opened from an older saved list', async () => {
+  const invoice = await makeInvoice(shop);
+  await openInvoices();
+  await press('Open', 'radio');
+  await see('INV-0001');
+  await press('All', 'radio');
+  await press(/INV-0001/);
+  await payByLink(world, invoice);
+  await see('Paid');
+  phone.network.turnOff();
+  await goBack();
+
+  await press('Open', 'radio');
+  await press(/INV-0001/);
+
+  await see('Items');
+  expect(screen.queryByText('Share link')).not.toBeOnTheScreen();
 });
