@@ -20,6 +20,8 @@ const words = {
     paid: 'Paid',
     time: 'Time',
     reference: 'Reference',
+    extra: 'This payment was not owed. Contact the shop to have it returned.',
+    underpaid: 'This is less than the total, so the invoice is still unpaid. Contact the shop.',
   },
   id: {
     hello: 'Halo',
@@ -30,6 +32,8 @@ const words = {
     paid: 'Dibayar',
     time: 'Waktu',
     reference: 'Nomor referensi',
+    extra: 'Ini pembayaran lebih. Hubungi toko agar dananya dikembalikan.',
+    underpaid: 'Jumlah ini kurang dari total, jadi tagihan belum lunas. Hubungi toko.',
   },
 };
 
@@ -46,6 +50,7 @@ export function receiptLetter(invoice: InvoiceRow, payment: TransactionRow, shop
     `${say.paid}: ${formatRupiah(payment.gross)}`,
     `${say.time}: ${formatDayAndTime(payment.createdAt, language)}`,
     `${say.reference}: ${payment.rrn}`,
+    ...payment.oddities.flatMap((oddity) => (oddity === 'extra' || oddity === 'underpaid' ? say[oddity] : [])),
   ]);
 }
 

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { makeInvoice, payByLink } from '../../../../test/support/invoices';
+import { askForCode, makeInvoice, payByLink } from '../../../../test/support/invoices';
 import { test } from '../../../../test/support/serverTest';
 import type { Shop } from '../../../../test/support/shop';
 import type { World } from '../../../../test/support/world';
@@ -60,6 +60,23 @@ test('a payment is answered with one receipt, though its notice repeats', async 
   const receipts = (await sentMail(world)).filter(({ subject }) => subject.startsWith('Struk'));
 
   expect(receipts).toMatchObject([{ text: expect.stringContaining('Dibayar: Rp150.000') }]);
+});
+
+test("a second payment's receipt says that it wasn't owed", async ({ world, shop }) => {
+  const { payload } = await askForCode(world, await makeInvoice(shop, { customerContact, language: 'en' }));
+  await world.gateway.pay({ payload });
+
+  await world.gateway.pay({ payload, late: true });
+
+  expect((await sentMail(world)).filter(({ text }) => text.includes('was not owed'))).toHaveLength(1);
+});
+
+test("a part payment's receipt says that the invoice is still unpaid", async ({ world, shop }) => {
+  const { payload } = await askForCode(world, await makeInvoice(shop, { customerContact, language: 'en' }));
+
+  await world.gateway.pay({ payload, amount: 100_000 });
+
+  expect((await sentMail(world)).filter(({ text }) => text.includes('still unpaid'))).toHaveLength(1);
 });
 
 test("a shop's 201st mail of a day is not sent, and the invoice says so", async ({ world, shop }) => {

@@ -17,6 +17,8 @@ type Purpose = {
   marks: Partial<TransactionRow>;
   /** What follows when a payment has made the order paid. */
   settle?: (payment: TransactionRow) => Promise<void>;
+  /** What follows any payment, even a part or a second one. */
+  acknowledge?: (payment: TransactionRow) => Promise<void>;
 };
 
 export async function purposeOf(commit: Commit, order: QrOrderRow, now: Date): Promise<Purpose> {
@@ -29,10 +31,10 @@ function forInvoice(commit: Commit, invoice: InvoiceRow, now: Date): Purpose {
   return {
     isOwed: isOwed(invoice),
     marks: { type: 'invoice_in', sourceId: invoice.id, cashierUid: null },
-    async settle(payment): Promise<void> {
+    async settle(): Promise<void> {
       if (isOwed(invoice)) await payInvoice(commit, invoice, now);
-      await mailReceipt(commit, invoice, payment, now);
     },
+    acknowledge: (payment) => mailReceipt(commit, invoice, payment, now),
   };
 }
 

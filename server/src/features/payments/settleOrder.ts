@@ -32,5 +32,6 @@ export async function settleOrder(
     await changeOrder(commit, order, { status: 'paid', transactionId: credit.id, confirmedUnpaid: false });
     await purpose.settle?.(marked);
   }
+  await purpose.acknowledge?.(marked);
   return marked;
 }
