@@ -43,6 +43,14 @@ export const daySchema = z.iso.date();
 export const emptySchema = z.object({});
 export const languageSchema = z.enum(['id', 'en']);
 
+/** For a list that is paged by a number. */
+export const pageQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .optional(),
+});
+
 export type List<Item> = { items: Item[]; nextCursor: string | null };
 
 /** One page of a list. `nextCursor` is null on the last. */

@@ -9,6 +9,7 @@ import {
   idSchema,
   languageSchema,
   listOf,
+  pageQuerySchema,
   nameSchema,
   problem,
   rupiahSchema,
@@ -28,7 +29,6 @@ const INVOICE_STATUSES = ['draft', 'open', 'paid', 'inactive', 'expired'] as con
 
 const typeSchema = z.enum(['one_time', 'reusable']);
 const dueDateSchema = daySchema.regex(/^20/, problem('not_a_date'));
-const cursorSchema = z.string().regex(/^\d{1,15}$/);
 
 function countSchema(max: number): z.ZodInt {
   return z.int(problem('not_a_count')).min(1, problem('not_a_count')).max(max, problem('count_too_large'));
@@ -103,7 +103,7 @@ const invoiceSchema = z.object({
 });
 export type Invoice = z.infer<typeof invoiceSchema>;
 
-const invoiceFilterSchema = z.object({ status: z.enum(INVOICE_STATUSES).optional(), cursor: cursorSchema.optional() });
+const invoiceFilterSchema = pageQuerySchema.extend({ status: z.enum(INVOICE_STATUSES).optional() });
 export type InvoiceFilter = z.infer<typeof invoiceFilterSchema>;
 
 export const listInvoicesRoute = {
@@ -142,7 +142,7 @@ export const listInvoicePaymentsRoute = {
   schema: {
     summary: 'The money that arrived for an invoice, newest first',
     params: idParamsSchema,
-    querystring: z.object({ cursor: cursorSchema.optional() }),
+    querystring: pageQuerySchema,
     response: { 200: listOf(transactionSchema) },
   },
 } satisfies Route;

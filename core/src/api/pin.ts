@@ -32,6 +32,21 @@ export type PinResetValues = z.infer<typeof pinResetFormSchema>;
 const pinResetSchema = pinResetFormSchema.extend({ id: idSchema });
 export type PinReset = z.infer<typeof pinResetSchema>;
 
+/** A random token that stands for a right PIN, in one session, for top-ups alone. */
+const pinVerifierSchema = z.object({ token: z.string(), expiresAt: timeSchema });
+export type PinVerifier = z.infer<typeof pinVerifierSchema>;
+
+export const issuePinVerifierRoute = {
+  method: 'POST',
+  url: '/pin/verifier',
+  config: { access: 'owner' },
+  schema: {
+    summary: 'Exchange the PIN for a token that allows top-ups for 15 minutes',
+    body: z.object({ pin: pinSchema }),
+    response: { 200: pinVerifierSchema },
+  },
+} satisfies Route;
+
 export const getPinStateRoute = {
   method: 'GET',
   url: '/pin',

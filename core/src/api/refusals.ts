@@ -42,6 +42,19 @@ export const refusals = {
   invoice_recurs: { status: 409, message: "A recurring invoice's due date moves only when it is paid" },
   due_date_past: { status: 422, message: 'The due date has passed' },
 
+  /** Comes with `shortfall`. */
+  insufficient_balance: { status: 422, message: 'The balance is too low' },
+  money_held: { status: 403, message: 'No money can leave for 24 hours after a PIN reset' },
+
+  pin_required: { status: 403, message: 'Enter the PIN again' },
+  product_unavailable: { status: 409, message: 'This product is not available now' },
+  invalid_customer_number: { status: 422, message: 'This is not a valid number for this product' },
+  wrong_mobile_operator: { status: 422, message: "This product is for another operator's numbers" },
+  cost_changed: { status: 409, message: 'The cost has changed. Check the new one.' },
+  bill_not_looked_up: { status: 409, message: 'Look this bill up again' },
+  bought_today: { status: 409, message: 'This product was already bought for this number today' },
+  check_too_soon: { status: 429, message: 'The biller was just asked. Try again in a minute.' },
+
   pin_not_set: { status: 409, message: 'Set a PIN first' },
   pin_already_set: { status: 409, message: 'This shop already has a PIN' },
   /** Comes with `triesLeft`. */
@@ -74,5 +87,7 @@ export const refusalSchema = z.object({
   retryAt: timeSchema.optional(),
   /** How many more wrong PINs bring the lock. */
   triesLeft: z.int().optional(),
+  /** How much more the balance would need. */
+  shortfall: z.int().optional(),
 });
 export type RefusalBody = z.infer<typeof refusalSchema>;

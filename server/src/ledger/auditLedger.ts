@@ -44,7 +44,7 @@ const checks: Record<string, RawBuilder<unknown>> = {
 
   "A day's totals are not the sum of its transactions": sql`
     select merchant_id
-    from daily_totals as totals
+    from (select * from daily_totals where (count, gross, fee, net) <> (0, 0, 0, 0)) as totals
     full join (
       select merchant_id, (created_at at time zone 'Asia/Jakarta')::date as day, type,
         count(*) as count, sum(gross) as gross, sum(fee) as fee, sum(net) as net

@@ -21,7 +21,7 @@ export async function postTransactions(commit: Commit, transactions: Transaction
   ]);
 }
 
-function eventFor(row: TransactionRow): NewEvent {
+export function eventFor(row: TransactionRow): NewEvent {
   const type = QRIS_TYPES.includes(row.type) ? 'payment' : 'transaction';
   return { merchantId: row.merchantId, body: { type, transaction: toTransaction(row, 'owner') } };
 }

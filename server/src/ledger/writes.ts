@@ -67,3 +67,9 @@ export function addToDailyTotals(transactions: TransactionRow[]): Write {
       fee = totals.fee + excluded.fee,
       net = totals.net + excluded.net`;
 }
+
+export function takeFromDailyTotals({ merchantId, createdAt, type, gross, fee, net }: TransactionRow): Write {
+  return sql`
+    update daily_totals set count = count - 1, gross = gross - ${gross}, fee = fee - ${fee}, net = net - ${net}
+    where merchant_id = ${merchantId} and day = ${jakartaDay(createdAt)} and type = ${type}`;
+}

@@ -40,6 +40,18 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   invoice_recurs: "A recurring invoice's due date moves only when it is paid.",
   due_date_past: 'This due date has passed. Choose today or later.',
 
+  insufficient_balance: 'Your balance is too low.',
+  money_held: 'No money can leave for 24 hours after a PIN reset.',
+
+  pin_required: 'Enter your PIN again.',
+  product_unavailable: "This product isn't available now. Choose another.",
+  invalid_customer_number: "This isn't a valid number for this product.",
+  wrong_mobile_operator: "This product is for another operator's numbers.",
+  cost_changed: 'The cost has changed. Check the new one, and confirm again.',
+  bill_not_looked_up: 'Look this bill up again.',
+  bought_today: 'You already bought this product for this number today.',
+  check_too_soon: 'The provider was just asked. Try again in a minute.',
+
   pin_not_set: 'Set a PIN first.',
   pin_already_set: 'This shop already has a PIN.',
   wrong_pin: 'Wrong PIN.',
@@ -91,6 +103,18 @@ const id: typeof en = {
   invoice_not_open: 'Tagihan ini sedang tidak aktif.',
   invoice_recurs: 'Jatuh tempo tagihan berkala hanya bergeser setelah dibayar.',
   due_date_past: 'Tanggal jatuh tempo sudah lewat. Pilih hari ini atau sesudahnya.',
+
+  insufficient_balance: 'Saldo Anda tidak cukup.',
+  money_held: 'Dana tidak bisa keluar selama 24 jam setelah PIN diatur ulang.',
+
+  pin_required: 'Masukkan PIN Anda lagi.',
+  product_unavailable: 'Produk ini sedang tidak tersedia. Pilih yang lain.',
+  invalid_customer_number: 'Nomor ini tidak sesuai untuk produk ini.',
+  wrong_mobile_operator: 'Produk ini untuk nomor operator lain.',
+  cost_changed: 'Harga modal berubah. Periksa harga barunya, lalu konfirmasi lagi.',
+  bill_not_looked_up: 'Cek tagihan ini sekali lagi.',
+  bought_today: 'Produk ini sudah dibeli untuk nomor ini hari ini.',
+  check_too_soon: 'Status baru saja ditanyakan ke penyedia. Coba lagi satu menit lagi.',
 
   pin_not_set: 'Buat PIN dulu.',
   pin_already_set: 'Usaha ini sudah punya PIN.',
