@@ -20,6 +20,8 @@ export const fieldProblems = {
   not_a_count: 'must be a whole number, 1 or more',
   count_too_large: 'is too large',
   reusable_only: 'is only for a reusable invoice',
+  not_a_bank: 'must be the 3-digit code of an Indonesian bank',
+  not_an_account_number: 'must be 5 to 34 digits',
   not_whole_rupiah: 'must be a whole number of rupiah',
   amount_too_small: 'is too small',
   amount_too_large: 'has more than 13 digits',

@@ -7,7 +7,7 @@ import type { Route } from './route';
 
 export const PIN_LENGTH = 6;
 
-const pinSchema = z.string().regex(/^\d{6}$/, problem('not_six_digits'));
+export const pinSchema = z.string().regex(/^\d{6}$/, problem('not_six_digits'));
 const newPinSchema = pinSchema.refine((pin) => !isEasyPin(pin), problem('easy_pin'));
 
 const pinStateSchema = z.object({

@@ -55,6 +55,12 @@ export const refusals = {
   bought_today: { status: 409, message: 'This product was already bought for this number today' },
   check_too_soon: { status: 429, message: 'The biller was just asked. Try again in a minute.' },
 
+  account_already_added: { status: 409, message: 'This bank account has already been added' },
+  too_many_accounts: { status: 422, message: 'A shop can have 20 bank accounts' },
+  account_in_use: { status: 409, message: 'A withdrawal to this account is still under way' },
+  account_not_verified: { status: 422, message: 'This bank account is not verified' },
+  fee_changed: { status: 409, message: 'The withdrawal fee has changed' },
+
   pin_not_set: { status: 409, message: 'Set a PIN first' },
   pin_already_set: { status: 409, message: 'This shop already has a PIN' },
   /** Comes with `triesLeft`. */

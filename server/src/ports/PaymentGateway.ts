@@ -1,3 +1,4 @@
+import type { BankDetails } from '@qris/core/api/bankAccounts';
 import type { Outcome } from './Outcome';
 import type { IncomingCall, Reply } from './Webhook';
 
@@ -40,6 +41,17 @@ export type AcquirerOrder = { orderReference: string; acquirerMerchantId: string
 
 export type QrStatus = { state: 'paid'; payment: Payment } | { state: 'unpaid' };
 
+/** The bank transfer that carries out a withdrawal. It is the same on every attempt. */
+export type Payout = BankDetails & {
+  /** Ours: 24 digits. The provider pays once for a reference. */
+  reference: string;
+  accountName: string;
+  amount: number;
+  createdAt: Date;
+};
+
+export type PayoutStatus = { state: 'completed' | 'pending' | 'not_found' } | { state: 'failed'; message: string };
+
 export interface PaymentGateway {
   createQr(request: QrRequest): Promise<Outcome<QrCode>>;
   /** An order that the acquirer doesn't know is unpaid. One whose payment is under way is unknown. */
@@ -50,6 +62,13 @@ export interface PaymentGateway {
   readNotice(call: IncomingCall): Notice;
   /** What the acquirer expects to hear. For a payment, it is sent only after the commit. */
   replyToNotice(notice: Notice): Reply;
+
+  /** An account that doesn't exist is a refusal. */
+  inquireAccount(account: BankDetails): Promise<Outcome<{ accountName: string }>>;
+  /** `pending` when the provider has taken the payout on, and not yet confirmed it. */
+  sendPayout(payout: Payout): Promise<Outcome<{ state: 'completed' | 'pending' }>>;
+  /** `failed` is final. A refusal of the query itself says nothing about the payout. */
+  queryPayout(payout: Payout): Promise<Outcome<PayoutStatus>>;
 }
 
 /** Where the acquirer posts its notices. */

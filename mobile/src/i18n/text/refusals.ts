@@ -52,6 +52,12 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   bought_today: 'You already bought this product for this number today.',
   check_too_soon: 'The provider was just asked. Try again in a minute.',
 
+  account_already_added: 'This bank account has already been added.',
+  too_many_accounts: 'A shop can have 20 bank accounts. Delete one first.',
+  account_in_use: 'A withdrawal to this account is still under way. Delete it once that has ended.',
+  account_not_verified: 'This bank account is not verified. Choose another.',
+  fee_changed: 'The withdrawal fee has changed. Check it, and try again.',
+
   pin_not_set: 'Set a PIN first.',
   pin_already_set: 'This shop already has a PIN.',
   wrong_pin: 'Wrong PIN.',
@@ -115,6 +121,12 @@ const id: typeof en = {
   bill_not_looked_up: 'Cek tagihan ini sekali lagi.',
   bought_today: 'Produk ini sudah dibeli untuk nomor ini hari ini.',
   check_too_soon: 'Status baru saja ditanyakan ke penyedia. Coba lagi satu menit lagi.',
+
+  account_already_added: 'Rekening ini sudah ditambahkan.',
+  too_many_accounts: 'Satu toko paling banyak punya 20 rekening. Hapus salah satu dulu.',
+  account_in_use: 'Penarikan ke rekening ini masih diproses. Hapus setelah selesai.',
+  account_not_verified: 'Rekening ini belum terverifikasi. Pilih rekening lain.',
+  fee_changed: 'Biaya penarikan berubah. Periksa, lalu coba lagi.',
 
   pin_not_set: 'Buat PIN dulu.',
   pin_already_set: 'Usaha ini sudah punya PIN.',
