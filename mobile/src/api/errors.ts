@@ -14,12 +14,14 @@ export class Refusal extends Error {
   readonly code: string;
   readonly retryAt: string | undefined;
   readonly triesLeft: number | undefined;
+  readonly shortfall: number | undefined;
 
   constructor(body: RefusalBody) {
     super(body.message);
     this.code = body.code;
     this.retryAt = body.retryAt;
     this.triesLeft = body.triesLeft;
+    this.shortfall = body.shortfall;
   }
 }
 

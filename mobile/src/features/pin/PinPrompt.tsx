@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
@@ -23,12 +24,21 @@ type Request = {
   onForgot: () => void;
 };
 
+type Props = Omit<Request, 'onForgot'> & { onClose: () => void; onForgot?: () => void };
+
 /** Asks for the owner's PIN. An owner who has none yet sets it here, and the work goes ahead with it. */
-export function PinPrompt({ onClose, ...request }: Request & { onClose: () => void }): ReactElement {
+export function PinPrompt({ onClose, onForgot, ...request }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function openReset(): void {
+    onClose();
+    navigation.navigate('ResetPin');
+  }
+
   return (
     <Sheet visible title={t('pin.promptTitle')} onClose={onClose}>
-      <PromptContent {...request} />
+      <PromptContent {...request} onForgot={onForgot ?? openReset} />
     </Sheet>
   );
 }

@@ -23,11 +23,13 @@ const en = {
   confirmChange: 'Enter your current PIN.',
   wrong_one: 'Wrong PIN. {{count}} try left.',
   wrong_other: 'Wrong PIN. {{count}} tries left.',
+  balanceShort: 'Your balance is {{shortfall}} short.',
   locked: 'Your PIN is locked',
   lockedUntil: 'Locked until {{time}}',
   lock: {
     pin_locked: 'Too many wrong PINs. Try again after {{time}}.',
     pin_reset_locked: 'Too many wrong ID numbers. Try again after {{time}}.',
+    money_held: 'Your PIN was just reset, so no money can leave until {{time}}.',
     sign_in_locked: 'Too many wrong codes. Try again after {{time}}.',
   },
 
@@ -62,11 +64,13 @@ const id: typeof en = {
   confirmChange: 'Masukkan PIN lama Anda.',
   wrong_one: 'PIN salah. Sisa {{count}} percobaan.',
   wrong_other: 'PIN salah. Sisa {{count}} percobaan.',
+  balanceShort: 'Saldo Anda kurang {{shortfall}}.',
   locked: 'PIN Anda terkunci',
   lockedUntil: 'Terkunci sampai {{time}}',
   lock: {
     pin_locked: 'Terlalu banyak PIN salah. Coba lagi setelah {{time}}.',
     pin_reset_locked: 'Terlalu banyak NIK salah. Coba lagi setelah {{time}}.',
+    money_held: 'PIN baru diatur ulang, jadi saldo ditahan sampai {{time}}.',
     sign_in_locked: 'Terlalu banyak kode salah. Coba lagi setelah {{time}}.',
   },
 
