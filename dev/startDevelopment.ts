@@ -5,6 +5,7 @@ import { openDatabase } from '../server/src/db/database';
 import { migrate } from '../server/src/db/migrate';
 import { demoOperatorCredentials } from './demo/operator';
 import { seedDemo } from './demo/seedDemo';
+import { FakeBiller } from './fakes/FakeBiller';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeGateway } from './fakes/FakeGateway';
 import { FakeMailer } from './fakes/FakeMailer';
@@ -28,6 +29,7 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
   const memory = await SavedMemory.open(db);
   const clock = new FakeClock(undefined, memory);
   const gateway = new FakeGateway({ clock, memory });
+  const biller = new FakeBiller({ clock, memory });
   const otpSender = new FakeOtpSender({ log: printCode, memory });
   const mailer = new FakeMailer(memory);
   const publicUrl = new URL(settings.publicUrl ?? `http://${LOOPBACK}`).origin;
@@ -36,6 +38,7 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
     clock,
     log,
     gateway,
+    biller,
     otpSender,
     mailer,
     settings: { databaseUrl, publicUrl, secret: SECRET, proxyCount: 0 },
@@ -46,12 +49,14 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
   const serverUrl = await http.listen({ host: settings.host, port: settings.port });
   if (settings.publicUrl === undefined) services.settings.publicUrl = serverUrl; // The port is known only now.
   gateway.deliverTo(serverUrl);
+  biller.deliverTo(serverUrl);
   dueWork.start();
 
   const backOffice = { url: serverUrl + BACK_OFFICE_PATH, credentials: await demoOperatorCredentials(services) };
   const simulator = await createSimulator({
     clock,
     gateway,
+    biller,
     otpSender,
     mailer,
     backOffice,

@@ -1,5 +1,4 @@
 import type { BankDetails } from '@qris/core/api/bankAccounts';
-import { z } from 'zod';
 import type { Clock } from '../../server/src/ports/Clock';
 import type { Outcome } from '../../server/src/ports/Outcome';
 import {
@@ -16,8 +15,9 @@ import {
 import type { IncomingCall, Reply } from '../../server/src/ports/Webhook';
 import { AcquirerBooks, type BookedMerchant, type BookedOrder } from './AcquirerBooks';
 import { FakeBanks } from './FakeBanks';
-import { temporaryMemory, type Collection, type Memory } from './Memory';
+import { temporaryMemory, type Memory } from './Memory';
 import { OutcomePlan, type PlannedOutcome } from './OutcomePlan';
+import { postToServer, type SignedCall } from './postToServer';
 import { randomDigits, randomNmid } from './randomIds';
 import { scanCode, type Scan } from './scanCode';
 import {
@@ -25,7 +25,6 @@ import {
   readStandInNotice,
   signStandInNotice,
   toPayment,
-  type SignedNotice,
   type StandInNotice,
 } from './standInNotice';
 import { writeDynamicQris, writeStaticQris } from './writeQris';
@@ -42,9 +41,6 @@ type PayRequest = Scan & {
   notify?: boolean;
 };
 
-/** As long as Midtrans waits for the answer to a notice. */
-const NOTICE_TIMEOUT_MS = 15_000;
-
 const noticeReplies = {
   payment: { status: 200, body: { responseCode: '2005200', responseMessage: 'Successful' } },
   no_payment: { status: 200, body: { responseCode: '2005200', responseMessage: 'Successful' } },
@@ -58,7 +54,6 @@ export class FakeGateway implements PaymentGateway {
   readonly banks: FakeBanks;
   private readonly clock: Clock;
   private readonly plan: OutcomePlan<GatewayCall>;
-  private readonly switches: Collection<boolean>;
   private serverUrl: string | null = null;
 
   constructor({ clock, memory = temporaryMemory }: { clock: Clock; memory?: Memory }) {
@@ -66,11 +61,10 @@ export class FakeGateway implements PaymentGateway {
     this.books = new AcquirerBooks(clock, memory);
     this.banks = new FakeBanks(memory);
     this.plan = new OutcomePlan(memory, 'acquirer');
-    this.switches = memory.collection('acquirer.switches', z.boolean());
   }
 
-  createQr(request: QrRequest): Promise<Outcome<QrCode>> {
-    return this.answer<QrCode>('qr', () => {
+  async createQr(request: QrRequest): Promise<Outcome<QrCode>> {
+    return this.plan.answer<QrCode>('qr', () => {
       const merchant = this.books.merchants.get(request.acquirerMerchantId);
       if (merchant === undefined) return { kind: 'refused', message: 'Invalid Merchant' };
 
@@ -79,16 +73,16 @@ export class FakeGateway implements PaymentGateway {
     });
   }
 
-  queryQr({ orderReference }: AcquirerOrder): Promise<Outcome<QrStatus>> {
-    return this.answer<QrStatus>('query', () => {
+  async queryQr({ orderReference }: AcquirerOrder): Promise<Outcome<QrStatus>> {
+    return this.plan.answer<QrStatus>('query', () => {
       const notice = this.books.paymentFor(orderReference);
       if (notice === undefined) return { kind: 'succeeded', value: { state: 'unpaid' } };
       return { kind: 'succeeded', value: { state: 'paid', payment: toPayment(notice) } };
     });
   }
 
-  cancelQr({ orderReference }: AcquirerOrder): Promise<Outcome<null>> {
-    return this.answer('cancel', () => {
+  async cancelQr({ orderReference }: AcquirerOrder): Promise<Outcome<null>> {
+    return this.plan.answer('cancel', () => {
       const order = this.books.orders.get(orderReference);
       if (order === undefined) return { kind: 'refused', message: 'Transaction Not Found' };
       if (order.paidBy !== null) return { kind: 'refused', message: 'Paid Bill' };
@@ -106,20 +100,20 @@ export class FakeGateway implements PaymentGateway {
     return { ...noticeReplies[notice.kind], headers: { 'x-timestamp': this.clock.now().toISOString() } };
   }
 
-  inquireAccount({ accountNumber }: BankDetails): Promise<Outcome<{ accountName: string }>> {
-    return this.answer('account', () => this.banks.inquire(accountNumber));
+  async inquireAccount({ accountNumber }: BankDetails): Promise<Outcome<{ accountName: string }>> {
+    return this.plan.answer('account', () => this.banks.inquire(accountNumber));
   }
 
-  sendPayout(payout: Payout): Promise<Outcome<{ state: 'completed' | 'pending' }>> {
-    return this.answer(
+  async sendPayout(payout: Payout): Promise<Outcome<{ state: 'completed' | 'pending' }>> {
+    return this.plan.answer(
       'payout',
       () => this.banks.send(payout, 'completed'),
       () => this.banks.send(payout, 'pending'),
     );
   }
 
-  queryPayout({ reference }: Payout): Promise<Outcome<PayoutStatus>> {
-    return this.answer('payout_query', () => ({ kind: 'succeeded', value: this.banks.statusOf(reference) }));
+  async queryPayout({ reference }: Payout): Promise<Outcome<PayoutStatus>> {
+    return this.plan.answer('payout_query', () => ({ kind: 'succeeded', value: this.banks.statusOf(reference) }));
   }
 
   /** Registers a merchant, which a real acquirer does outside its API. One NMID always gets the same id. */
@@ -143,25 +137,16 @@ export class FakeGateway implements PaymentGateway {
   }
 
   /** Signs any object, so that a malformed notice can be tried too. */
-  signNotice(notice: object): SignedNotice {
+  signNotice(notice: object): SignedCall {
     return signStandInNotice(notice, this.clock.now());
   }
 
   /** Gives the server's HTTP status. A well-formed notice is booked first, so that a later query agrees with it. */
   async sendNotice(notice: object): Promise<number> {
-    if (this.serverUrl === null) throw new Error('Call deliverTo before sending a notice');
-
     const payment = lenientNoticeSchema.safeParse(notice).data;
     if (payment) this.books.addPayment({ ...payment, paidAt: payment.paidAt ?? this.clock.now().toISOString() });
 
-    const response = await fetch(`${this.serverUrl}${NOTICE_PATH}`, {
-      method: 'POST',
-      ...this.signNotice(notice),
-      signal: AbortSignal.timeout(NOTICE_TIMEOUT_MS),
-    });
-    // Reading the body frees the connection for the next notice.
-    await response.arrayBuffer();
-    return response.status;
+    return postToServer(this.serverUrl, NOTICE_PATH, this.signNotice(notice));
   }
 
   setNextOutcome(call: GatewayCall, outcome: PlannedOutcome, message?: string): void {
@@ -174,23 +159,15 @@ export class FakeGateway implements PaymentGateway {
 
   /** Every call times out until `comeBack`. Payers can still pay. */
   goDown(): void {
-    this.switches.set('down', true);
+    this.plan.setDown(true);
   }
 
   comeBack(): void {
-    this.switches.set('down', false);
+    this.plan.setDown(false);
   }
 
   isDown(): boolean {
-    return this.switches.get('down') ?? false;
-  }
-
-  private answer<Value>(
-    call: GatewayCall,
-    work: () => Outcome<Value>,
-    leaveUndecided?: () => void,
-  ): Promise<Outcome<Value>> {
-    return Promise.resolve(this.isDown() ? { kind: 'unknown' } : this.plan.answer(call, work, leaveUndecided));
+    return this.plan.isDown();
   }
 
   private openOrder(merchant: BookedMerchant, { orderReference, amount, expiresAt }: QrRequest): BookedOrder {

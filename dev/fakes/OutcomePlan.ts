@@ -12,9 +12,20 @@ const DEFAULT_REFUSAL = 'Transaction Not Permitted';
 /** How the next call of each kind will end. A time-out answers at once, so that nobody has to wait for it. */
 export class OutcomePlan<Call extends string> {
   private readonly plans: Collection<z.infer<typeof planSchema>>;
+  private readonly switches: Collection<boolean>;
 
   constructor(memory: Memory, provider: string) {
     this.plans = memory.collection(`${provider}.nextOutcomes`, planSchema);
+    this.switches = memory.collection(`${provider}.switches`, z.boolean());
+  }
+
+  /** While a provider is down, every call times out without reaching it. */
+  setDown(isDown: boolean): void {
+    this.switches.set('down', isDown);
+  }
+
+  isDown(): boolean {
+    return this.switches.get('down') ?? false;
   }
 
   setNext(call: Call, outcome: PlannedOutcome, message?: string): void {
@@ -30,6 +41,8 @@ export class OutcomePlan<Call extends string> {
    * `leaveUndecided` is what it does, if anything, before a plain time-out.
    */
   answer<Value>(call: Call, work: () => Outcome<Value>, leaveUndecided?: () => void): Outcome<Value> {
+    if (this.isDown()) return { kind: 'unknown' };
+
     const plan = this.plans.get(call);
     if (plan === undefined || plan.outcome === 'succeed') return work();
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { hasValidRsaSignature, signWithRsa } from '../../server/src/adapters/snap/signature';
 import { NOTICE_PATH, type Notice, type Payment } from '../../server/src/ports/PaymentGateway';
 import type { IncomingCall } from '../../server/src/ports/Webhook';
+import type { SignedCall } from './postToServer';
 
 const MAX_FIELD_LENGTH = 64;
 
@@ -25,12 +26,10 @@ export const lenientNoticeSchema = standInNoticeSchema.extend({
   paidAt: timeSchema.nullish(),
 });
 
-export type SignedNotice = { headers: Record<string, string>; body: string };
-
 // Making a key pair is slow, so all the fake acquirers in a process share one.
 const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
-export function signStandInNotice(notice: object, sentAt: Date): SignedNotice {
+export function signStandInNotice(notice: object, sentAt: Date): SignedCall {
   const body = JSON.stringify(notice);
   const timestamp = sentAt.toISOString();
   const signature = signWithRsa(privateKey, { path: NOTICE_PATH, body, timestamp });

@@ -1,4 +1,5 @@
 import type { OperatorCredentials } from '../demo/operator';
+import type { FakeBiller } from '../fakes/FakeBiller';
 import type { FakeClock } from '../fakes/FakeClock';
 import type { FakeGateway } from '../fakes/FakeGateway';
 import type { FakeMailer } from '../fakes/FakeMailer';
@@ -8,6 +9,7 @@ import type { FakeOtpSender } from '../fakes/FakeOtpSender';
 export type OutsideWorld = {
   clock: FakeClock;
   gateway: FakeGateway;
+  biller: FakeBiller;
   otpSender: FakeOtpSender;
   mailer: FakeMailer;
   /** Where the operator signs in, and with what at this moment. */

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './db/database';
+import type { BillerCatalog } from './ports/BillerCatalog';
 import type { Clock } from './ports/Clock';
 import type { Mailer } from './ports/Mailer';
 import type { OtpSender } from './ports/OtpSender';
@@ -11,6 +12,7 @@ export type Services = {
   clock: Clock;
   log: FastifyBaseLogger;
   gateway: PaymentGateway;
+  biller: BillerCatalog;
   otpSender: OtpSender;
   mailer: Mailer;
   settings: {

@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { FakeBiller } from '../../dev/fakes/FakeBiller';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeGateway } from '../../dev/fakes/FakeGateway';
 import { FakeMailer } from '../../dev/fakes/FakeMailer';
@@ -23,6 +24,7 @@ export async function startWorld() {
     gateway: new FakeGateway({ clock }),
     otpSender: new FakeOtpSender(),
     mailer: new FakeMailer(),
+    biller: new FakeBiller({ clock }),
   };
   const settings = {
     databaseUrl,
@@ -49,6 +51,7 @@ export async function startWorld() {
   const { db } = services;
   const surroundings = { ...fakes, db, url, settings };
   fakes.gateway.deliverTo(url);
+  fakes.biller.deliverTo(url);
 
   return {
     ...surroundings,

@@ -11,6 +11,10 @@ const callLabels: Record<Call, string> = {
   account: 'Check a bank account',
   payout: 'Send a payout',
   payout_query: 'Check a payout',
+  products: 'List top-up products',
+  lookup: 'Look up a meter or bill',
+  topup: 'Buy a top-up',
+  topup_query: 'Check a top-up',
   otp: 'Send a sign-in code',
   mail: 'Send a mail',
 };

@@ -12,6 +12,7 @@ import { Payments } from './Payments';
 import { ScanOrPaste } from './ScanOrPaste';
 import { SignInCodes } from './SignInCodes';
 import { Stickers } from './Stickers';
+import { Undecided } from './Undecided';
 
 /** `public/forms.js` posts this page's forms as JSON, and `public/live.js` keeps each `data-live` part up to date. */
 export function renderPage(world: OutsideWorld): string {
@@ -36,7 +37,7 @@ function Page({ world }: { world: OutsideWorld }): ReactElement {
         <header>
           <div>
             <h1>Simulator</h1>
-            <p>Plays the payer, the acquirer and WhatsApp for QRIS Merchant. No real money moves.</p>
+            <p>Plays the payer, the acquirer, the banks, the biller and WhatsApp. No real money moves.</p>
           </div>
           <p id="now" className="now" data-live>
             {formatDayAndTime(world.clock.now(), 'en')}
@@ -51,14 +52,15 @@ function Page({ world }: { world: OutsideWorld }): ReactElement {
             <DynamicCodes books={books} />
             <Stickers books={books} />
             <ScanOrPaste />
+            <Payments books={books} />
             <Inbox mailer={world.mailer} />
           </div>
           <div>
             <ClockControls />
             <NextCall world={world} />
+            <Undecided world={world} />
             <Operator backOffice={world.backOffice} />
             <Enrolments books={books} />
-            <Payments books={books} />
           </div>
         </main>
         <output id="result" />

@@ -1,0 +1,38 @@
+import { requiredTextSchema } from '@qris/core/api/fields';
+import type { FastifyInstance } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { MAX_REFUSAL_LENGTH } from './nextOutcomes';
+import type { OutsideWorld } from './OutsideWorld';
+
+const accountSchema = z.object({ accountNumber: z.string().regex(/^\d+$/), accountName: requiredTextSchema(100) });
+const verdictSchema = z.object({
+  reference: z.string(),
+  succeeds: z.boolean(),
+  message: requiredTextSchema(MAX_REFUSAL_LENGTH).optional(),
+});
+const topupVerdictSchema = verdictSchema.extend({ report: z.boolean().optional() });
+
+export function registerMoneyOutRoutes(simulator: FastifyInstance, { gateway, biller }: OutsideWorld): void {
+  const routes = simulator.withTypeProvider<ZodTypeProvider>();
+
+  routes.post('/accounts', { schema: { body: accountSchema } }, ({ body }) => {
+    gateway.banks.setAccountName(body.accountNumber, body.accountName);
+    return body;
+  });
+
+  routes.get('/undecided', () => ({
+    payouts: gateway.banks.payouts('pending'),
+    topups: biller.books.purchases('pending'),
+  }));
+
+  routes.post('/payouts/settle', { schema: { body: verdictSchema } }, ({ body }) => {
+    gateway.banks.settle(body.reference, body.succeeds ? 'completed' : 'failed', body.message);
+    return body;
+  });
+
+  routes.post('/topups/settle', { schema: { body: topupVerdictSchema } }, async ({ body }) => {
+    await biller.settle(body.reference, body.succeeds ? 'success' : 'failed', body);
+    return body;
+  });
+}

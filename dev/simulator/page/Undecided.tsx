@@ -1,0 +1,40 @@
+import { bankName } from '@qris/core/rules/banks';
+import { formatRupiah } from '@qris/core/rules/rupiah';
+import type { ReactElement } from 'react';
+import type { OutsideWorld } from '../OutsideWorld';
+import { Form, LiveList, Row, Section } from './parts';
+
+export function Undecided({ world: { gateway, biller } }: { world: OutsideWorld }): ReactElement {
+  const payouts = gateway.banks.payouts('pending').map(({ reference, amount, bankCode, accountNumber }) => ({
+    reference,
+    amount,
+    detail: `Payout to ${bankName(bankCode)} ${accountNumber}`,
+    action: '/payouts/settle',
+    done: 'Settled. Banks send no notice, so move the clock until the server asks.',
+  }));
+  const topups = biller.books.purchases('pending').map(({ reference, cost, productCode, customerNumber }) => ({
+    reference,
+    amount: cost,
+    detail: `${productCode} for ${customerNumber}`,
+    action: '/topups/settle',
+    done: 'Settled, and reported to the server',
+  }));
+  return (
+    <Section title="Undecided" hint="A payout or top-up that timed out waits here until you settle it.">
+      <LiveList id="undecided" whenEmpty="Nothing is waiting.">
+        {[...payouts, ...topups].map(({ reference, amount, detail, action, done }) => (
+          <Row key={reference} title={<span className="figure">{formatRupiah(amount)}</span>} detail={detail}>
+            <Form action={action} fixed={{ reference }} done={done}>
+              <button name="succeeds" value="false">
+                Fail
+              </button>
+              <button name="succeeds" value="true" className="main">
+                Succeed
+              </button>
+            </Form>
+          </Row>
+        ))}
+      </LiveList>
+    </Section>
+  );
+}
