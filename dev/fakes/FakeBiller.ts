@@ -30,7 +30,7 @@ const reportSchema = z.object({ reference: z.string(), status: purchaseStatusSch
 
 /** Stands in for the biller. The port's methods come first, and then the controls for tests and the simulator. */
 export class FakeBiller implements BillerCatalog {
-  readonly secondsBetweenCalls = 60;
+  secondsBetweenCalls = 0;
   readonly books: BillerBooks;
   private readonly plan: OutcomePlan<BillerCall>;
   private serverUrl: string | null = null;
