@@ -1,6 +1,10 @@
+import { bankName } from '@qris/core/rules/banks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShopStream } from '../features/alerts/useShopStream';
+import { AccountNumberScreen } from '../features/bankAccounts/AccountNumberScreen';
+import { BankAccountsScreen } from '../features/bankAccounts/BankAccountsScreen';
+import { ChooseBankScreen } from '../features/bankAccounts/ChooseBankScreen';
 import { InvoiceFormScreen } from '../features/invoiceForm/InvoiceFormScreen';
 import { ExtendInvoiceScreen } from '../features/invoices/ExtendInvoiceScreen';
 import { InvoiceScreen } from '../features/invoices/InvoiceScreen';
@@ -70,6 +74,21 @@ export function ShopNavigator(): ReactElement {
             options={({ route }) => ({
               title: t(route.params?.draft ? 'invoiceForm.editTitle' : 'invoiceForm.newTitle'),
             })}
+          />
+          <Stack.Screen
+            name="BankAccounts"
+            component={BankAccountsScreen}
+            options={{ title: t('bankAccounts.title') }}
+          />
+          <Stack.Screen
+            name="AddBankAccount"
+            component={ChooseBankScreen}
+            options={{ title: t('bankAccounts.chooseBank') }}
+          />
+          <Stack.Screen
+            name="AccountNumber"
+            component={AccountNumberScreen}
+            options={({ route }) => ({ title: bankName(route.params.bankCode) })}
           />
           <Stack.Screen name="Staff" component={StaffScreen} options={{ title: t('staff.title') }} />
           <Stack.Screen name="InviteCashier" component={InviteCashierScreen} options={{ title: t('staff.invite') }} />

@@ -29,6 +29,9 @@ export type StackParams = {
   Invoices: undefined;
   Invoice: { invoiceId: string };
   ExtendInvoice: { invoice: Invoice };
+  BankAccounts: undefined;
+  AddBankAccount: undefined;
+  AccountNumber: { bankCode: string };
   Settings: undefined;
   Profile: undefined;
   Staff: undefined;

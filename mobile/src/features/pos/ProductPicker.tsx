@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { UnloadedScreen } from '../../api/UnloadedScreen';
 import { useMember } from '../../session/useMember';
 import { IconButton } from '../../ui/IconButton';
+import { SearchField } from '../../ui/SearchField';
 import { space } from '../../ui/theme';
 import { NoMatches } from '../products/NoMatches';
 import { NoProducts } from '../products/NoProducts';
-import { ProductSearchField } from '../products/ProductSearchField';
 import { useProducts } from '../products/useProducts';
 import { useProductSearch } from '../products/useProductSearch';
 import { UnsyncedCount } from '../saleQueue/UnsyncedCount';
@@ -28,7 +28,7 @@ export function ProductPicker(): ReactElement {
     <>
       <View style={styles.tools}>
         <View style={styles.search}>
-          <ProductSearchField value={search} onChangeText={setSearch} />
+          <SearchField label={t('products.search')} value={search} onChangeText={setSearch} />
         </View>
         <UnsyncedCount />
         <TypedLineButton />

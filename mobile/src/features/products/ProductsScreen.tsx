@@ -12,10 +12,10 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
+import { SearchField } from '../../ui/SearchField';
 import { space } from '../../ui/theme';
 import { NoMatches } from './NoMatches';
 import { NoProducts } from './NoProducts';
-import { ProductSearchField } from './ProductSearchField';
 import { useProducts } from './useProducts';
 import { useProductSearch } from './useProductSearch';
 
@@ -42,7 +42,7 @@ export function ProductsScreen(): ReactElement {
     >
       <View style={styles.top}>
         {isOffline && <Banner tone="waiting" message={t('products.offline')} />}
-        <ProductSearchField value={search} onChangeText={setSearch} />
+        <SearchField label={t('products.search')} value={search} onChangeText={setSearch} />
       </View>
       <FlashList
         data={matches}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Package from 'lucide-react-native/icons/package';
 import Store from 'lucide-react-native/icons/store';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -30,6 +31,12 @@ export function ShopRows(): ReactElement {
         title={t('staff.title')}
         subtitle={t('staff.summary')}
         onPress={() => navigation.navigate('Staff')}
+      />
+      <LinkRow
+        icon={Landmark}
+        title={t('bankAccounts.title')}
+        subtitle={t('bankAccounts.summary')}
+        onPress={() => navigation.navigate('BankAccounts')}
       />
     </Section>
   );

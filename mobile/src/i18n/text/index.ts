@@ -1,4 +1,5 @@
 export { alerts } from './alerts';
+export { bankAccounts } from './bankAccounts';
 export { common } from './common';
 export { home } from './home';
 export { invoiceForm } from './invoiceForm';

@@ -3,21 +3,21 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
-import { radius, space, TOUCH_TARGET, typeScale, useColors } from '../../ui/theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { radius, space, TOUCH_TARGET, typeScale, useColors } from './theme';
 
-type Props = { value: string; onChangeText: (text: string) => void };
+type Props = { label: string; value: string; onChangeText: (text: string) => void };
 
-export function ProductSearchField({ value, onChangeText }: Props): ReactElement {
+export function SearchField({ label, value, onChangeText }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={[styles.box, { backgroundColor: colors.wash, borderColor: colors.outline }]}>
       <Icon icon={Search} color="muted" size={20} />
       <TextInput
-        aria-label={t('products.search')}
-        placeholder={t('products.search')}
+        aria-label={label}
+        placeholder={label}
         placeholderTextColor={colors.muted}
         cursorColor={colors.brand}
         value={value}
