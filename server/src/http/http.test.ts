@@ -41,3 +41,10 @@ test('a body over 256 KB is refused', async ({ shop }) => {
 
   expect(reply).toMatchObject({ status: 413, body: { code: 'too_large' } });
 });
+
+test.for([
+  ['/openapi.json', 'gzip'],
+  ['/health', null],
+])('only a large reply is compressed: %s', async ([path, encoding], { world }) => {
+  expect((await world.stranger.get(path)).headers.get('content-encoding')).toBe(encoding);
+});

@@ -5,7 +5,6 @@ import { toRefusal } from '../http/replyToError';
 import type { Services } from '../services';
 import { servePages } from '../web/servePages';
 import { addAttemptRoutes } from './attemptRoutes';
-import { compressPage } from './compressPage';
 import { Layout } from './Layout';
 import { addLinkRoutes } from './linkRoutes';
 import { Explanation } from './parts';
@@ -15,7 +14,6 @@ import { sendToPayer, useReader } from './reader';
 export async function addPayPage(pages: Api, services: Services): Promise<void> {
   await servePages(pages, services, ["script-src 'self'", "connect-src 'self'"]);
   pages.setErrorHandler(showError);
-  pages.addHook('onSend', compressPage);
   addLinkRoutes(pages, services);
   addAttemptRoutes(pages, services);
 }
