@@ -28,6 +28,11 @@ import { useSaleSync } from '../features/saleQueue/useSaleSync';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { InviteCashierScreen } from '../features/staff/InviteCashierScreen';
 import { StaffScreen } from '../features/staff/StaffScreen';
+import { TopupHistoryScreen } from '../features/topupStatus/TopupHistoryScreen';
+import { TopupStatusScreen } from '../features/topupStatus/TopupStatusScreen';
+import { WithdrawalScreen } from '../features/withdraw/WithdrawalScreen';
+import { WithdrawalsScreen } from '../features/withdraw/WithdrawalsScreen';
+import { WithdrawScreen } from '../features/withdraw/WithdrawScreen';
 import { useMember } from '../session/useMember';
 import { stackOptions } from './navigationLook';
 import { Stack } from './routes';
@@ -95,6 +100,15 @@ export function ShopNavigator(): ReactElement {
           <Stack.Screen name="SetPin" component={SetPinScreen} options={{ title: t('pin.set') }} />
           <Stack.Screen name="ChangePin" component={ChangePinScreen} options={{ title: t('pin.change') }} />
           <Stack.Screen name="ResetPin" component={ResetPinScreen} options={{ title: t('pin.reset') }} />
+          <Stack.Screen name="Withdraw" component={WithdrawScreen} options={{ title: t('withdraw.title') }} />
+          <Stack.Screen name="Withdrawals" component={WithdrawalsScreen} options={{ title: t('withdraw.history') }} />
+          <Stack.Screen name="Withdrawal" component={WithdrawalScreen} options={{ title: t('withdraw.one') }} />
+          <Stack.Screen name="TopupStatus" component={TopupStatusScreen} options={{ title: t('topupStatus.title') }} />
+          <Stack.Screen
+            name="TopupHistory"
+            component={TopupHistoryScreen}
+            options={{ title: t('topupStatus.history') }}
+          />
         </Stack.Group>
       )}
     </Stack.Navigator>

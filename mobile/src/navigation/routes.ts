@@ -32,6 +32,11 @@ export type StackParams = {
   BankAccounts: undefined;
   AddBankAccount: undefined;
   AccountNumber: { bankCode: string };
+  Withdraw: undefined;
+  Withdrawals: undefined;
+  Withdrawal: { id: string; isRecovered?: boolean };
+  TopupStatus: { id: string };
+  TopupHistory: undefined;
   Settings: undefined;
   Profile: undefined;
   Staff: undefined;

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section } from '../../ui/Section';
-import { useOpenReceipt } from '../receipt/useOpenReceipt';
 import { TransactionRow } from '../transactions/TransactionRow';
+import { useOpenTransaction } from '../transactions/useOpenTransaction';
 
 export function LatestTransactions({ transactions }: { transactions: Transaction[] }): ReactElement {
   const { t } = useTranslation();
-  const openReceipt = useOpenReceipt();
+  const open = useOpenTransaction();
 
   if (transactions.length === 0) {
     return <EmptyState icon={ReceiptText} title={t('home.emptyTitle')} message={t('home.emptyMessage')} />;
@@ -17,7 +17,7 @@ export function LatestTransactions({ transactions }: { transactions: Transaction
   return (
     <Section title={t('home.latest')}>
       {transactions.map((transaction) => (
-        <TransactionRow key={transaction.id} transaction={transaction} onPress={() => openReceipt(transaction)} />
+        <TransactionRow key={transaction.id} transaction={transaction} onPress={() => open(transaction)} />
       ))}
     </Section>
   );

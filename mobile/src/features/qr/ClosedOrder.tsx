@@ -1,18 +1,12 @@
 import type { QrOrder } from '@qris/core/api/qrOrders';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../../api/useAttempt';
-import { Amount } from '../../ui/Amount';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { Icon } from '../../ui/Icon';
+import { Outcome } from '../../ui/Outcome';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
 import { PartPayment } from './PartPayment';
 import { useOrderActions } from './useQrOrder';
 
@@ -24,6 +18,7 @@ export function ClosedOrder({ order, onNewCode, onDone }: Props): ReactElement {
   const { attempt, failure } = useAttempt();
   const { check } = useOrderActions(order.id);
   const isExpired = order.status === 'expired';
+  const isUnpaid = order.confirmedUnpaid && order.payments.length === 0;
 
   return (
     <Screen
@@ -40,21 +35,15 @@ export function ClosedOrder({ order, onNewCode, onDone }: Props): ReactElement {
         </>
       }
     >
-      <View aria-live="polite" style={styles.outcome}>
-        <Icon icon={isExpired ? TimerOff : CircleX} color="failed" size={64} />
-        <Text variant="title" color="failed" role="heading">
-          {isExpired ? t('qr.expired') : t('qr.cancelled')}
-        </Text>
-        <Amount value={order.amount} color="muted" />
-        {order.confirmedUnpaid && order.payments.length === 0 && <Text centered>{t('qr.notPaid')}</Text>}
-      </View>
+      <Outcome
+        tone="failed"
+        title={isExpired ? t('qr.expired') : t('qr.cancelled')}
+        amount={order.amount}
+        message={isUnpaid ? t('qr.notPaid') : undefined}
+      />
       {order.refusalMessage !== null && <Banner tone="failed" message={order.refusalMessage} />}
       <PartPayment order={order} />
       {!order.confirmedUnpaid && <Banner tone="waiting" message={t('qr.unconfirmed')} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  outcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
-});

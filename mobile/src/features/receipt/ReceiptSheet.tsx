@@ -29,6 +29,16 @@ export function ReceiptSheet({ receipt, ref }: { receipt: Receipt; ref: Ref<View
           <Amount value={receipt.amount} />
           <Badge {...receipt.status} />
         </View>
+        {receipt.token !== undefined && (
+          <View>
+            <Text color="muted" centered>
+              {t('topupStatus.token')}
+            </Text>
+            <Text variant="title" centered selectable>
+              {receipt.token}
+            </Text>
+          </View>
+        )}
         {receipt.basket && <ReceiptBasket {...receipt.basket} />}
         <View>
           {receipt.facts.map((fact) => (

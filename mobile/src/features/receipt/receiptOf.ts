@@ -14,6 +14,8 @@ export type Receipt = {
   city: string;
   status: { tone: Tone; label: string };
   amount: number;
+  /** A prepaid electricity token. */
+  token?: string;
   basket: BasketLines | undefined;
   facts: FactProps[];
 };
@@ -40,8 +42,12 @@ export function receiptOf(t: TFunction, language: Language, { merchant, transact
     status: statusOf(t, transaction),
     amount: transaction.gross,
     basket: basket && basketLines(t, basket),
-    facts: facts.flatMap(({ label, value }) => (value ? [{ label, value }] : [])),
+    facts: knownFacts(facts),
   };
+}
+
+export function knownFacts(facts: { label: string; value: string | null | undefined }[]): FactProps[] {
+  return facts.flatMap(({ label, value }) => (value ? [{ label, value }] : []));
 }
 
 export function receiptText(t: TFunction, receipt: Receipt): string {
@@ -51,7 +57,7 @@ export function receiptText(t: TFunction, receipt: Receipt): string {
     '',
     ...basketText(receipt),
     `${receipt.status.label}: ${formatRupiah(receipt.amount)}`,
-    ...receipt.facts.map(factText),
+    ...knownFacts([{ label: t('topupStatus.token'), value: receipt.token }, ...receipt.facts]).map(factText),
     '',
     t('receipt.thanks'),
   ].join('\n');

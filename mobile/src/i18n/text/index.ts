@@ -18,4 +18,6 @@ export { saleQueue } from './saleQueue';
 export { settings } from './settings';
 export { signIn } from './signIn';
 export { staff } from './staff';
+export { topupStatus } from './topupStatus';
 export { transactions } from './transactions';
+export { withdraw } from './withdraw';

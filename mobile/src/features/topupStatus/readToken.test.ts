@@ -1,0 +1,16 @@
+import { readToken } from './readToken';
+
+test.each(['01234567890123456789', '0123-4567-8901-2345-6789', '0123 4567 8901 2345 6789/PELANGGAN/R1'])(
+  'the token in %s is shown in fours, with its leading zero',
+  (serial) => {
+    expect(readToken(serial)?.digits).toBe('0123 4567 8901 2345 6789');
+  },
+);
+
+test('what follows the token is kept', () => {
+  expect(readToken('01234567890123456789/PELANGGAN/R1/900VA/13,5')?.details).toBe('PELANGGAN / R1 / 900VA / 13,5');
+});
+
+test('a serial of another shape is not taken for a token', () => {
+  expect(readToken('0123456789012345678')).toBeNull();
+});

@@ -1,0 +1,47 @@
+import { listBankAccountsRoute } from '@qris/core/api/bankAccounts';
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UnloadedScreen } from '../../api/UnloadedScreen';
+import { useMerchant } from '../../api/useMerchant';
+import { useRouteQuery } from '../../api/useRouteQuery';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { WithdrawForm } from './WithdrawForm';
+
+export function WithdrawScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const merchant = useMerchant();
+  const accounts = useRouteQuery(listBankAccountsRoute);
+
+  useLayoutEffect(() => {
+    const openHistory = (): void => navigation.navigate('Withdrawals');
+    navigation.setOptions({
+      headerRight: () => <IconButton icon={History} label={t('withdraw.history')} onPress={openHistory} />,
+    });
+  }, [navigation, t]);
+
+  const { balance, withdrawalFee } = merchant.data ?? {};
+  if (balance === undefined || withdrawalFee === undefined) return <UnloadedScreen query={merchant} />;
+  if (accounts.data === undefined) return <UnloadedScreen query={accounts} />;
+
+  const verifiedAccounts = accounts.data.items.filter((account) => account.verified);
+  if (verifiedAccounts.length > 0)
+    return <WithdrawForm balance={balance} fee={withdrawalFee} accounts={verifiedAccounts} />;
+
+  // An account that is waiting or was turned down is explained in the list.
+  const nextStep =
+    accounts.data.items.length === 0
+      ? { label: t('bankAccounts.add'), onPress: () => navigation.navigate('AddBankAccount') }
+      : { label: t('bankAccounts.title'), onPress: () => navigation.navigate('BankAccounts') };
+  return (
+    <Screen footer={<Button {...nextStep} />}>
+      <EmptyState icon={Landmark} title={t('withdraw.noAccount')} message={t('withdraw.noAccountDetail')} />
+    </Screen>
+  );
+}
