@@ -1,6 +1,7 @@
 import { addBackOffice } from './back-office/addBackOffice';
 import { createDueWork, type DueWork } from './due-work/createDueWork';
 import { addStreamRoute } from './events/routes';
+import { addBankAccountRoutes } from './features/bank-accounts/routes';
 import { addHomeRoutes } from './features/home/routes';
 import { expireInvoices } from './features/invoices/expireInvoices';
 import { addInvoiceRoutes } from './features/invoices/routes';
@@ -17,6 +18,8 @@ import { forgetOldCodes } from './features/sign-in/forgetOldCodes';
 import { addSignInRoutes } from './features/sign-in/routes';
 import { addStaffRoutes } from './features/staff/routes';
 import { addTransactionRoutes } from './features/transactions/routes';
+import { followUpDuePayouts } from './features/withdrawals/payouts';
+import { addWithdrawalRoutes } from './features/withdrawals/routes';
 import { acceptWebSockets } from './http/acceptWebSockets';
 import type { Api } from './http/api';
 import { createHttp } from './http/createHttp';
@@ -46,6 +49,7 @@ export function createServer(services: Services): Server {
   const dueWork = createDueWork(services, [
     followUpDueOrders,
     expireInvoices,
+    followUpDuePayouts,
     sendDueMail,
     forgetOldCodes,
     forgetEndedSessions,
@@ -70,5 +74,7 @@ async function addAppApi(api: Api, services: Services): Promise<void> {
   addProductRoutes(api, services);
   addSaleRoutes(api, services);
   addInvoiceRoutes(api, services);
+  addBankAccountRoutes(api, services);
+  addWithdrawalRoutes(api, services);
   addTransactionRoutes(api, services);
 }

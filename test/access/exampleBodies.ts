@@ -1,6 +1,7 @@
 import { INVOICE } from '../support/invoices';
 import { PIN } from '../support/pin';
 import { cashSale } from '../support/sales';
+import { BANK_ACCOUNT } from '../support/withdrawals';
 import type { World } from '../support/world';
 
 const profile = { businessName: 'Toko Sebelah', category: '5812', city: 'Bandung', postalCode: '40115' };
@@ -22,6 +23,10 @@ export function exampleBodies(world: World, id: string): Record<string, object> 
     'POST /invoices': { id, ...INVOICE },
     'PUT /invoices/:id': INVOICE,
     'POST /invoices/:id/extend': { dueDate: '2030-01-01' },
+    'POST /bank-accounts/name-check': BANK_ACCOUNT,
+    'POST /bank-accounts': { id, ...BANK_ACCOUNT },
+    'POST /bank-accounts/:id/delete': { pin: PIN },
+    'POST /withdrawals': { id, bankAccountId: id, amount: 1_000, pin: PIN },
     'POST /sales': cashSale(world, { id }),
   };
 }

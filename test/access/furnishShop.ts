@@ -4,6 +4,7 @@ import { INVOICE, payByLink } from '../support/invoices';
 import { PIN } from '../support/pin';
 import { cashSale, qrisSale } from '../support/sales';
 import type { Shop } from '../support/shop';
+import { ACCOUNT_HOLDER, BANK_ACCOUNT } from '../support/withdrawals';
 import type { World } from '../support/world';
 
 /** Gives a shop one of everything that a shop can have. A new feature adds its own. */
@@ -20,6 +21,10 @@ export async function furnishShop(world: World, shop: Shop) {
 
   await create('/sales', cashSale(world, { queue: { id: randomUUID(), position: 1 } }));
   await world.gateway.pay((await create('/sales', qrisSale(world))).qrOrder);
+
+  await shop.update({ ownerName: ACCOUNT_HOLDER });
+  const account = await create('/bank-accounts', BANK_ACCOUNT);
+  await create('/withdrawals', { bankAccountId: account.id, amount: 50_000, pin: PIN });
 
   await create('/invoices', { ...INVOICE, status: 'draft' });
   await payByLink(world, await create('/invoices', { ...INVOICE, type: 'reusable' }));

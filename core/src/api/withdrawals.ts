@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { idParamsSchema, idSchema, listOf, positiveRupiahSchema, rupiahSchema, timeSchema } from './fields';
+import {
+  idParamsSchema,
+  idSchema,
+  listOf,
+  pageQuerySchema,
+  positiveRupiahSchema,
+  rupiahSchema,
+  timeSchema,
+} from './fields';
 import { pinSchema } from './pin';
 import type { Route } from './route';
 
@@ -58,12 +66,7 @@ export const listWithdrawalsRoute = {
   config: { access: 'owner' },
   schema: {
     summary: 'Withdrawals, newest first',
-    querystring: z.object({
-      cursor: z
-        .string()
-        .regex(/^\d{1,15}$/)
-        .optional(),
-    }),
+    querystring: pageQuerySchema,
     response: { 200: listOf(withdrawalSchema) },
   },
 } satisfies Route;

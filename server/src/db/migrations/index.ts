@@ -14,6 +14,7 @@ import { products } from './013-products';
 import { sales } from './014-sales';
 import { invoices } from './015-invoices';
 import { invoiceMail } from './016-invoice-mail';
+import { withdrawals } from './017-withdrawals';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -33,4 +34,5 @@ export const migrations: Record<string, string> = {
   '014-sales': sales,
   '015-invoices': invoices,
   '016-invoice-mail': invoiceMail,
+  '017-withdrawals': withdrawals,
 };

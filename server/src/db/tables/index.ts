@@ -9,6 +9,7 @@ import type { PinsTable } from './pins';
 import type { ProductsTable } from './products';
 import type { DailyGoodsTable, SaleQueuesTable, SalesTable } from './sales';
 import type { SignInCodesTable } from './signInCodes';
+import type { BankAccountsTable, WithdrawalsTable } from './withdrawals';
 
 /** Names are snake_case in SQL and camelCase here. */
 export type Tables = {
@@ -29,6 +30,9 @@ export type Tables = {
   cases: CasesTable;
   invoices: InvoicesTable;
   invoiceMailCounts: InvoiceMailCountsTable;
+
+  bankAccounts: BankAccountsTable;
+  withdrawals: WithdrawalsTable;
 
   sales: SalesTable;
   dailyGoods: DailyGoodsTable;

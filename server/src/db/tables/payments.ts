@@ -39,7 +39,13 @@ export type PaymentsTable = {
   receivedAt: Date;
 };
 
-export type CaseKind = 'unknown_merchant' | 'other_merchants_order' | 'reference_reused' | 'unreadable_notice';
+export type CaseKind =
+  | 'unknown_merchant'
+  | 'other_merchants_order'
+  | 'reference_reused'
+  | 'unreadable_notice'
+  | 'payout_unknown'
+  | 'account_name_mismatch';
 
 export type CasesTable = {
   id: string;

@@ -1,0 +1,23 @@
+import type { BankDetails, NameCheck } from '@qris/core/api/bankAccounts';
+import { Refusal } from '../../Refusal';
+import type { Services } from '../../services';
+import type { Member } from '../../sessions/sessions';
+import { readMerchant } from '../merchant/merchant';
+import { isOwnName } from './isOwnName';
+
+export async function checkAccountName(
+  { db, gateway }: Services,
+  owner: Member,
+  { bankCode, accountNumber }: BankDetails,
+): Promise<NameCheck> {
+  const merchant = await readMerchant(db, owner.merchantId);
+  // Until approval the owner's name is unchecked, so matching it would prove nothing.
+  if (merchant.status === 'pending_review') throw new Refusal('merchant_not_active');
+
+  const outcome = await gateway.inquireAccount({ bankCode, accountNumber });
+  if (outcome.kind === 'unknown') throw new Refusal('provider_unreachable');
+  if (outcome.kind === 'refused') throw new Refusal('provider_refused', { message: outcome.message });
+
+  const { accountName } = outcome.value;
+  return { accountName, matches: isOwnName(accountName, merchant) };
+}
