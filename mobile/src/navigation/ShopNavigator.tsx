@@ -5,6 +5,9 @@ import { useShopStream } from '../features/alerts/useShopStream';
 import { AccountNumberScreen } from '../features/bankAccounts/AccountNumberScreen';
 import { BankAccountsScreen } from '../features/bankAccounts/BankAccountsScreen';
 import { ChooseBankScreen } from '../features/bankAccounts/ChooseBankScreen';
+import { ConfirmTopupScreen } from '../features/buyTopup/ConfirmTopupScreen';
+import { HistoryButton } from '../features/buyTopup/HistoryButton';
+import { TopupsScreen } from '../features/buyTopup/TopupsScreen';
 import { InvoiceFormScreen } from '../features/invoiceForm/InvoiceFormScreen';
 import { ExtendInvoiceScreen } from '../features/invoices/ExtendInvoiceScreen';
 import { InvoiceScreen } from '../features/invoices/InvoiceScreen';
@@ -94,6 +97,16 @@ export function ShopNavigator(): ReactElement {
             name="AccountNumber"
             component={AccountNumberScreen}
             options={({ route }) => ({ title: bankName(route.params.bankCode) })}
+          />
+          <Stack.Screen
+            name="Topups"
+            component={TopupsScreen}
+            options={{ title: t('buyTopup.title'), headerRight: () => <HistoryButton /> }}
+          />
+          <Stack.Screen
+            name="ConfirmTopup"
+            component={ConfirmTopupScreen}
+            options={{ title: t('buyTopup.confirmTitle') }}
           />
           <Stack.Screen name="Staff" component={StaffScreen} options={{ title: t('staff.title') }} />
           <Stack.Screen name="InviteCashier" component={InviteCashierScreen} options={{ title: t('staff.invite') }} />

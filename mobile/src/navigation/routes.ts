@@ -1,5 +1,6 @@
 import type { Invoice } from '@qris/core/api/invoices';
 import type { Product } from '@qris/core/api/products';
+import type { TopupProduct } from '@qris/core/api/topups';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Cart } from '../store/cartsSlice';
@@ -37,6 +38,8 @@ export type StackParams = {
   Withdrawal: { id: string; isRecovered?: boolean };
   TopupStatus: { id: string };
   TopupHistory: undefined;
+  Topups: undefined;
+  ConfirmTopup: { product: TopupProduct; customerNumber: string };
   Settings: undefined;
   Profile: undefined;
   Staff: undefined;

@@ -1,15 +1,13 @@
-import { signInSchema, type Account, type SignIn } from '@qris/core/api/auth';
+import type { Account, SignIn } from '@qris/core/api/auth';
 import { storedStreamCursor } from '../api/streamCursor';
-import type { Keychain } from '../device/Device';
 import { writeValue } from '../offline/storedValues';
 import { sessionEnded, sessionSaved, type SessionEnd } from '../store/sessionSlice';
 import type { AppThunk } from '../store/store';
-
-const KEYCHAIN_KEY = 'session';
+import { readEntry, removeEntries, sessionEntry, writeEntry } from './keychainEntries';
 
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { device }) => {
-    const session = await readSession(device.keychain);
+    const session = await readEntry(device.keychain, sessionEntry);
     if (session !== null) {
       dispatch(sessionSaved(session));
     }
@@ -21,7 +19,7 @@ export function startSession(session: SignIn): AppThunk {
   return async (dispatch, _getState, { device, replyCache }) => {
     await replyCache.clear();
     await writeValue(device.database, storedStreamCursor, null);
-    await device.keychain.write(KEYCHAIN_KEY, JSON.stringify(session));
+    await writeEntry(device.keychain, sessionEntry, session);
     dispatch(sessionSaved(session));
   };
 }
@@ -35,7 +33,7 @@ export function updateAccount(account: Account): AppThunk {
     }
     const updated = { ...session, ...account };
     dispatch(sessionSaved(updated));
-    await device.keychain.write(KEYCHAIN_KEY, JSON.stringify(updated));
+    await writeEntry(device.keychain, sessionEntry, updated);
   };
 }
 
@@ -46,16 +44,6 @@ export function endSession(end: SessionEnd): AppThunk {
       return;
     }
     dispatch(sessionEnded(end));
-    await Promise.all([device.keychain.remove(KEYCHAIN_KEY), replyCache.clear()]);
+    await Promise.all([removeEntries(device.keychain), replyCache.clear()]);
   };
-}
-
-async function readSession(keychain: Keychain): Promise<SignIn | null> {
-  try {
-    const json = await keychain.read(KEYCHAIN_KEY);
-    return json === null ? null : signInSchema.parse(JSON.parse(json));
-  } catch {
-    // Android can lose the key to an entry, as after a restore from backup. Signing in again replaces it.
-    return null;
-  }
 }

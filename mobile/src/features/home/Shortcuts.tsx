@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../session/useMember';
@@ -27,6 +28,9 @@ export function Shortcuts({ isActive }: { isActive: boolean }): ReactElement {
       />
       {isActive && role === 'owner' && (
         <Tile icon={FileText} label={t('invoices.title')} onPress={() => navigation.navigate('Invoices')} />
+      )}
+      {isActive && role === 'owner' && (
+        <Tile icon={Smartphone} label={t('buyTopup.title')} onPress={() => navigation.navigate('Topups')} />
       )}
     </Tiles>
   );

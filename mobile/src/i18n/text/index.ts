@@ -1,5 +1,6 @@
 export { alerts } from './alerts';
 export { bankAccounts } from './bankAccounts';
+export { buyTopup } from './buyTopup';
 export { common } from './common';
 export { home } from './home';
 export { invoiceForm } from './invoiceForm';
