@@ -38,3 +38,23 @@ describe('Cashier restrictions', () => {
     expect(replies).not.toContain(':49850');
   });
 });
+
+describe('The owner, by contrast', () => {
+  beforeEach(async () => {
+    await shop.paySticker(50_000);
+    renderApp();
+    await signIn(shop.owner.phone);
+    await untilLive();
+  });
+
+  test('sees the balance and Withdraw on Home', async () => {
+    expect(await see('Withdraw')).toBeVisible();
+    expect(screen.getByRole('summary', { name: 'Balance' })).toHaveTextContent(/Rp49\.850/);
+  });
+
+  test('sees Bank Accounts in Settings', async () => {
+    await press('Settings');
+
+    expect(await see('Bank Accounts')).toBeVisible();
+  });
+});

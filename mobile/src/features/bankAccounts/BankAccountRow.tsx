@@ -1,5 +1,4 @@
 import { deleteBankAccountRoute, listBankAccountsRoute, type BankAccount } from '@qris/core/api/bankAccounts';
-import { bankName } from '@qris/core/rules/banks';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -13,6 +12,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { space, useColors } from '../../ui/theme';
 import { PinPrompt } from '../pin/PinPrompt';
+import { accountText } from './accountText';
 
 export function BankAccountRow({ account }: { account: BankAccount }): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function BankAccountRow({ account }: { account: BankAccount }): ReactElem
   const { toast } = useDevice();
   const refetchAccounts = useRefetch(listBankAccountsRoute);
   const [isAsking, setIsAsking] = useState(false);
-  const name = `${bankName(account.bankCode)} ${account.accountNumber}`;
+  const name = accountText(account);
 
   async function remove(pin: string): Promise<void> {
     await api.call(deleteBankAccountRoute, { params: { id: account.id }, body: { pin } });

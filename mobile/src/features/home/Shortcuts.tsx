@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
+import Landmark from 'lucide-react-native/icons/landmark';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -31,6 +32,9 @@ export function Shortcuts({ isActive }: { isActive: boolean }): ReactElement {
       )}
       {isActive && role === 'owner' && (
         <Tile icon={Smartphone} label={t('buyTopup.title')} onPress={() => navigation.navigate('Topups')} />
+      )}
+      {isActive && role === 'owner' && (
+        <Tile icon={Landmark} label={t('withdraw.title')} onPress={() => navigation.navigate('Withdraw')} />
       )}
     </Tiles>
   );

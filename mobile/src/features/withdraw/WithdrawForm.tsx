@@ -1,6 +1,5 @@
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import { withdrawalDebit } from '@qris/core/rules/withdrawal';
-import { useNavigation } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,14 +14,13 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { PinPrompt } from '../pin/PinPrompt';
-import { accountText } from './accountText';
+import { accountText } from '../bankAccounts/accountText';
 import { useSendWithdrawal } from './useSendWithdrawal';
 import { useWithdrawalBar } from './useWithdrawalBar';
 import { useWithdrawForm, type Terms } from './useWithdrawForm';
 
 export function WithdrawForm(terms: Terms): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const bar = useWithdrawalBar();
   const { send, failure } = useSendWithdrawal();
@@ -33,11 +31,6 @@ export function WithdrawForm(terms: Terms): ReactElement {
     detail: account.accountName,
   }));
   const warning = bar ?? failure ?? (isOffline ? t('common.offline') : null);
-
-  function resetPin(): void {
-    dropProposal();
-    navigation.navigate('ResetPin');
-  }
 
   return (
     <FormikProvider value={form}>
@@ -66,7 +59,6 @@ export function WithdrawForm(terms: Terms): ReactElement {
               dropProposal,
             )
           }
-          onForgot={resetPin}
           onClose={dropProposal}
         />
       )}

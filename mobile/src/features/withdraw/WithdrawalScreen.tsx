@@ -16,7 +16,7 @@ import { Button } from '../../ui/Button';
 import { Fact } from '../../ui/Fact';
 import { Outcome } from '../../ui/Outcome';
 import { Screen } from '../../ui/Screen';
-import { accountText } from './accountText';
+import { accountText } from '../bankAccounts/accountText';
 import { useMarkSeen } from './unseenWithdrawal';
 import { withdrawalTones } from './withdrawalTones';
 

@@ -12,7 +12,7 @@ import { Badge } from '../../ui/Badge';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
-import { accountText } from './accountText';
+import { accountText } from '../bankAccounts/accountText';
 import { withdrawalTones } from './withdrawalTones';
 
 export function WithdrawalsScreen(): ReactElement {
