@@ -15,6 +15,7 @@ export const auditActionLabels: Record<AuditAction, string> = {
   merchant_suspended: 'Suspended',
   merchant_restored: 'Restored',
   case_credited: 'Credited a case',
+  case_settled: 'Settled a case',
   case_closed: 'Closed a case',
   program_created: 'Created a partner program',
 };

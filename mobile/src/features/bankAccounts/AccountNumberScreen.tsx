@@ -12,17 +12,9 @@ import { space } from '../../ui/theme';
 import { PinPrompt } from '../pin/PinPrompt';
 import { useNewBankAccount } from './useNewBankAccount';
 
-export function AccountNumberScreen({
-  route,
-  navigation,
-}: NativeStackScreenProps<StackParams, 'AccountNumber'>): ReactElement {
+export function AccountNumberScreen({ route }: NativeStackScreenProps<StackParams, 'AccountNumber'>): ReactElement {
   const { t } = useTranslation();
   const { form, failure, nameCheck, isAskingPin, closePin, add } = useNewBankAccount(route.params.bankCode);
-
-  function resetPin(): void {
-    closePin();
-    navigation.navigate('ResetPin');
-  }
 
   return (
     <FormScreen
@@ -43,7 +35,6 @@ export function AccountNumberScreen({
         <PinPrompt
           message={t('bankAccounts.pinToAdd', { name: nameCheck.accountName })}
           onPin={add}
-          onForgot={resetPin}
           onClose={closePin}
         />
       )}

@@ -1,5 +1,4 @@
 import { deleteBankAccountRoute, listBankAccountsRoute, type BankAccount } from '@qris/core/api/bankAccounts';
-import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +16,6 @@ import { accountText } from './accountText';
 export function BankAccountRow({ account }: { account: BankAccount }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const navigation = useNavigation();
   const api = useApi();
   const { toast } = useDevice();
   const refetchAccounts = useRefetch(listBankAccountsRoute);
@@ -29,11 +27,6 @@ export function BankAccountRow({ account }: { account: BankAccount }): ReactElem
     setIsAsking(false);
     toast(t('bankAccounts.deleted'));
     await refetchAccounts();
-  }
-
-  function resetPin(): void {
-    setIsAsking(false);
-    navigation.navigate('ResetPin');
   }
 
   return (
@@ -48,7 +41,6 @@ export function BankAccountRow({ account }: { account: BankAccount }): ReactElem
         <PinPrompt
           message={t('bankAccounts.pinToDelete', { name })}
           onPin={remove}
-          onForgot={resetPin}
           onClose={() => setIsAsking(false)}
         />
       )}

@@ -4,10 +4,12 @@ import type { Commit, Database } from '../../db/database';
 import type { AuditAction } from '../../db/tables/operators';
 import type { CaseRow } from '../../db/tables/payments';
 
-/** What the operator is told about one kind of case, and can do about it. Any case can also simply be closed. */
+/** What the operator is told about one kind of case, and can do about it. */
 export type CaseGuide = {
   title: string;
   advice: string;
+  /** Such a case can't simply be closed. It ends by its remedy, or by itself when the matter is settled another way. */
+  holdsMerchantUp?: boolean;
   /** One line for the list of cases. */
   summary(theCase: CaseRow): string;
   evidence(db: Database, theCase: CaseRow): Promise<Record<string, ReactNode>>;

@@ -5,7 +5,7 @@ import { TextArea } from '../../web/fields';
 import { Chip, Facts, Section } from '../../web/parts';
 import { Form } from '../Form';
 import { Layout } from '../Layout';
-import type { Remedy } from './CaseGuide';
+import type { CaseGuide } from './CaseGuide';
 import { casePath } from './cases';
 import { caseGuides } from './kinds';
 
@@ -13,11 +13,14 @@ type Props = { theCase: CaseRow; evidence: Record<string, ReactNode> };
 
 export function CasePage({ theCase, evidence }: Props): ReactElement {
   const { id, createdAt, closedAt, closedBy, outcome, reason } = theCase;
-  const { title, advice, remedy } = caseGuides[theCase.kind];
+  const guide = caseGuides[theCase.kind];
   return (
-    <Layout title={title} beside={closedAt ? <Chip tone="neutral">Closed</Chip> : <Chip tone="waiting">Open</Chip>}>
+    <Layout
+      title={guide.title}
+      beside={closedAt ? <Chip tone="neutral">Closed</Chip> : <Chip tone="waiting">Open</Chip>}
+    >
       <div className="columns">
-        <Section title="What happened" hint={advice}>
+        <Section title="What happened" hint={guide.advice}>
           <Facts facts={{ ...evidence, 'Case opened': formatDayAndTime(createdAt, 'en') }} />
         </Section>
         {closedAt ? (
@@ -25,14 +28,14 @@ export function CasePage({ theCase, evidence }: Props): ReactElement {
             <Facts facts={{ Outcome: outcome, Reason: reason, By: closedBy, When: formatDayAndTime(closedAt, 'en') }} />
           </Section>
         ) : (
-          <Decide id={id} remedy={remedy} />
+          <Decide id={id} guide={guide} />
         )}
       </div>
     </Layout>
   );
 }
 
-function Decide({ id, remedy }: { id: string; remedy: Remedy | null }): ReactElement {
+function Decide({ id, guide: { remedy, holdsMerchantUp } }: { id: string; guide: CaseGuide }): ReactElement {
   return (
     <div className="stack">
       {remedy && (
@@ -44,12 +47,14 @@ function Decide({ id, remedy }: { id: string; remedy: Remedy | null }): ReactEle
           </Form>
         </Section>
       )}
-      <Section title="Close the case" hint="No money moves, and the case can't be reopened.">
-        <Form action={`${casePath(id)}/close`}>
-          <TextArea label="Reason for closing" name="reason" rows={2} required />
-          <button>Close the case</button>
-        </Form>
-      </Section>
+      {!holdsMerchantUp && (
+        <Section title="Close the case" hint="No money moves, and the case can't be reopened.">
+          <Form action={`${casePath(id)}/close`}>
+            <TextArea label="Reason for closing" name="reason" rows={2} required />
+            <button>Close the case</button>
+          </Form>
+        </Section>
+      )}
     </div>
   );
 }

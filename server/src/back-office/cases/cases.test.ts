@@ -1,25 +1,12 @@
 import { describe, expect } from 'vitest';
 import { signInToBackOffice } from '../../../../test/support/backOffice';
+import { openFirstCase } from '../../../../test/support/cases';
 import { test } from '../../../../test/support/serverTest';
 import type { Shop } from '../../../../test/support/shop';
 import type { World } from '../../../../test/support/world';
 import { recordPayments } from '../../features/payments/recordPayments';
 
 const UNKNOWN_NMID = 'ID1099999999999';
-
-/** A new operator, looking at the oldest case. */
-async function openFirstCase(world: World) {
-  const operator = await signInToBackOffice(world);
-  const [{ id }] = await world.cases();
-  const path = `/back-office/cases/${id}`;
-  return {
-    ...operator,
-    view: () => operator.get(path),
-    close: (reason: string) => operator.submit(`${path}/close`, { reason }),
-    credit: ({ nmid, businessName }: Shop, typed = {}) =>
-      operator.submit(`${path}/remedy`, { nmid, businessName, reason: 'The acquirer confirmed it', ...typed }),
-  };
-}
 
 test('open cases are listed oldest first', async ({ world, shop }) => {
   await world.gateway.sendNotice(shop.notice({ nmid: UNKNOWN_NMID, amount: 20_000 }));

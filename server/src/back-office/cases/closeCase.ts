@@ -1,10 +1,12 @@
 import type { Commit } from '../../db/database';
 import type { CaseRow } from '../../db/tables/payments';
+import { lockMerchant } from '../../db/withMerchantLock';
 import type { Services } from '../../services';
 import { FormProblem } from '../../web/rejection';
 import type { Operator } from '../operators/sessions';
 import { writeAudit } from '../writeAudit';
 import type { Resolution } from './CaseGuide';
+import { readCase } from './cases';
 import { caseGuides } from './kinds';
 
 type Closing = { id: string; operator: Operator; reason: string };
@@ -20,6 +22,11 @@ export function closeCase(
   resolve: Resolve = doNothing,
 ): Promise<string> {
   return db.transaction().execute(async (commit) => {
+    const unlocked = await readCase(commit, id);
+    // A case that ends by itself does so under its merchant's lock, so the locks are taken in that same order.
+    if (caseGuides[unlocked.kind].holdsMerchantUp && unlocked.merchantId)
+      await lockMerchant(commit, unlocked.merchantId);
+
     const theCase = await commit
       .selectFrom('cases')
       .selectAll()

@@ -54,7 +54,9 @@ export function addCaseRoutes(office: Api, services: Services): void {
   });
 
   office.post(`${casePath(':id')}/close`, oneCase, async (request, reply) => {
-    const { id } = await readCase(db, request.params.id);
+    const { id, kind } = await readCase(db, request.params.id);
+    if (caseGuides[kind].holdsMerchantUp) throw new Refusal('not_found');
+
     return submitForm(reply, {
       schema: reasonFormSchema,
       page: () => casePage(id),

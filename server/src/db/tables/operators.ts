@@ -29,6 +29,7 @@ export type AuditAction =
   | 'merchant_suspended'
   | 'merchant_restored'
   | 'case_credited'
+  | 'case_settled'
   | 'case_closed'
   | 'program_created';
 

@@ -1,6 +1,8 @@
 import type { CaseKind } from '../../../db/tables/payments';
 import type { CaseGuide } from '../CaseGuide';
+import { accountNameMismatch } from './accountNameMismatch';
 import { otherMerchantsOrder, unknownMerchant } from './heldPayment';
+import { payoutUnknown } from './payoutUnknown';
 import { referenceReused } from './referenceReused';
 import { unreadableNotice } from './unreadableNotice';
 
@@ -9,4 +11,6 @@ export const caseGuides: Record<CaseKind, CaseGuide> = {
   other_merchants_order: otherMerchantsOrder,
   reference_reused: referenceReused,
   unreadable_notice: unreadableNotice,
+  payout_unknown: payoutUnknown,
+  account_name_mismatch: accountNameMismatch,
 };
