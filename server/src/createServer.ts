@@ -17,6 +17,9 @@ import { addSaleRoutes } from './features/sales/routes';
 import { forgetOldCodes } from './features/sign-in/forgetOldCodes';
 import { addSignInRoutes } from './features/sign-in/routes';
 import { addStaffRoutes } from './features/staff/routes';
+import { followUpDueTopups } from './features/topups/followUpTopup';
+import { addReportWebhook } from './features/topups/reportWebhook';
+import { addTopupRoutes } from './features/topups/routes';
 import { addTransactionRoutes } from './features/transactions/routes';
 import { followUpDuePayouts } from './features/withdrawals/payouts';
 import { addWithdrawalRoutes } from './features/withdrawals/routes';
@@ -41,6 +44,7 @@ export function createServer(services: Services): Server {
   acceptWebSockets(http);
   enforceAccess(http, services);
   addNoticeWebhook(http, services);
+  addReportWebhook(http, services);
   http.register((api: Api) => addAppApi(api, services));
   http.register((office: Api) => addBackOffice(office, services));
   http.register((pages: Api) => addPayPage(pages, services));
@@ -48,6 +52,7 @@ export function createServer(services: Services): Server {
 
   const dueWork = createDueWork(services, [
     followUpDueOrders,
+    followUpDueTopups,
     expireInvoices,
     followUpDuePayouts,
     sendDueMail,
@@ -76,5 +81,6 @@ async function addAppApi(api: Api, services: Services): Promise<void> {
   addInvoiceRoutes(api, services);
   addBankAccountRoutes(api, services);
   addWithdrawalRoutes(api, services);
+  addTopupRoutes(api, services);
   addTransactionRoutes(api, services);
 }

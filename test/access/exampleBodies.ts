@@ -1,6 +1,7 @@
 import { INVOICE } from '../support/invoices';
 import { PIN } from '../support/pin';
 import { cashSale } from '../support/sales';
+import { DATA10 } from '../support/topups';
 import { BANK_ACCOUNT } from '../support/withdrawals';
 import type { World } from '../support/world';
 
@@ -28,5 +29,9 @@ export function exampleBodies(world: World, id: string): Record<string, object> 
     'POST /bank-accounts/:id/delete': { pin: PIN },
     'POST /withdrawals': { id, bankAccountId: id, amount: 1_000, pin: PIN },
     'POST /sales': cashSale(world, { id }),
+    'POST /pin/verifier': { pin: PIN },
+    'POST /topups': { id, ...DATA10, pinVerifier: 'run out' },
+    'POST /topups/meters': { customerNumber: '14234567891' },
+    'POST /topups/bills': { productCode: 'PDAMBDG', customerNumber: '1013200' },
   };
 }

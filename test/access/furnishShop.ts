@@ -4,6 +4,7 @@ import { INVOICE, payByLink } from '../support/invoices';
 import { PIN } from '../support/pin';
 import { cashSale, qrisSale } from '../support/sales';
 import type { Shop } from '../support/shop';
+import { asReseller } from '../support/topups';
 import { ACCOUNT_HOLDER, BANK_ACCOUNT } from '../support/withdrawals';
 import type { World } from '../support/world';
 
@@ -28,4 +29,7 @@ export async function furnishShop(world: World, shop: Shop) {
 
   await create('/invoices', { ...INVOICE, status: 'draft' });
   await payByLink(world, await create('/invoices', { ...INVOICE, type: 'reusable' }));
+
+  await create('/topups', (await asReseller(shop)).topupRequest());
+  await create('/topups/bills', { productCode: 'PDAMBDG', customerNumber: '1013200' });
 }

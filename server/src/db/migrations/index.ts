@@ -15,6 +15,7 @@ import { sales } from './014-sales';
 import { invoices } from './015-invoices';
 import { invoiceMail } from './016-invoice-mail';
 import { withdrawals } from './017-withdrawals';
+import { topups } from './018-topups';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -35,4 +36,5 @@ export const migrations: Record<string, string> = {
   '015-invoices': invoices,
   '016-invoice-mail': invoiceMail,
   '017-withdrawals': withdrawals,
+  '018-topups': topups,
 };

@@ -5,10 +5,11 @@ import type { AuditLogTable, OperatorAttemptsTable, OperatorRow, OperatorSession
 import type { OutgoingMailTable } from './mail';
 import type { CasesTable, PaymentsTable, QrOrdersTable } from './payments';
 import type { MembersTable, MerchantsTable, PartnerProgramsTable, SessionsTable, UsersTable } from './people';
-import type { PinsTable } from './pins';
+import type { PinsTable, PinVerifiersTable } from './pins';
 import type { ProductsTable } from './products';
 import type { DailyGoodsTable, SaleQueuesTable, SalesTable } from './sales';
 import type { SignInCodesTable } from './signInCodes';
+import type { BillsTable, TopupsTable } from './topups';
 import type { BankAccountsTable, WithdrawalsTable } from './withdrawals';
 
 /** Names are snake_case in SQL and camelCase here. */
@@ -46,5 +47,8 @@ export type Tables = {
   auditLog: AuditLogTable;
   invitations: InvitationRow;
   pins: PinsTable;
+  pinVerifiers: PinVerifiersTable;
   products: ProductsTable;
+  bills: BillsTable;
+  topups: TopupsTable;
 };

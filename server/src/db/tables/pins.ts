@@ -14,3 +14,11 @@ export type PinsTable = {
   moneyHeldUntil: Date | null;
 };
 export type PinRow = Selectable<PinsTable>;
+
+export type PinVerifiersTable = {
+  sessionId: string;
+  tokenHash: Buffer;
+  /** Of the PIN that earned it, so that changing the PIN ends it. */
+  pinHash: string;
+  expiresAt: Date;
+};

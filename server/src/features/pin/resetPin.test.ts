@@ -4,6 +4,7 @@ import { createClient } from '../../../../test/support/client';
 import { lockPin, offerPin, PIN } from '../../../../test/support/pin';
 import { test } from '../../../../test/support/serverTest';
 import type { Shop } from '../../../../test/support/shop';
+import { asReseller } from '../../../../test/support/topups';
 import type { World } from '../../../../test/support/world';
 import { startSession } from '../../sessions/sessions';
 import { encryptNumber } from '../merchant/identity';
@@ -48,6 +49,14 @@ test('a reset holds the money for 24 hours', async ({ world, shop }) => {
   const { moneyHeldUntil } = await reset(world, shop);
 
   expect(moneyHeldUntil).toMatch(/^2025-03-15T03:00/);
+});
+
+test('no top-up can be bought during the hold', async ({ world, shop }) => {
+  await reset(world, shop, { pin: PIN });
+
+  const reseller = await asReseller(shop);
+
+  expect(await reseller.buy()).toMatchObject({ code: 'money_held' });
 });
 
 test("a reset ends the owner's other sessions, and not this one", async ({ world, shop }) => {

@@ -1,0 +1,32 @@
+import dayjs from 'dayjs';
+import type { TopupRow } from '../../db/tables/topups';
+import { backOff } from '../../due-work/backOff';
+import { release } from '../../due-work/claims';
+import type { Services } from '../../services';
+import { readTopup } from './topups';
+
+/** The biller's report nearly always comes before this. */
+const FIRST_POLL_MINUTES = 10;
+const REFUND_HOURS = 24;
+
+export function refundAt({ createdAt }: TopupRow): Date {
+  return dayjs(createdAt).add(REFUND_HOURS, 'hours').toDate();
+}
+
+export function nextCallAllowedAt({ biller }: Services, { lastCalledAt }: TopupRow): Date {
+  return dayjs(lastCalledAt).add(biller.secondsBetweenCalls, 'seconds').toDate();
+}
+
+export async function releaseTopup(services: Services, id: string): Promise<void> {
+  const topup = await readTopup(services.db, id);
+  await release(services.db, 'topups', id, topup.status === 'pending' ? nextPollAt(services, topup) : null);
+}
+
+function nextPollAt({ clock, biller }: Services, topup: TopupRow): Date {
+  const now = clock.now();
+  const firstPollAt = dayjs(topup.createdAt).add(FIRST_POLL_MINUTES, 'minutes').toDate();
+  if (now < firstPollAt) return firstPollAt;
+
+  const next = backOff(topup.createdAt, now, biller.secondsBetweenCalls);
+  return next < refundAt(topup) ? next : refundAt(topup);
+}
