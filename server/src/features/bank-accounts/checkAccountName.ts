@@ -1,4 +1,5 @@
 import type { BankDetails, NameCheck } from '@qris/core/api/bankAccounts';
+import { answerOf } from '../../answerOf';
 import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
@@ -14,10 +15,6 @@ export async function checkAccountName(
   // Until approval the owner's name is unchecked, so matching it would prove nothing.
   if (merchant.status === 'pending_review') throw new Refusal('merchant_not_active');
 
-  const outcome = await gateway.inquireAccount({ bankCode, accountNumber });
-  if (outcome.kind === 'unknown') throw new Refusal('provider_unreachable');
-  if (outcome.kind === 'refused') throw new Refusal('provider_refused', { message: outcome.message });
-
-  const { accountName } = outcome.value;
+  const { accountName } = answerOf(await gateway.inquireAccount({ bankCode, accountNumber }));
   return { accountName, matches: isOwnName(accountName, merchant) };
 }
