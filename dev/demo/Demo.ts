@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { Services } from '../../server/src/services';
 import type { FakeGateway } from '../fakes/FakeGateway';
 
@@ -14,4 +15,11 @@ export type Demo = { services: Services; gateway: FakeGateway; openedAt: Date; s
 /** Lets a real operation happen at a moment of the shop's history. */
 export function servicesAt(services: Services, time: Date): Services {
   return { ...services, clock: { now: () => time } };
+}
+
+/** Days count from the shop's opening. */
+export function morningOf({ openedAt }: Demo, day: number): Date {
+  return dayjs(openedAt)
+    .add(day * 24 + 10, 'hour')
+    .toDate();
 }

@@ -1,12 +1,11 @@
 import type { Invoice, InvoiceFields } from '@qris/core/api/invoices';
 import { jakartaDay } from '@qris/core/rules/jakartaTime';
-import dayjs from 'dayjs';
 import { codeForPayer } from '../../server/src/features/invoices/codeForPayer';
 import { createInvoice } from '../../server/src/features/invoices/createInvoice';
 import { readInvoice } from '../../server/src/features/invoices/invoices';
 import { chooseId } from './chance';
 import { payOrder } from './customers';
-import { servicesAt, type Demo } from './Demo';
+import { morningOf, servicesAt, type Demo } from './Demo';
 import { demoOwner } from './owner';
 
 /** Days count from the shop's opening. The history ends on day 35. */
@@ -87,10 +86,4 @@ async function payInvoice(demo: Demo, invoice: Invoice, day: number): Promise<vo
   const { linkToken } = await readInvoice(demo.services.db, invoice.id);
   const order = await codeForPayer(servicesAt(demo.services, visit.time), linkToken, chooseId(visit.name));
   await payOrder(demo, visit, order.id);
-}
-
-function morningOf({ openedAt }: Demo, day: number): Date {
-  return dayjs(openedAt)
-    .add(day * 24 + 10, 'hour')
-    .toDate();
 }

@@ -13,6 +13,8 @@ import { seedPin } from './pin';
 import { seedProducts } from './products';
 import { seedSales } from './sales';
 import { seedShop } from './shop';
+import { seedTopups } from './topups';
+import { seedWithdrawals } from './withdrawals';
 
 const HISTORY_DAYS = 35;
 
@@ -26,6 +28,8 @@ const parts: Record<string, (demo: Demo) => Promise<void>> = {
   sales: seedSales,
   invoices: seedInvoices,
   payments: seedPayments,
+  topups: seedTopups,
+  withdrawals: seedWithdrawals,
 };
 
 /** Adds each part of the demo shop that this database doesn't have yet. */
