@@ -35,3 +35,8 @@ export function exampleBodies(world: World, id: string): Record<string, object> 
     'POST /topups/bills': { productCode: 'PDAMBDG', customerNumber: '1013200' },
   };
 }
+
+/** Likewise for each route that needs a query. */
+export const exampleQueries: Record<string, Record<string, string>> = {
+  'GET /topups/products': { category: 'data' },
+};

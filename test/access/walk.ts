@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { createServer } from '../../server/src/createServer';
 import type { World } from '../support/world';
-import { exampleBodies } from './exampleBodies';
+import { exampleBodies, exampleQueries } from './exampleBodies';
 
 /** Tables that name a merchant, but whose rows are the operator's and have no route in the app. */
 const OPERATORS_TABLES = ['cases', 'audit_log'];
@@ -55,9 +55,9 @@ export async function walk(world: World, routes: { name: string }[], merchantId:
   for (const { name } of [...routes.filter((route) => !makes(route)), ...routes.filter(makes)]) {
     const [method, path] = name.split(' ');
     const calls = ids.map((id) => ({ id, url: path.replace(/:\w+/g, id), payload: exampleBodies(world, id)[name] }));
-    const takesAnId = JSON.stringify(calls[0]).includes(ids[0]);
+    const takesAnId = JSON.stringify([calls[0].url, calls[0].payload]).includes(ids[0]);
     for (const { id, ...call } of takesAnId ? calls : calls.slice(0, 1)) {
-      const reply = await world.server.http.inject({ ...call, method, headers });
+      const reply = await world.server.http.inject({ ...call, method, headers, query: exampleQueries[name] });
       replies.push({
         route: name,
         sentId: id,

@@ -22,7 +22,10 @@ export async function buyTopup(services: Services, owner: Member, request: Topup
 async function submitPurchase(services: Services, topup: TopupRow): Promise<void> {
   const outcome = await services.biller.purchase(toPurchase(topup));
   if (outcome.kind === 'succeeded') await recordStatus(services, topup, outcome.value);
-  // Only on this first attempt does a refusal prove that nothing was bought.
-  if (outcome.kind === 'refused') await recordStatus(services, topup, { state: 'failed', message: outcome.message });
+  // A refusal proves that nothing was bought only if this was the sole attempt, as it is until the claim runs out.
+  const isSoleAttempt = topup.claimedUntil !== null && services.clock.now() < topup.claimedUntil;
+  if (outcome.kind === 'refused' && isSoleAttempt) {
+    await recordStatus(services, topup, { state: 'failed', message: outcome.message });
+  }
   await releaseTopup(services, topup.id);
 }

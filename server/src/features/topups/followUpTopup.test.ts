@@ -2,8 +2,9 @@ import { describe, expect } from 'vitest';
 import { test } from '../../../../test/support/resellerTest';
 import { REPORT_PATH } from '../../ports/BillerCatalog';
 import { describePurchase } from './describePurchase';
+import { recordStatus } from './recordStatus';
 import { reserveTopup } from './reserveTopup';
-import { toPurchase } from './topups';
+import { readTopup, toPurchase } from './topups';
 
 const A_DAY = 24 * 60;
 
@@ -66,6 +67,18 @@ test('a refusal of a second attempt refunds nothing', async ({ world, reseller }
   expect(await reseller.topup(id)).toMatchObject({ status: 'pending' });
 });
 
+test('a first attempt that stalls past its claim, and is then refused, refunds nothing', async ({
+  world,
+  reseller,
+}) => {
+  world.biller.purchase = async () => {
+    world.clock.advanceMinutes(1);
+    return { kind: 'refused', message: 'Ref ID tidak unik' };
+  };
+
+  expect(await reseller.buy()).toMatchObject({ status: 'pending' });
+});
+
 describe("the biller's report", () => {
   test('of a failure, arriving with a poll and with Check now, refunds once', async ({ world, reseller }) => {
     const { id, reference } = await buyPending(world, reseller);
@@ -95,9 +108,9 @@ describe("the biller's report", () => {
   });
 
   test('of a failure after a success moves no money, and makes a case', async ({ world, reseller }) => {
-    const { reference } = await reseller.buy();
+    const { id } = await reseller.buy();
 
-    await world.biller.settle(reference, 'failed');
+    await recordStatus(world.services, await readTopup(world.db, id), { state: 'failed', message: 'Refund' });
 
     expect(await reseller.balance()).toBe(89_800);
     expect(await world.cases()).toMatchObject([{ kind: 'topup_failed_after_success' }]);
