@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { DayPickerProps } from '../../mobile/src/device/Device';
 import { Button } from '../../mobile/src/ui/Button';
 import { Sheet } from '../../mobile/src/ui/Sheet';
 
 export function BrowserDayPicker({ title, day, earliest, latest, onPick, onDismiss }: DayPickerProps): ReactElement {
-  const { t } = useTranslation();
   const [picked, setPicked] = useState(day);
   return (
     <Sheet visible title={title} onClose={onDismiss}>
@@ -17,7 +15,7 @@ export function BrowserDayPicker({ title, day, earliest, latest, onPick, onDismi
         max={latest}
         onChange={({ target }) => setPicked(target.validity.valid ? target.value : '')}
       />
-      <Button label={t('common.done')} disabled={picked === ''} onPress={() => onPick(picked)} />
+      <Button label="OK" disabled={picked === ''} onPress={() => onPick(picked)} />
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { idParamsSchema, idSchema, nameSchema, positiveRupiahSchema, textSchema 
 import type { Route } from './route';
 
 export const MAX_PRODUCT_NAME_LENGTH = 80;
-export const MAX_SKU_LENGTH = 40;
+const MAX_SKU_LENGTH = 40;
 
 const productSchema = z.object({
   id: idSchema,

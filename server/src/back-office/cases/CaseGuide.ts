@@ -20,7 +20,7 @@ export type CaseGuide = {
 export type Remedy<Values = unknown> = {
   title: string;
   hint: string;
-  fields: ReactElement;
+  fields?: ReactElement;
   button: string;
   schema: z.ZodType<Values>;
   apply(commit: Commit, theCase: CaseRow, values: Values, now: Date): Promise<Resolution>;

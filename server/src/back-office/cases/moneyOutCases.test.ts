@@ -1,8 +1,11 @@
 import { describe, expect } from 'vitest';
 import { openFirstCase } from '../../../../test/support/cases';
 import { test } from '../../../../test/support/serverTest';
+import { asReseller } from '../../../../test/support/topups';
 import { openShopWithAccount } from '../../../../test/support/withdrawals';
 import type { World } from '../../../../test/support/world';
+import { recordStatus } from '../../features/topups/recordStatus';
+import { readTopup } from '../../features/topups/topups';
 
 describe('a payout with no final answer', () => {
   async function stuckWithdrawal(world: World) {
@@ -78,4 +81,30 @@ describe('a bank account in another name', () => {
     const { body } = await shop.owner.get('/bank-accounts');
     expect(body.items[1]).toMatchObject({ verified: false, rejectionReason: 'Bukan rekening pemilik' });
   });
+});
+
+test('a top-up that failed after its success is refunded once', async ({ world }) => {
+  const reseller = await asReseller(await world.openShop({ balance: 20_000 }));
+  const { id } = await reseller.buy();
+  await recordStatus(world.services, await readTopup(world.db, id), { state: 'failed', message: 'Refund' });
+  const operator = await openFirstCase(world);
+
+  await Promise.all([operator.settle({ reason: 'Dibatalkan' }), operator.settle({ reason: 'Dibatalkan' })]);
+
+  expect(await reseller.balance()).toBe(20_000);
+  expect(await reseller.topup(id)).toMatchObject({ status: 'failed', failReason: 'Dibatalkan' });
+});
+
+test('a top-up that succeeded after its refund is closed with the refund standing', async ({ world }) => {
+  const reseller = await asReseller(await world.openShop({ balance: 20_000 }));
+  world.biller.setNextOutcome('topup', 'timeout');
+  const { reference } = await reseller.buy();
+  await world.advanceMinutes(24 * 60);
+  await world.biller.settle(reference, 'success');
+  const operator = await openFirstCase(world);
+
+  await operator.close('The biller waived it');
+
+  expect((await operator.view()).text).toContain('The biller waived it');
+  expect(await reseller.balance()).toBe(20_000);
 });

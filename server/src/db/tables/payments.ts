@@ -45,7 +45,9 @@ export type CaseKind =
   | 'reference_reused'
   | 'unreadable_notice'
   | 'payout_unknown'
-  | 'account_name_mismatch';
+  | 'account_name_mismatch'
+  | 'topup_succeeded_after_refund'
+  | 'topup_failed_after_success';
 
 export type CasesTable = {
   id: string;

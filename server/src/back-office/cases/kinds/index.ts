@@ -4,6 +4,7 @@ import { accountNameMismatch } from './accountNameMismatch';
 import { otherMerchantsOrder, unknownMerchant } from './heldPayment';
 import { payoutUnknown } from './payoutUnknown';
 import { referenceReused } from './referenceReused';
+import { topupFailedAfterSuccess, topupSucceededAfterRefund } from './topupChanged';
 import { unreadableNotice } from './unreadableNotice';
 
 export const caseGuides: Record<CaseKind, CaseGuide> = {
@@ -13,4 +14,6 @@ export const caseGuides: Record<CaseKind, CaseGuide> = {
   unreadable_notice: unreadableNotice,
   payout_unknown: payoutUnknown,
   account_name_mismatch: accountNameMismatch,
+  topup_succeeded_after_refund: topupSucceededAfterRefund,
+  topup_failed_after_success: topupFailedAfterSuccess,
 };
