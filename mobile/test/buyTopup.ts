@@ -16,7 +16,7 @@ export async function openTopups(balance = 200_000) {
 
 /** It costs 10,200, and is suggested at 12,000. */
 export async function chooseData10(phoneNumber = '081234567890') {
-  await press('Data', 'radio');
+  await press('Data', 'tab');
   await type('Phone number', phoneNumber);
   await press(/1,5 GB/);
 }

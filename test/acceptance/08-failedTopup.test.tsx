@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { world } from '../../mobile/test/app';
 import { chooseData10, openTopups, payWithPin } from '../../mobile/test/buyTopup';
-import { eventually, press, see } from '../../mobile/test/user';
+import { eventually, see } from '../../mobile/test/user';
 
 describe('Failed top-up', () => {
   test('the order is marked failed, and the balance returns to 20,000', async () => {
@@ -15,7 +15,7 @@ describe('Failed top-up', () => {
     await eventually(() => world.biller.settle(world.biller.books.purchases('pending')[0].reference, 'failed'));
 
     expect(await see('Failed')).toBeVisible();
-    await press('Done');
-    await eventually(() => expect(screen.getByRole('summary', { name: 'Balance' })).toHaveTextContent(/Rp20\.000/));
+    expect(screen.getByText(/Rp10\.200 is back in your balance/)).toBeVisible();
+    expect(await shop.balance()).toBe(20_000);
   });
 });

@@ -9,8 +9,8 @@ import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { ChipRow } from '../../ui/ChipRow';
 import { Screen } from '../../ui/Screen';
+import { TabRow } from '../../ui/TabRow';
 import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/theme';
 import { PhoneProducts } from './PhoneProducts';
@@ -53,7 +53,7 @@ export function TopupsScreen(): ReactElement {
   const categories = TOPUP_CATEGORIES.map((value) => ({ value, label: t(`buyTopup.category.${value}`) }));
   return (
     <Screen scrolls={false}>
-      <ChipRow choices={categories} value={category} onChange={chooseCategory} />
+      <TabRow choices={categories} value={category} onChange={chooseCategory} />
       <View style={styles.number}>
         <TextField
           label={t(`buyTopup.number.${category}`)}

@@ -31,13 +31,13 @@ test("a product can't be chosen for half a number", async () => {
 test('a phone number is not carried over as a meter number', async () => {
   await type('Phone number', '081234567890');
 
-  await press('Electricity', 'radio');
+  await press('Electricity', 'tab');
 
   expect(screen.getByLabelText(METER)).toHaveDisplayValue('');
 });
 
 test("a meter's owner is shown before paying", async () => {
-  await press('Electricity', 'radio');
+  await press('Electricity', 'tab');
   await type(METER, '1402 3456 789');
 
   await press(/Token PLN 20\.000/);
@@ -46,7 +46,7 @@ test("a meter's owner is shown before paying", async () => {
 });
 
 test("an unknown meter gets the biller's own words, and no way to pay", async () => {
-  await press('Electricity', 'radio');
+  await press('Electricity', 'tab');
   await type(METER, '14023450000');
 
   await press(/Token PLN 20\.000/);
@@ -56,7 +56,7 @@ test("an unknown meter gets the biller's own words, and no way to pay", async ()
 });
 
 test('a bill is looked up, and then paid', async () => {
-  await press('Bills', 'radio');
+  await press('Bills', 'tab');
   await type('Customer number', '8888801234100');
   await press('BPJS Kesehatan');
   expect(await screen.findByLabelText('Bill: Rp60.000')).toBeVisible();

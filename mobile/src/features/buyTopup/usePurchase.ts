@@ -1,6 +1,7 @@
 import { typedRupiahSchema } from '@qris/core/api/fields';
 import { issuePinVerifierRoute } from '@qris/core/api/pin';
 import { buyTopupRoute, listTopupProductsRoute, type Topup } from '@qris/core/api/topups';
+import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { FormikContextType } from 'formik';
 import { useRef, useState } from 'react';
 import { z } from 'zod';
@@ -33,7 +34,7 @@ export function usePurchase(id: string, firstQuote: Quote, onBought: (topup?: To
   const [quote, setQuote] = useState(firstQuote);
   const [question, setQuestion] = useState<Purchase['question']>(null);
   const repeat = useRef(false);
-  const { form, error } = useForm(formSchema, { sellPrice: String(firstQuote.suggested) }, buy);
+  const { form, error } = useForm(formSchema, { sellPrice: formatRupiah(firstQuote.suggested) }, buy);
 
   async function buy(values: { sellPrice: string }): Promise<void> {
     const verifier = await readEntry(keychain, pinVerifierEntry);
