@@ -39,6 +39,20 @@ test('the shared text has the token and the selling price, and not the cost', as
   expect(phone.sharedTexts[0]).not.toContain('20.400');
 });
 
+test('a token can be found again in the history, even offline', async () => {
+  await shop.paySticker(100_000);
+  await (await asReseller(shop)).buy(ELECTRICITY);
+  await openApp();
+  await press('Top-ups');
+  await press('Top-up history');
+  await see('Success');
+  phone.network.turnOff();
+
+  await press(/Success/);
+
+  expect(await see(TOKEN_IN_FOURS)).toBeVisible();
+});
+
 describe('a pending top-up', () => {
   let reference: string;
 

@@ -69,6 +69,17 @@ test('a lock says when it ends', async () => {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
+test('a hold after a PIN reset says when it ends', async () => {
+  await world.db
+    .updateTable('pins')
+    .set({ moneyHeldUntil: new Date('2025-03-14T18:00:00+07:00') })
+    .execute();
+
+  await press('Withdraw');
+
+  expect(await see(/no money can leave until 18:00 WIB/)).toBeVisible();
+});
+
 test('a fee that changed since it was shown is refused, and the new one appears', async () => {
   await press('Withdraw');
   await typeAmount(50_000);
