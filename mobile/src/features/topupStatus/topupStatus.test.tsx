@@ -44,7 +44,7 @@ test('a token can be found again in the history, even offline', async () => {
   await (await asReseller(shop)).buy(ELECTRICITY);
   await openApp();
   await press('Top-ups');
-  await press('Top-up history');
+  await press(/history/i);
   await see('Success');
   phone.network.turnOff();
 

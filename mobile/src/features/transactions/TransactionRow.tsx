@@ -44,7 +44,11 @@ export function TransactionRow({ transaction, onPress }: Props): ReactElement {
       onPress={onPress}
       trailing={
         <>
-          <Amount size="row" value={INCOME_TYPES.includes(type) ? gross : -gross} />
+          <Amount
+            size="row"
+            value={INCOME_TYPES.includes(type) ? gross : -gross}
+            color={status === 'failed' ? 'muted' : 'ink'}
+          />
           {queued && <SyncBadge status={queued.status} />}
           {status === 'pending' && <Badge tone="waiting" label={t('transactions.status.pending')} />}
           {status === 'failed' && <Badge tone="failed" label={t('transactions.status.failed')} />}
