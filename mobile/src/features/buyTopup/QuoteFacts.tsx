@@ -39,7 +39,9 @@ export function Margin({ cost, typedPrice }: { cost: number; typedPrice: string 
       <View>
         <Fact label={t('buyTopup.cost')} value={formatRupiah(cost)} />
         {profit !== null && <Fact label={t('buyTopup.profit')} value={formatRupiah(profit)} />}
-        {balance !== undefined && <Fact label={t('buyTopup.balance')} value={formatRupiah(balance)} />}
+        {balance !== undefined && balance >= cost && (
+          <Fact label={t('buyTopup.balance')} value={formatRupiah(balance - cost)} />
+        )}
       </View>
     </>
   );

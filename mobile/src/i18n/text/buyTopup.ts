@@ -31,7 +31,7 @@ const en = {
   sellPrice: 'Your selling price',
   cost: 'Cost, from your balance',
   profit: 'Your profit',
-  balance: 'Your balance',
+  balance: 'Balance left',
   loss: 'This price is {{loss}} below your cost.',
   buy: 'Pay {{cost}}',
   pinMessage: '{{product}}\n{{number}}\nYour PIN covers top-ups for 15 minutes.',
@@ -45,7 +45,7 @@ const en = {
 const id: typeof en = {
   title: 'Pulsa & PPOB',
   history: 'Riwayat',
-  category: { credit: 'Pulsa', data: 'Data', electricity: 'Listrik', bills: 'Tagihan' },
+  category: { credit: 'Pulsa', data: 'Data', electricity: 'Listrik', bills: 'Pascabayar' },
   number: {
     credit: 'Nomor HP',
     data: 'Nomor HP',
@@ -75,7 +75,7 @@ const id: typeof en = {
   sellPrice: 'Harga jual Anda',
   cost: 'Modal, dari saldo',
   profit: 'Keuntungan Anda',
-  balance: 'Saldo Anda',
+  balance: 'Sisa saldo',
   loss: 'Harga ini {{loss}} di bawah modal.',
   buy: 'Bayar {{cost}}',
   pinMessage: '{{product}}\n{{number}}\nPIN berlaku selama 15 menit.',
