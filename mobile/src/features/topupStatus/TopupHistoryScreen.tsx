@@ -12,6 +12,7 @@ import { Badge } from '../../ui/Badge';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
+import { numberText } from '../buyTopup/numberText';
 import { topupTones } from './topupTones';
 
 export function TopupHistoryScreen(): ReactElement {
@@ -44,7 +45,7 @@ function TopupRow({ topup, onPress }: { topup: Topup; onPress: () => void }): Re
   return (
     <ListRow
       title={topup.productName}
-      subtitle={`${topup.customerNumber}\n${timeText(topup.createdAt)}`}
+      subtitle={`${numberText(topup.category, topup.customerNumber)}\n${timeText(topup.createdAt)}`}
       onPress={onPress}
       trailing={
         <>

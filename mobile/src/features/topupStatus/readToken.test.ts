@@ -7,8 +7,14 @@ test.each(['01234567890123456789', '0123-4567-8901-2345-6789', '0123 4567 8901 2
   },
 );
 
-test('what follows the token is kept', () => {
-  expect(readToken('01234567890123456789/PELANGGAN/R1/900VA/13,5')?.details).toBe('PELANGGAN / R1 / 900VA / 13,5');
+test('the usual details are told apart', () => {
+  const token = readToken('01234567890123456789/PELANGGAN/R1/900VA/13,5');
+
+  expect(token).toMatchObject({ owner: 'PELANGGAN', tariff: 'R1/900VA', kilowattHours: '13,5' });
+});
+
+test('details in another shape are kept whole', () => {
+  expect(readToken('01234567890123456789/PELANGGAN/13,5')?.otherDetails).toBe('PELANGGAN/13,5');
 });
 
 test('a serial of another shape is not taken for a token', () => {

@@ -1,11 +1,20 @@
 import { withoutSeparators } from '@qris/core/rules/identity';
+import { inFours } from '../../i18n/inFours';
 
-type Token = { digits: string; details: string };
+/** The meter's owner, its tariff and power, and the energy bought, which may come with its unit. */
+const USUAL_DETAILS = /^([^/]+)\/([^/]+\/[^/]+)\/([\d.,]+) ?(?:kwh)?$/i;
 
-/** Reads a biller's `token/name/tariff/power/kWh`, and groups the 20 digits in fours, as a meter's keypad takes them. */
+type Token = { digits: string; owner?: string; tariff?: string; kilowattHours?: string; otherDetails?: string };
+
+/** Reads a biller's `token/name/tariff/power/kWh`. Details in any other shape are kept as they came. */
 export function readToken(serialOrToken: string): Token | null {
-  const [first = '', ...details] = serialOrToken.split('/');
+  const [first = '', ...rest] = serialOrToken.split('/');
   const digits = withoutSeparators(first);
   if (!/^\d{20}$/.test(digits)) return null;
-  return { digits: digits.replace(/\d{4}(?=\d)/g, '$& '), details: details.join(' / ') };
+
+  const details = rest.join('/');
+  const usual = USUAL_DETAILS.exec(details);
+  if (usual === null) return { digits: inFours(digits), otherDetails: details };
+  const [, owner, tariff, kilowattHours] = usual;
+  return { digits: inFours(digits), owner, tariff, kilowattHours };
 }

@@ -3,6 +3,8 @@ import type { Topup } from '@qris/core/api/topups';
 import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
 import type { Language } from '@qris/core/rules/language';
 import type { TFunction } from 'i18next';
+import { inFours } from '../../i18n/inFours';
+import { numberText } from '../buyTopup/numberText';
 import { knownFacts, type Receipt } from '../receipt/receiptOf';
 import { readToken } from './readToken';
 import { topupTones } from './topupTones';
@@ -20,14 +22,15 @@ export function topupReceipt(t: TFunction, language: Language, merchant: Merchan
     basket: undefined,
     facts: knownFacts([
       { label: t('topupStatus.product'), value: topup.productName },
-      { label: t('topupStatus.number'), value: topup.customerNumber },
-      { label: t('topupStatus.customer'), value: topup.customerName },
+      { label: t('topupStatus.number'), value: numberText(topup.category, topup.customerNumber) },
+      { label: t('topupStatus.customer'), value: topup.customerName ?? token?.owner },
       { label: t('topupStatus.period'), value: topup.period },
-      token
-        ? { label: t('topupStatus.meter'), value: token.details }
-        : { label: t('topupStatus.serial'), value: serialOrToken },
+      { label: t('topupStatus.tariff'), value: token?.tariff },
+      { label: 'kWh', value: token?.kilowattHours },
+      { label: t('topupStatus.meter'), value: token?.otherDetails },
+      { label: t('topupStatus.serial'), value: token ? null : serialOrToken },
       { label: t('receipt.time'), value: formatDayAndTime(topup.createdAt, language) },
-      { label: t('receipt.reference'), value: topup.reference },
+      { label: t('receipt.reference'), value: inFours(topup.reference) },
     ]),
   };
 }

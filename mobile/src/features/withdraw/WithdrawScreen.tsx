@@ -1,6 +1,5 @@
 import { listBankAccountsRoute } from '@qris/core/api/bankAccounts';
 import { useNavigation } from '@react-navigation/native';
-import History from 'lucide-react-native/icons/history';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,6 @@ import { useMerchant } from '../../api/useMerchant';
 import { useRouteQuery } from '../../api/useRouteQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { WithdrawForm } from './WithdrawForm';
 
@@ -22,7 +20,7 @@ export function WithdrawScreen(): ReactElement {
   useLayoutEffect(() => {
     const openHistory = (): void => navigation.navigate('Withdrawals');
     navigation.setOptions({
-      headerRight: () => <IconButton icon={History} label={t('withdraw.history')} onPress={openHistory} />,
+      headerRight: () => <Button variant="plain" label={t('buyTopup.history')} onPress={openHistory} />,
     });
   }, [navigation, t]);
 

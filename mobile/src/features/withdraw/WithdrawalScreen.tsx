@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { LastUpdated } from '../../api/LastUpdated';
 import { UnloadedScreen } from '../../api/UnloadedScreen';
 import { useRouteQuery } from '../../api/useRouteQuery';
+import { inFours } from '../../i18n/inFours';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { StackParams } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
@@ -51,7 +52,7 @@ export function WithdrawalScreen({
           value={formatRupiah(withdrawalDebit(amount, fee))}
         />
         <Fact label={t('receipt.time')} value={formatDayAndTime(createdAt, language)} />
-        <Fact label={t('receipt.reference')} value={reference} />
+        <Fact label={t('receipt.reference')} value={inFours(reference)} />
       </View>
     </Screen>
   );

@@ -174,7 +174,7 @@ test('the history lists a withdrawal whose account has since been deleted', asyn
   await shop.deleteAccount();
   await press('Withdraw');
 
-  await press('Withdrawal history');
+  await press('History');
 
   expect(await screen.findByRole('button', { name: /BCA 0123456789/ })).toHaveTextContent(/Rp50\.000.*Completed/);
 });

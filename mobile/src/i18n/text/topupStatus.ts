@@ -11,6 +11,7 @@ const en = {
   customer: 'Name',
   period: 'Period',
   token: 'Token',
+  tariff: 'Tariff/power',
   meter: 'Meter',
   serial: 'Serial number',
   cost: 'Cost',
@@ -22,7 +23,7 @@ const en = {
 };
 
 const id: typeof en = {
-  title: 'Status isi ulang',
+  title: 'Status transaksi',
   status: { pending: 'Diproses', success: 'Berhasil', failed: 'Gagal' },
   pending: 'Jangan beli ulang. Jika gagal, atau belum selesai dalam 24 jam, modal kembali ke saldo.',
   refunded: 'Modal {{cost}} sudah kembali ke saldo.',
@@ -34,13 +35,14 @@ const id: typeof en = {
   customer: 'Nama',
   period: 'Periode',
   token: 'Token',
+  tariff: 'Tarif/daya',
   meter: 'Meteran',
   serial: 'No. seri',
   cost: 'Modal',
   profit: 'Untung',
 
-  history: 'Riwayat isi ulang',
-  emptyTitle: 'Belum ada isi ulang',
+  history: 'Riwayat Pulsa & PPOB',
+  emptyTitle: 'Belum ada penjualan',
   emptyMessage: 'Setiap penjualan tampil di sini beserta struk dan tokennya.',
 };
 
