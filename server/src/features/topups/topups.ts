@@ -16,7 +16,7 @@ export function findTopup(db: Database, id: string): Promise<TopupRow | undefine
   return db.selectFrom('topups').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export async function readOwnTopup(db: Database, owner: Member, id: string): Promise<TopupRow> {
+async function readOwnTopup(db: Database, owner: Member, id: string): Promise<TopupRow> {
   const topup = await findTopup(db, id);
   if (topup?.merchantId !== owner.merchantId) throw new Refusal('not_found');
   return topup;
