@@ -3,7 +3,6 @@ import type { Topup } from '@qris/core/api/topups';
 import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
 import type { Language } from '@qris/core/rules/language';
 import type { TFunction } from 'i18next';
-import { inFours } from '../../i18n/inFours';
 import { numberText } from '../buyTopup/numberText';
 import { knownFacts, type Receipt } from '../receipt/receiptOf';
 import { readToken } from './readToken';
@@ -30,7 +29,7 @@ export function topupReceipt(t: TFunction, language: Language, merchant: Merchan
       { label: t('topupStatus.meter'), value: token?.otherDetails },
       { label: t('topupStatus.serial'), value: token ? null : serialOrToken },
       { label: t('receipt.time'), value: formatDayAndTime(topup.createdAt, language) },
-      { label: t('receipt.reference'), value: inFours(topup.reference) },
+      { label: t('receipt.reference'), value: topup.reference },
     ]),
   };
 }
