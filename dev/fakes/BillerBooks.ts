@@ -36,11 +36,13 @@ const UNKNOWN_NUMBER: Outcome<never> = { kind: 'refused', message: 'Nomor Tujuan
 export class BillerBooks {
   private readonly catalogue = new Map(topupProducts.map((product) => [product.code, product]));
   private readonly booked: Collection<BookedPurchase>;
+  private readonly lookUps: Collection<string>;
   private readonly clock: Clock;
 
   constructor(clock: Clock, memory: Memory) {
     this.clock = clock;
     this.booked = memory.collection('biller.purchases', bookedPurchaseSchema);
+    this.lookUps = memory.collection('biller.lookUps', z.string());
   }
 
   products(): TopupProduct[] {
@@ -59,7 +61,8 @@ export class BillerBooks {
   }
 
   /** Every customer has one bill a month, for an amount that follows from the number. */
-  billOf({ productCode, customerNumber }: BillInquiry): Outcome<BillDetails> {
+  billOf(inquiry: BillInquiry): Outcome<BillDetails> {
+    const { productCode, customerNumber } = inquiry;
     if (isUnknown(customerNumber)) return UNKNOWN_NUMBER;
 
     const period = this.thisMonth();
@@ -68,6 +71,7 @@ export class BillerBooks {
     );
     if (isPaid) return { kind: 'refused', message: 'Tagihan Sudah Lunas' };
 
+    this.lookUps.set(inquiry.reference, this.todaysLookUp(inquiry));
     const amount = 50_000 + Number(customerNumber.replace(/\D/g, '').slice(-3)) * 100;
     const prices = { amount, cost: amount + BILL_FEE.toShop, suggested: amount + BILL_FEE.toCustomer };
     return { kind: 'succeeded', value: { customerName: CUSTOMER_NAME, period, ...prices } };
@@ -83,6 +87,8 @@ export class BillerBooks {
     if (!product?.available) return { kind: 'refused', message: 'Produk Sedang Gangguan' };
     if (product.cost !== null && product.cost > cost) return { kind: 'refused', message: 'Harga Sudah Berubah' };
     if (isUnknown(customerNumber)) return UNKNOWN_NUMBER;
+    const wasLookedUp = this.lookUps.get(reference) === this.todaysLookUp(purchase);
+    if (product.category === 'bills' && !wasLookedUp) return { kind: 'refused', message: 'Cek Tagihan Dahulu' };
 
     const status = firstState === 'pending' ? { state: firstState } : this.deliver(purchase);
     this.booked.set(reference, { reference, productCode, customerNumber, cost, month: this.thisMonth(), status });
@@ -109,6 +115,11 @@ export class BillerBooks {
   private deliver({ productCode, cost }: Pick<Purchase, 'productCode' | 'cost'>): PurchaseStatus {
     const isToken = this.catalogue.get(productCode)?.category === 'electricity';
     return { state: 'success', serialOrToken: isToken ? newToken(cost) : randomDigits(18) };
+  }
+
+  /** A bill is paid under its look-up's reference, and on the same day. */
+  private todaysLookUp({ productCode, customerNumber }: BillInquiry): string {
+    return [jakartaDay(this.clock.now()), productCode, customerNumber].join(' ');
   }
 
   private thisMonth(): string {

@@ -1,4 +1,5 @@
 import type { Meter, TopupProduct } from '@qris/core/api/topups';
+import dayjs from 'dayjs';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { hasValidReportSignature, signReportBody } from '../../server/src/adapters/digiflazz/signature';
@@ -32,10 +33,13 @@ const reportSchema = z.object({ reference: z.string(), status: purchaseStatusSch
 export class FakeBiller implements BillerCatalog {
   secondsBetweenCalls = 0;
   readonly books: BillerBooks;
+  private readonly clock: Clock;
+  private readonly lastCalls = new Map<string, Date>();
   private readonly plan: OutcomePlan<BillerCall>;
   private serverUrl: string | null = null;
 
   constructor({ clock, memory = temporaryMemory }: { clock: Clock; memory?: Memory }) {
+    this.clock = clock;
     this.books = new BillerBooks(clock, memory);
     this.plan = new OutcomePlan(memory, 'biller');
   }
@@ -53,6 +57,7 @@ export class FakeBiller implements BillerCatalog {
   }
 
   async purchase(purchase: Purchase): Promise<Outcome<PurchaseStatus>> {
+    this.requireGap(purchase.reference);
     return this.plan.answer(
       'topup',
       () => this.books.buy(purchase, 'success'),
@@ -61,6 +66,7 @@ export class FakeBiller implements BillerCatalog {
   }
 
   async checkPurchase({ reference }: Purchase): Promise<Outcome<PurchaseStatus | { state: 'not_found' }>> {
+    this.requireGap(reference);
     return this.plan.answer('topup_query', () => ({
       kind: 'succeeded',
       value: this.books.statusOf(reference) ?? { state: 'not_found' },
@@ -116,5 +122,15 @@ export class FakeBiller implements BillerCatalog {
 
   comeBack(): void {
     this.plan.setDown(false);
+  }
+
+  /** A real biller would say nothing, and might deliver twice. This one throws, so that a test notices. */
+  private requireGap(reference: string): void {
+    const now = this.clock.now();
+    const lastCall = this.lastCalls.get(reference);
+    if (lastCall && dayjs(now).diff(lastCall, 'seconds') < this.secondsBetweenCalls) {
+      throw new Error(`Top-up ${reference} was called about too soon, and may be delivered twice`);
+    }
+    this.lastCalls.set(reference, now);
   }
 }
