@@ -74,5 +74,5 @@ export async function followUpDue(
   await Promise.all(
     rows.map(({ id }) => followUp(id).catch((err: unknown) => log.error({ err, table, id }, 'A follow-up failed'))),
   );
-  return rows.length >= ROWS_AT_ONCE;
+  return rows.length > 0;
 }

@@ -1,6 +1,8 @@
 import { expect } from 'vitest';
 import { test } from '../../../test/support/serverTest';
 import { connectSocket, openStream } from '../../../test/support/stream';
+import { asReseller } from '../../../test/support/topups';
+import { openShopWithAccount } from '../../../test/support/withdrawals';
 import { startSession } from '../sessions/sessions';
 
 test('a cashier hears the gross amount, and no fee, net or rate', async ({ world, shop }) => {
@@ -100,4 +102,16 @@ test('a plain request for the stream is told to use a WebSocket', async ({ world
   const { body } = await world.stranger.get('/stream');
 
   expect(body).toEqual({ code: 'invalid_request', message: 'Connect to this address with a WebSocket' });
+});
+
+test('a cashier hears nothing of a withdrawal or a top-up', async ({ world }) => {
+  const shop = await asReseller(await openShopWithAccount(world));
+  const stream = await openStream(world.url, (await shop.addCashier()).token);
+
+  await shop.withdraw(10_000);
+  await shop.buy();
+  await shop.paySticker(5_000);
+
+  await expect.poll(stream.payments).toHaveLength(1);
+  expect(stream.events()).toHaveLength(1);
 });

@@ -63,6 +63,21 @@ const checks: Record<string, RawBuilder<unknown>> = {
     from (select * from transactions where type = 'cash_in') as cash
     full join (select * from sales where method = 'cash') as sold on sold.transaction_id = cash.id
     where cash.gross is distinct from sold.total`,
+
+  "Debits and the top-ups and withdrawals behind them don't pair up": sql`
+    select merchant_id
+    from (select * from transactions where type in ('topup', 'withdrawal', 'fee')) as debits
+    full join (
+      select merchant_id, id as source_id, 'topup' as type, cost as amount, status from topups
+      union all select merchant_id, id, 'withdrawal', amount, status from withdrawals
+      union all select merchant_id, id, 'fee', fee, status from withdrawals where fee > 0
+    ) as orders using (merchant_id, source_id, type)
+    where debits.gross is distinct from orders.amount
+      or debits.status <> case
+        when orders.status in ('success', 'completed') then 'success'
+        when orders.status = 'failed' then 'failed'
+        else 'pending'
+      end`,
 };
 
 /** Checks the books against themselves, as they stood at one moment. Sound books give an empty list. */

@@ -38,6 +38,7 @@ create table topups (
   fail_reason text,
   transaction_id uuid not null references transactions,
   last_called_at timestamptz not null,
+  needs_resending boolean not null default false,
   next_check_at timestamptz,
   claimed_until timestamptz,
   created_at timestamptz(3) not null

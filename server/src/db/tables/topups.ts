@@ -22,6 +22,8 @@ export type TopupsTable = Claimable &
     transactionId: string;
     /** When a call to the biller about it last began. */
     lastCalledAt: Date;
+    /** The biller last said that it doesn't know this top-up. */
+    needsResending: Generated<boolean>;
     createdAt: Date;
   };
 export type TopupRow = Selectable<TopupsTable>;

@@ -58,6 +58,29 @@ test('after a death between the call and the outcome, it is not bought again', a
   expect(world.biller.books.purchases('success')).toHaveLength(1);
 });
 
+test("a top-up that the biller doesn't know is sent again only after the gap between calls", async ({
+  world,
+  reseller,
+}) => {
+  world.biller.secondsBetweenCalls = 60;
+  await debitOnly(world, reseller);
+
+  await world.advanceMinutes(1);
+  expect(world.biller.books.purchases('success')).toEqual([]);
+
+  await world.advanceMinutes(1);
+  expect(world.biller.books.purchases('success')).toHaveLength(1);
+});
+
+test('a token that follows the success is kept', async ({ world, reseller }) => {
+  const topup = await readTopup(world.db, (await buyPending(world, reseller)).id);
+  await recordStatus(world.services, topup, { state: 'success', serialOrToken: null });
+
+  await recordStatus(world.services, topup, { state: 'success', serialOrToken: '01234567890123456789' });
+
+  expect(await reseller.topup(topup.id)).toMatchObject({ serialOrToken: '01234567890123456789' });
+});
+
 test('a refusal of a second attempt refunds nothing', async ({ world, reseller }) => {
   const { id } = await debitOnly(world, reseller);
   world.biller.setNextOutcome('topup', 'refuse');
@@ -165,8 +188,18 @@ describe('Check now', () => {
     expect((await reseller.owner.post(`/topups/${id}/check`)).body.code).toBe('provider_unreachable');
   });
 
+  test('works once the gap that it was told to wait has passed', async ({ world, reseller }) => {
+    world.biller.secondsBetweenCalls = 60;
+    const { id } = await buyPending(world, reseller);
+    await reseller.owner.post(`/topups/${id}/check`);
+
+    await world.advanceMinutes(1);
+
+    expect(await reseller.owner.post(`/topups/${id}/check`)).toMatchObject({ status: 200 });
+  });
+
   test("keeps to the biller's gap between calls", async ({ world, reseller }) => {
-    Object.assign(world.biller, { secondsBetweenCalls: 60 });
+    world.biller.secondsBetweenCalls = 60;
     const { id } = await buyPending(world, reseller);
 
     expect((await reseller.owner.post(`/topups/${id}/check`)).body.code).toBe('check_too_soon');

@@ -1,6 +1,6 @@
 import type { TopupRow } from '../../db/tables/topups';
 import { withMerchantLock } from '../../db/withMerchantLock';
-import { followUpDue, release } from '../../due-work/claims';
+import { followUpDue } from '../../due-work/claims';
 import type { PurchaseStatus } from '../../ports/BillerCatalog';
 import type { Services } from '../../services';
 import { endTopup } from './endTopup';
@@ -16,9 +16,8 @@ export function followUpDueTopups(services: Services): Promise<boolean> {
 export async function followUpTopup(services: Services, id: string): Promise<'answered' | 'unanswered' | 'too_soon'> {
   const { db, clock } = services;
   const topup = await readTopup(db, id);
-  const allowedAt = nextCallAllowedAt(services, topup);
-  if (clock.now() < allowedAt) {
-    await release(db, 'topups', id, allowedAt);
+  if (clock.now() < nextCallAllowedAt(services, topup)) {
+    await releaseTopup(services, id);
     return 'too_soon';
   }
 
@@ -30,16 +29,18 @@ export async function followUpTopup(services: Services, id: string): Promise<'an
   return status ? 'answered' : 'unanswered';
 }
 
-/** Null if the biller gives no answer. A refusal is none either: it may be of this call, and not of the purchase. */
+/** Makes one call. Null if it gets no answer, or a refusal, which may be of this call and not of the purchase. */
 async function poll({ db, clock, biller }: Services, topup: TopupRow, isLast: boolean): Promise<PurchaseStatus | null> {
-  await db.updateTable('topups').set({ lastCalledAt: clock.now() }).where('id', '=', topup.id).execute();
-  const checked = await biller.checkPurchase(toPurchase(topup));
-  if (checked.kind !== 'succeeded') return null;
-  if (checked.value.state !== 'not_found') return checked.value;
-  if (isLast) return null;
+  const resend = topup.needsResending && !isLast;
+  const update = db.updateTable('topups').where('id', '=', topup.id);
+  await update.set({ lastCalledAt: clock.now(), needsResending: false }).execute();
 
-  const resent = await biller.purchase(toPurchase(topup));
-  return resent.kind === 'succeeded' ? resent.value : null;
+  const outcome = resend ? await biller.purchase(toPurchase(topup)) : await biller.checkPurchase(toPurchase(topup));
+  if (outcome.kind !== 'succeeded') return null;
+  if (outcome.value.state !== 'not_found') return outcome.value;
+
+  await update.set({ needsResending: true }).execute();
+  return { state: 'pending' };
 }
 
 function refundIfPending({ db, clock }: Services, topup: TopupRow): Promise<void> {

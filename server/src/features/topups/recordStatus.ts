@@ -1,5 +1,8 @@
+import type { Commit } from '../../db/database';
 import type { TopupRow } from '../../db/tables/topups';
 import { withMerchantLock } from '../../db/withMerchantLock';
+import { appendEvent } from '../../events/appendEvents';
+import { eventFor } from '../../ledger/postTransactions';
 import type { PurchaseStatus } from '../../ports/BillerCatalog';
 import type { Services } from '../../services';
 import { openCase } from '../cases/openCase';
@@ -15,7 +18,10 @@ export async function recordStatus({ db, clock }: Services, topup: TopupRow, sta
 
   await withMerchantLock(db, topup.merchantId, async (commit) => {
     const current = await readTopup(commit, topup.id);
-    if (current.status === status.state) return;
+    if (current.status === status.state) {
+      if (status.state === 'success' && status.serialOrToken) await keepSerial(commit, current, status.serialOrToken);
+      return;
+    }
 
     if (current.status === 'pending') {
       const proof =
@@ -29,4 +35,17 @@ export async function recordStatus({ db, clock }: Services, topup: TopupRow, sta
     const details = { topupId: topup.id, ...said };
     await openCase(commit, { kind, subject: topup.id, merchantId: topup.merchantId, details }, clock.now());
   });
+}
+
+/** A biller may send the serial or token after the success. For electricity, the token is the goods. */
+async function keepSerial(commit: Commit, topup: TopupRow, serialOrToken: string): Promise<void> {
+  if (topup.serialOrToken !== null) return;
+  await commit.updateTable('topups').set({ serialOrToken }).where('id', '=', topup.id).execute();
+
+  const debit = await commit
+    .selectFrom('transactions')
+    .selectAll()
+    .where('id', '=', topup.transactionId)
+    .executeTakeFirstOrThrow();
+  await appendEvent(commit, topup.merchantId, eventFor(debit).body);
 }

@@ -7,6 +7,7 @@ import { readTopup } from './topups';
 
 /** The biller's report nearly always comes before this. */
 const FIRST_POLL_MINUTES = 10;
+const MIN_POLL_SECONDS = 60;
 const REFUND_HOURS = 24;
 
 export function refundAt({ createdAt }: TopupRow): Date {
@@ -19,14 +20,19 @@ export function nextCallAllowedAt({ biller }: Services, { lastCalledAt }: TopupR
 
 export async function releaseTopup(services: Services, id: string): Promise<void> {
   const topup = await readTopup(services.db, id);
-  await release(services.db, 'topups', id, topup.status === 'pending' ? nextPollAt(services, topup) : null);
+  await release(services.db, 'topups', id, topup.status === 'pending' ? nextCallAt(services, topup) : null);
 }
 
-function nextPollAt({ clock, biller }: Services, topup: TopupRow): Date {
-  const now = clock.now();
+function nextCallAt(services: Services, topup: TopupRow): Date {
+  const allowedAt = nextCallAllowedAt(services, topup);
+  const pollAt = nextPollAt(topup, services.clock.now());
+  return topup.needsResending || pollAt < allowedAt ? allowedAt : pollAt;
+}
+
+function nextPollAt(topup: TopupRow, now: Date): Date {
   const firstPollAt = dayjs(topup.createdAt).add(FIRST_POLL_MINUTES, 'minutes').toDate();
   if (now < firstPollAt) return firstPollAt;
 
-  const next = backOff(topup.createdAt, now, biller.secondsBetweenCalls);
+  const next = backOff(topup.createdAt, now, MIN_POLL_SECONDS);
   return next < refundAt(topup) ? next : refundAt(topup);
 }

@@ -44,6 +44,6 @@ export function toPurchase({ reference, productCode, customerNumber, cost, billI
 }
 
 function toTopup(row: TopupRow): Topup {
-  const { sequence, billId, transactionId, lastCalledAt, nextCheckAt, claimedUntil, ...shown } = row;
+  const { sequence, billId, transactionId, lastCalledAt, needsResending, nextCheckAt, claimedUntil, ...shown } = row;
   return { ...shown, createdAt: row.createdAt.toISOString() };
 }
