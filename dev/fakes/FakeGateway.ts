@@ -52,6 +52,7 @@ const noticeReplies = {
 export class FakeGateway implements PaymentGateway {
   readonly books: AcquirerBooks;
   readonly banks: FakeBanks;
+  secondsBeforePayoutQuery = 10;
   private readonly clock: Clock;
   private readonly plan: OutcomePlan<GatewayCall>;
   private serverUrl: string | null = null;

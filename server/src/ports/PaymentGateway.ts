@@ -67,6 +67,8 @@ export interface PaymentGateway {
   inquireAccount(account: BankDetails): Promise<Outcome<{ accountName: string }>>;
   /** `pending` when the provider has taken the payout on, and not yet confirmed it. */
   sendPayout(payout: Payout): Promise<Outcome<{ state: 'completed' | 'pending' }>>;
+  /** How long the provider needs after a payout is sent. Any sooner, its `not_found` may be untrue. */
+  readonly secondsBeforePayoutQuery: number;
   /** `failed` is final. A refusal of the query itself says nothing about the payout. */
   queryPayout(payout: Payout): Promise<Outcome<PayoutStatus>>;
 }

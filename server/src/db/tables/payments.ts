@@ -45,6 +45,8 @@ export type CaseKind =
   | 'reference_reused'
   | 'unreadable_notice'
   | 'payout_unknown'
+  | 'payout_completed_after_refund'
+  | 'payout_failed_after_completion'
   | 'account_name_mismatch'
   | 'topup_succeeded_after_refund'
   | 'topup_failed_after_success';

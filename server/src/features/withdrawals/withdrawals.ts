@@ -3,6 +3,7 @@ import type { Withdrawal } from '@qris/core/api/withdrawals';
 import type { Commit, Database } from '../../db/database';
 import { PAGE_LIMIT, toPage } from '../../db/paging';
 import type { WithdrawalRow } from '../../db/tables/withdrawals';
+import type { Payout } from '../../ports/PaymentGateway';
 import { Refusal } from '../../Refusal';
 import type { Member } from '../../sessions/sessions';
 
@@ -36,6 +37,17 @@ export async function listWithdrawals(db: Database, owner: Member, cursor?: stri
 
 export function hasEnded({ status }: WithdrawalRow): boolean {
   return status === 'completed' || status === 'failed';
+}
+
+export function toPayout({
+  reference,
+  bankCode,
+  accountNumber,
+  accountName,
+  amount,
+  createdAt,
+}: WithdrawalRow): Payout {
+  return { reference, bankCode, accountNumber, accountName, amount, createdAt };
 }
 
 function toWithdrawal(row: WithdrawalRow): Withdrawal {

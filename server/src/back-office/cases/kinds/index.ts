@@ -2,7 +2,7 @@ import type { CaseKind } from '../../../db/tables/payments';
 import type { CaseGuide } from '../CaseGuide';
 import { accountNameMismatch } from './accountNameMismatch';
 import { otherMerchantsOrder, unknownMerchant } from './heldPayment';
-import { payoutUnknown } from './payoutUnknown';
+import { payoutCompletedAfterRefund, payoutFailedAfterCompletion, payoutUnknown } from './payouts';
 import { referenceReused } from './referenceReused';
 import { topupFailedAfterSuccess, topupSucceededAfterRefund } from './topupChanged';
 import { unreadableNotice } from './unreadableNotice';
@@ -13,6 +13,8 @@ export const caseGuides: Record<CaseKind, CaseGuide> = {
   reference_reused: referenceReused,
   unreadable_notice: unreadableNotice,
   payout_unknown: payoutUnknown,
+  payout_completed_after_refund: payoutCompletedAfterRefund,
+  payout_failed_after_completion: payoutFailedAfterCompletion,
   account_name_mismatch: accountNameMismatch,
   topup_succeeded_after_refund: topupSucceededAfterRefund,
   topup_failed_after_success: topupFailedAfterSuccess,
