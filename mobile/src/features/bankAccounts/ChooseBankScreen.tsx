@@ -12,13 +12,20 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useSearch } from '../../ui/useSearch';
 
-/** BRI, Mandiri, BNI, BCA and BSI. */
-const LARGEST_BANKS = ['002', '008', '009', '014', '451'];
+/** These are listed first, and are also found by the full names on their passbooks. */
+const LARGEST_BANKS: Record<string, string> = {
+  '002': 'Bank Rakyat Indonesia',
+  '008': 'Bank Mandiri',
+  '009': 'Bank Negara Indonesia',
+  '014': 'Bank Central Asia',
+  '200': 'Bank Tabungan Negara',
+  '451': 'Bank Syariah Indonesia',
+};
 
 const banksByName = [...banks].sort((first, second) => (first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1));
 const largestFirst = [
-  ...banksByName.filter(({ code }) => LARGEST_BANKS.includes(code)),
-  ...banksByName.filter(({ code }) => !LARGEST_BANKS.includes(code)),
+  ...banksByName.filter(({ code }) => code in LARGEST_BANKS),
+  ...banksByName.filter(({ code }) => !(code in LARGEST_BANKS)),
 ];
 
 export function ChooseBankScreen(): ReactElement {
@@ -54,7 +61,7 @@ export function ChooseBankScreen(): ReactElement {
 
 /** People say "Bank BCA" as often as "BCA". */
 function searchTextOf({ code, name }: Bank): string {
-  return `Bank ${name} ${code}`;
+  return `Bank ${name} ${code} ${LARGEST_BANKS[code] ?? ''}`;
 }
 
 const styles = StyleSheet.create({

@@ -86,13 +86,19 @@ describe('adding an account', () => {
   });
 });
 
-test.each(['bank jago', 'JAGO', '542'])('searching for %j finds Bank Jago', async (search) => {
+test.each([
+  ['JAGO', 'Bank Jago'],
+  ['542', 'Bank Jago'],
+  ['bank central asia', 'BCA'],
+  ['syariah', 'BSI'],
+])('searching for %j finds %s', async (search, name) => {
   await openBankAccounts();
   await press('Add a bank account');
 
   await type('Search by bank name or code', search);
 
-  expect(await see('Bank Jago')).toBeVisible();
+  await untilGone('BRI');
+  expect(await see(name)).toBeVisible();
 });
 
 describe('deleting an account', () => {
