@@ -6,7 +6,6 @@ import { AccountNumberScreen } from '../features/bankAccounts/AccountNumberScree
 import { BankAccountsScreen } from '../features/bankAccounts/BankAccountsScreen';
 import { ChooseBankScreen } from '../features/bankAccounts/ChooseBankScreen';
 import { ConfirmTopupScreen } from '../features/buyTopup/ConfirmTopupScreen';
-import { HistoryButton } from '../features/buyTopup/HistoryButton';
 import { TopupsScreen } from '../features/buyTopup/TopupsScreen';
 import { InvoiceFormScreen } from '../features/invoiceForm/InvoiceFormScreen';
 import { ExtendInvoiceScreen } from '../features/invoices/ExtendInvoiceScreen';
@@ -37,6 +36,7 @@ import { WithdrawalScreen } from '../features/withdraw/WithdrawalScreen';
 import { WithdrawalsScreen } from '../features/withdraw/WithdrawalsScreen';
 import { WithdrawScreen } from '../features/withdraw/WithdrawScreen';
 import { useMember } from '../session/useMember';
+import { HistoryButton } from './HistoryButton';
 import { stackOptions } from './navigationLook';
 import { Stack } from './routes';
 import { ShopTabs } from './ShopTabs';
@@ -101,7 +101,7 @@ export function ShopNavigator(): ReactElement {
           <Stack.Screen
             name="Topups"
             component={TopupsScreen}
-            options={{ title: t('buyTopup.title'), headerRight: () => <HistoryButton /> }}
+            options={{ title: t('buyTopup.title'), headerRight: () => <HistoryButton screen="TopupHistory" /> }}
           />
           <Stack.Screen
             name="ConfirmTopup"
@@ -113,7 +113,11 @@ export function ShopNavigator(): ReactElement {
           <Stack.Screen name="SetPin" component={SetPinScreen} options={{ title: t('pin.set') }} />
           <Stack.Screen name="ChangePin" component={ChangePinScreen} options={{ title: t('pin.change') }} />
           <Stack.Screen name="ResetPin" component={ResetPinScreen} options={{ title: t('pin.reset') }} />
-          <Stack.Screen name="Withdraw" component={WithdrawScreen} options={{ title: t('withdraw.title') }} />
+          <Stack.Screen
+            name="Withdraw"
+            component={WithdrawScreen}
+            options={{ title: t('withdraw.title'), headerRight: () => <HistoryButton screen="Withdrawals" /> }}
+          />
           <Stack.Screen name="Withdrawals" component={WithdrawalsScreen} options={{ title: t('withdraw.history') }} />
           <Stack.Screen name="Withdrawal" component={WithdrawalScreen} options={{ title: t('withdraw.one') }} />
           <Stack.Screen name="TopupStatus" component={TopupStatusScreen} options={{ title: t('topupStatus.title') }} />

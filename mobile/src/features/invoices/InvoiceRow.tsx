@@ -3,8 +3,7 @@ import { formatDay } from '@qris/core/rules/jakartaTime';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReplyCache } from '../../api/ApiContext';
-import { queryKeyOf } from '../../api/useRouteQuery';
+import { useKeepListed } from '../../api/useKeepListed';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Amount } from '../../ui/Amount';
 import { ListRow } from '../../ui/ListRow';
@@ -14,7 +13,7 @@ export function InvoiceRow({ invoice, fetchedAt }: { invoice: Invoice; fetchedAt
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const replyCache = useReplyCache();
+  const keepListed = useKeepListed(getInvoiceRoute);
   const { id, number, customerName, dueDate, status, type, usesCount } = invoice;
 
   const timesPaid = type === 'reusable' && t('invoices.timesPaid', { uses: usesCount });
@@ -22,8 +21,7 @@ export function InvoiceRow({ invoice, fetchedAt }: { invoice: Invoice; fetchedAt
   const details = [[number, customerName, timesPaid].filter(Boolean).join(' · '), due].filter(Boolean);
 
   function open(): void {
-    // Its screen then shows at once, even offline.
-    replyCache.seed(queryKeyOf(getInvoiceRoute, { params: { id } }), invoice, fetchedAt);
+    keepListed(invoice, fetchedAt);
     navigation.navigate('Invoice', { invoiceId: id });
   }
 

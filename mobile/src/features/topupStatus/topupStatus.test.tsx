@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { asReseller } from '../../../../test/support/topups';
-import { openApp, phone, shop, world } from '../../../test/app';
+import { openApp, phone, renderApp, restartApp, shop, world } from '../../../test/app';
 import { eventually, press, see } from '../../../test/user';
 import { ReceiptSheet } from '../receipt/ReceiptSheet';
 
@@ -79,6 +79,26 @@ describe('a pending top-up', () => {
     await press('Check now');
 
     expect(await see('Success')).toBeVisible();
+  });
+
+  test("doesn't go back to Pending when it is opened from a history saved before it succeeded", async () => {
+    await press('Done');
+    await press('Top-ups');
+    await press('History');
+    await see('Pending');
+    screen.unmount();
+    await world.biller.settle(reference, 'success');
+    renderApp();
+    await press(/^-Rp/);
+    await see('Success');
+    phone.network.turnOff();
+    restartApp();
+    await press('Top-ups');
+    await press('History');
+
+    await press(/Rp12\.000/);
+
+    expect(await see('Share text')).toBeVisible();
   });
 
   test('is said to be still pending after Check now', async () => {

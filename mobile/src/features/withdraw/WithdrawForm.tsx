@@ -1,5 +1,6 @@
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import { withdrawalDebit } from '@qris/core/rules/withdrawal';
+import { useNavigation } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ import { useWithdrawForm, type Terms } from './useWithdrawForm';
 
 export function WithdrawForm(terms: Terms): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const bar = useWithdrawalBar();
   const { send, failure } = useSendWithdrawal();
@@ -36,7 +38,12 @@ export function WithdrawForm(terms: Terms): ReactElement {
     <FormikProvider value={form}>
       <Screen footer={<Button label={t('withdraw.submit')} disabled={bar !== null} onPress={form.submitForm} />}>
         {warning !== null && <Banner tone="waiting" message={warning} />}
-        <ChoiceField name="bankAccountId" label={t('withdraw.account')} choices={choices} />
+        <ChoiceField
+          name="bankAccountId"
+          label={t('withdraw.account')}
+          choices={choices}
+          action={{ label: t('bankAccounts.title'), onPress: () => navigation.navigate('BankAccounts') }}
+        />
         <NetAndFee amount={form.values.amount} fee={terms.fee} problem={amountProblem} />
         <View>
           <View style={styles.balance}>

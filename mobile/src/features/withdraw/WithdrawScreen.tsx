@@ -1,7 +1,7 @@
 import { listBankAccountsRoute } from '@qris/core/api/bankAccounts';
 import { useNavigation } from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnloadedScreen } from '../../api/UnloadedScreen';
 import { useMerchant } from '../../api/useMerchant';
@@ -16,13 +16,6 @@ export function WithdrawScreen(): ReactElement {
   const navigation = useNavigation();
   const merchant = useMerchant();
   const accounts = useRouteQuery(listBankAccountsRoute);
-
-  useLayoutEffect(() => {
-    const openHistory = (): void => navigation.navigate('Withdrawals');
-    navigation.setOptions({
-      headerRight: () => <Button variant="plain" label={t('buyTopup.history')} onPress={openHistory} />,
-    });
-  }, [navigation, t]);
 
   const { balance, withdrawalFee } = merchant.data ?? {};
   if (balance === undefined || withdrawalFee === undefined) return <UnloadedScreen query={merchant} />;

@@ -9,6 +9,9 @@ import { errorText } from '../../api/errorText';
 import { queryKeyOf, useRouteQuery } from '../../api/useRouteQuery';
 import { useUnseenWithdrawal } from './unseenWithdrawal';
 
+/** More than the app's clock can be off from the server's. */
+const CLOCK_MARGIN_MILLISECONDS = 5_000;
+
 type SendWithdrawal = {
   /** Throws only what the PIN prompt explains. */
   send: (request: Omit<WithdrawalRequest, 'id'>) => Promise<void>;
@@ -23,17 +26,20 @@ export function useSendWithdrawal(): SendWithdrawal {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { leftoverId, reserveId } = useUnseenWithdrawal();
+  const [openedAt] = useState(() => api.now());
   const [lastTry, setLastTry] = useState<{ id: string; failure: string | null } | null>(null);
 
   const soughtId = lastTry?.id ?? leftoverId;
   const sought = useRouteQuery(getWithdrawalRoute, { params: { id: soughtId ?? '' } }, { enabled: soughtId !== null });
   const foundId = sought.data?.id;
-  const wasAnswered = lastTry?.failure === null;
+  const predatesForm =
+    sought.data !== undefined && Date.parse(sought.data.createdAt) < openedAt - CLOCK_MARGIN_MILLISECONDS;
+  const isRecovered = predatesForm || lastTry?.failure !== null;
 
   useEffect(() => {
     if (foundId === undefined || !isFocused) return;
-    navigation.dispatch(StackActions.replace('Withdrawal', { id: foundId, isRecovered: !wasAnswered }));
-  }, [foundId, wasAnswered, isFocused, navigation]);
+    navigation.dispatch(StackActions.replace('Withdrawal', { id: foundId, isRecovered }));
+  }, [foundId, isRecovered, isFocused, navigation]);
 
   async function send(request: Omit<WithdrawalRequest, 'id'>): Promise<void> {
     const id = await reserveId();

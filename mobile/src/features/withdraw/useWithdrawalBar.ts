@@ -14,7 +14,7 @@ export function useWithdrawalBar(): string | null {
   const { moneyHeldUntil, lockedUntil } = usePinState().data ?? {};
 
   if (moneyHeldUntil && secondsUntil(moneyHeldUntil, now) > 0)
-    return t('withdraw.held', { time: endText(moneyHeldUntil) });
+    return t('pin.lock.money_held', { time: endText(moneyHeldUntil) });
   if (lockedUntil && secondsUntil(lockedUntil, now) > 0)
     return t('pin.lock.pin_locked', { time: endText(lockedUntil) });
   return null;

@@ -187,6 +187,15 @@ test("a withdrawal's row on Home opens its status", async () => {
   expect(await see('The bank has confirmed the transfer.')).toBeVisible();
 });
 
+test('the choice of account leads on to Bank Accounts', async () => {
+  await press('Withdraw');
+  await press('To account');
+
+  await press('Bank Accounts');
+
+  expect(await screen.findByRole('button', { name: /^Add/ })).toBeVisible();
+});
+
 test('with no verified account, Withdraw asks for one', async () => {
   await shop.deleteAccount();
 
