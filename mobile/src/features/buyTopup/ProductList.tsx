@@ -4,7 +4,7 @@ import { formatRupiah } from '@qris/core/rules/rupiah';
 import { FlashList } from '@shopify/flash-list';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LastUpdated } from '../../api/LastUpdated';
@@ -15,8 +15,9 @@ import { Badge } from '../../ui/Badge';
 import { EmptyState } from '../../ui/EmptyState';
 import { LinkRow } from '../../ui/LinkRow';
 import { ListRow } from '../../ui/ListRow';
-import { TextField } from '../../ui/TextField';
+import { SearchField } from '../../ui/SearchField';
 import { space } from '../../ui/theme';
+import { useSearch } from '../../ui/useSearch';
 
 /** A longer list, such as that of the regional water companies, gets a search field. */
 const LONGEST_WITHOUT_SEARCH = 20;
@@ -25,15 +26,13 @@ type Props = { category: TopupCategory; brand?: string; onChoose: (product: Topu
 
 export function ProductList({ category, brand, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
   const products = useRouteQuery(listTopupProductsRoute, { query: { category, brand } });
+  const { search, setSearch, matches } = useSearch(products.data?.items, nameOf);
   if (products.data === undefined) return <UnloadedScreen query={products} />;
 
-  const { items } = products.data;
-  const sought = search.trim().toLowerCase();
   return (
     <FlashList
-      data={items.filter(({ name }) => name.toLowerCase().includes(sought))}
+      data={matches}
       keyExtractor={(product) => product.code}
       renderItem={({ item }) => (
         <View style={styles.margins}>
@@ -43,8 +42,8 @@ export function ProductList({ category, brand, onChoose }: Props): ReactElement 
       ListHeaderComponent={
         <View style={styles.margins}>
           <LastUpdated query={products} />
-          {items.length > LONGEST_WITHOUT_SEARCH && (
-            <TextField label={t('buyTopup.search')} value={search} onChangeText={setSearch} inputMode="search" />
+          {products.data.items.length > LONGEST_WITHOUT_SEARCH && (
+            <SearchField label={t('buyTopup.search')} value={search} onChangeText={setSearch} />
           )}
         </View>
       }
@@ -54,6 +53,10 @@ export function ProductList({ category, brand, onChoose }: Props): ReactElement 
       keyboardDismissMode="on-drag"
     />
   );
+}
+
+function nameOf(product: TopupProduct): string {
+  return product.name;
 }
 
 function ProductRow({ product, onPress }: { product: TopupProduct; onPress: () => void }): ReactElement {

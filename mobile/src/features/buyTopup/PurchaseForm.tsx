@@ -2,7 +2,7 @@ import { formatRupiah } from '@qris/core/rules/rupiah';
 import { FormikProvider } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Refusal } from '../../api/errors';
+import { isRefusal, Refusal } from '../../api/errors';
 import { useDevice } from '../../device/DeviceContext';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -14,22 +14,20 @@ import { numberText } from './numberText';
 import type { Quote } from './quote';
 import { Margin, Recipient } from './QuoteFacts';
 import { RepeatQuestion } from './RepeatQuestion';
+import { useLeaveToHistory } from './useLeaveToHistory';
 import { usePurchase } from './usePurchase';
 import { useShowWhenBought } from './useShowWhenBought';
 
 export function PurchaseForm({ firstQuote }: { firstQuote: Quote }): ReactElement {
   const { t } = useTranslation();
-  const { failureText } = usePinText();
   const [id] = useState(useDevice().newId);
-  const { quote, form, error, question, ...answers } = usePurchase(id, firstQuote, useShowWhenBought(id));
+  const { quote, form, error, mayBeBought, question, ...answers } = usePurchase(id, firstQuote, useShowWhenBought(id));
+  useLeaveToHistory(mayBeBought);
   const subject = { product: quote.product.name, number: numberText(quote.product.category, quote.customerNumber) };
 
   const footer = (
     <>
-      {error instanceof Refusal && <Banner tone="failed" message={failureText(error)} />}
-      {error && !(error instanceof Refusal) && (
-        <Banner tone="waiting" message={`${failureText(error)}\n${t('buyTopup.unanswered')}`} />
-      )}
+      {error && <Failure error={error} />}
       <Button
         label={t('buyTopup.buy', { cost: formatRupiah(quote.cost) })}
         onPress={form.submitForm}
@@ -63,4 +61,12 @@ export function PurchaseForm({ firstQuote }: { firstQuote: Quote }): ReactElemen
       )}
     </FormikProvider>
   );
+}
+
+function Failure({ error }: { error: Error }): ReactElement {
+  const { t } = useTranslation();
+  const reason = usePinText().failureText(error);
+  if (isRefusal(error, 'bill_not_looked_up')) return <Banner tone="waiting" message={t('buyTopup.lookedUpAgain')} />;
+  if (error instanceof Refusal) return <Banner tone="failed" message={reason} />;
+  return <Banner tone="waiting" message={`${reason}\n${t('buyTopup.unanswered')}`} />;
 }

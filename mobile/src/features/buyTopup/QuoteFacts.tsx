@@ -43,6 +43,9 @@ export function Margin({ cost, typedPrice }: { cost: number; typedPrice: string 
           <Fact label={t('buyTopup.balance')} value={formatRupiah(balance - cost)} />
         )}
       </View>
+      {balance !== undefined && balance < cost && (
+        <Banner tone="waiting" message={t('pin.balanceShort', { shortfall: formatRupiah(cost - balance) })} />
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { advanceMinutes, openApp, phone, restartApp, world } from '../../../test
 import { chooseData10, openTopups, payWithPin, PIN_PROMPT } from '../../../test/buyTopup';
 import { chooseNewPin } from '../../../test/pin';
 import { signOut } from '../../../test/signIn';
-import { press, see, type } from '../../../test/user';
+import { goBack, press, see, type, untilGone } from '../../../test/user';
 
 async function sellOneAndRestart() {
   const shop = await openTopups(100_000);
@@ -84,21 +84,21 @@ test('the same product for the same number is bought again only after a question
 test('a cost that has changed is shown, and nothing is bought until it is confirmed', async () => {
   const shop = await openTopups(20_000);
   await chooseData10();
-  world.biller.books.changeProduct('DATA10', { cost: 10_900 });
+  world.biller.books.changeProduct('DATA10', { cost: 10_900, suggested: 13_000 });
   await world.advanceMinutes(60);
 
   await payWithPin();
 
   await see(/The cost has changed/);
   expect(screen.getByText('Pay Rp10.900')).toBeVisible();
+  expect(screen.getByLabelText('Your selling price')).toHaveDisplayValue('Rp13.000');
   expect(await shop.balance()).toBe(20_000);
 });
 
-test('a balance that is too low says by how much', async () => {
+test('a balance that is too low says by how much, before any PIN', async () => {
   await openTopups(10_000);
-  await chooseData10();
 
-  await payWithPin();
+  await chooseData10();
 
   expect(await see('Your balance is Rp200 short.')).toBeVisible();
 });
@@ -115,4 +115,20 @@ test('a top-up whose reply was lost shows its status once the connection is back
 
   await see('Success');
   expect(await shop.balance()).toBe(89_800);
+});
+
+test('going back while a purchase is under way leads to the history, with a warning', async () => {
+  await openTopups();
+  await chooseData10();
+  const wasSent = new Promise((resolve) =>
+    phone.network.whenPhoneSends('POST /topups ', () => resolve(phone.network.hang())),
+  );
+  await payWithPin();
+  await wasSent;
+  await untilGone(PIN_PROMPT);
+
+  await goBack();
+
+  expect(await see('No top-ups yet')).toBeVisible();
+  expect(phone.toasts).toEqual(['It may have gone through. Check here.']);
 });

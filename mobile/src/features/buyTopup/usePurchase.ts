@@ -6,7 +6,7 @@ import type { FormikContextType } from 'formik';
 import { useRef, useState } from 'react';
 import { z } from 'zod';
 import { useApi } from '../../api/ApiContext';
-import { isRefusal } from '../../api/errors';
+import { isRefusal, Refusal } from '../../api/errors';
 import { useForm } from '../../api/useForm';
 import { useRefetch } from '../../api/useRefetch';
 import { useDevice } from '../../device/DeviceContext';
@@ -19,6 +19,8 @@ type Purchase = {
   quote: Quote;
   form: FormikContextType<{ sellPrice: string }>;
   error: Error | null;
+  /** True while a try is under way, and after one that got no answer. */
+  mayBeBought: boolean;
   /** What the owner has to answer before the purchase can go on. */
   question: 'pin' | 'repeat' | null;
   answerPin: (pin: string) => Promise<void>;
@@ -33,6 +35,7 @@ export function usePurchase(id: string, firstQuote: Quote, onBought: (topup?: To
   const refetchProducts = useRefetch(listTopupProductsRoute);
   const [quote, setQuote] = useState(firstQuote);
   const [question, setQuestion] = useState<Purchase['question']>(null);
+  const [wasUnanswered, setWasUnanswered] = useState(false);
   const repeat = useRef(false);
   const { form, error } = useForm(formSchema, { sellPrice: formatRupiah(firstQuote.suggested) }, buy);
 
@@ -54,15 +57,21 @@ export function usePurchase(id: string, firstQuote: Quote, onBought: (topup?: To
   }
 
   async function followUpFailure(failure: unknown): Promise<void> {
+    if (!(failure instanceof Refusal)) setWasUnanswered(true);
     if (isRefusal(failure, 'pin_required')) return setQuestion('pin');
     if (isRefusal(failure, 'bought_today')) return setQuestion('repeat');
     // An earlier try went through, at another selling price.
     if (isRefusal(failure, 'id_reused')) return onBought();
-    if (isRefusal(failure, 'cost_changed') || isRefusal(failure, 'bill_not_looked_up')) {
-      void refetchProducts();
-      setQuote(await quoteAfresh(api, quote));
-    }
+    if (isRefusal(failure, 'cost_changed') || isRefusal(failure, 'bill_not_looked_up')) await renewQuote();
     throw failure;
+  }
+
+  async function renewQuote(): Promise<void> {
+    void refetchProducts();
+    const fresh = await quoteAfresh(api, quote);
+    setQuote(fresh);
+    const isOwnPrice = formSchema.parse(form.values).sellPrice !== quote.suggested;
+    if (!isOwnPrice) await form.setFieldValue('sellPrice', formatRupiah(fresh.suggested));
   }
 
   function goOn(): void {
@@ -74,6 +83,7 @@ export function usePurchase(id: string, firstQuote: Quote, onBought: (topup?: To
     quote,
     form,
     error,
+    mayBeBought: form.isSubmitting || wasUnanswered,
     question,
     async answerPin(pin) {
       await writeEntry(keychain, pinVerifierEntry, await api.call(issuePinVerifierRoute, { body: { pin } }));

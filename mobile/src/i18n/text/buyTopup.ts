@@ -39,6 +39,8 @@ const en = {
   repeatMessage: 'You already bought {{product}} for {{number}} today.',
   repeatLast: 'The last time was at {{time}}.',
   repeatConfirm: 'Yes, buy again',
+  lookedUpAgain: 'The bill was looked up again. Check it, and confirm.',
+  leftUnanswered: 'It may have gone through. Check here.',
   unanswered: "The purchase may have gone through. Trying again here won't buy it twice.",
 };
 
@@ -83,6 +85,8 @@ const id: typeof en = {
   repeatMessage: '{{product}} sudah dibeli untuk {{number}} hari ini.',
   repeatLast: 'Terakhir pukul {{time}}.',
   repeatConfirm: 'Ya, beli lagi',
+  lookedUpAgain: 'Tagihan sudah dicek ulang. Periksa, lalu konfirmasi.',
+  leftUnanswered: 'Mungkin sudah terbeli. Periksa di sini.',
   unanswered: 'Pembelian mungkin sudah masuk. Mencoba lagi di sini tidak akan membeli dua kali.',
 };
 
