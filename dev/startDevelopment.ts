@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import { webSocketChannel } from '../server/src/adapters/soundbox/webSocketChannel';
 import { BACK_OFFICE_PATH } from '../server/src/back-office/paths';
 import { createServer } from '../server/src/createServer';
 import { openDatabase } from '../server/src/db/database';
@@ -41,6 +42,7 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
     biller,
     otpSender,
     mailer,
+    soundboxChannel: webSocketChannel,
     settings: { databaseUrl, publicUrl, secret: SECRET, proxyCount: 0 },
   };
   await seedDemo(services, gateway, memory);

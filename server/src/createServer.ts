@@ -1,5 +1,7 @@
 import { addBackOffice } from './back-office/addBackOffice';
 import { createDueWork, type DueWork } from './due-work/createDueWork';
+import { createFeed } from './events/createFeed';
+import { listenForEvents } from './events/listenForEvents';
 import { addStreamRoute } from './events/routes';
 import { addBankAccountRoutes } from './features/bank-accounts/routes';
 import { addHomeRoutes } from './features/home/routes';
@@ -16,6 +18,8 @@ import { addQrOrderRoutes } from './features/qr-orders/routes';
 import { addSaleRoutes } from './features/sales/routes';
 import { forgetOldCodes } from './features/sign-in/forgetOldCodes';
 import { addSignInRoutes } from './features/sign-in/routes';
+import { Announcer } from './features/soundboxes/Announcer';
+import { addSoundboxRoutes } from './features/soundboxes/routes';
 import { addStaffRoutes } from './features/staff/routes';
 import { followUpDueTopups } from './features/topups/followUpTopup';
 import { addReportWebhook } from './features/topups/reportWebhook';
@@ -41,11 +45,12 @@ export type Server = { http: Api; dueWork: DueWork };
 
 export function createServer(services: Services): Server {
   const http = createHttp(services);
+  const announcer = new Announcer(services);
   acceptWebSockets(http);
   enforceAccess(http, services);
   addNoticeWebhook(http, services);
   addReportWebhook(http, services);
-  http.register((api: Api) => addAppApi(api, services));
+  http.register((api: Api) => addAppApi(api, services, announcer));
   http.register((office: Api) => addBackOffice(office, services));
   http.register((pages: Api) => addPayPage(pages, services));
   http.register(addAssets);
@@ -56,6 +61,7 @@ export function createServer(services: Services): Server {
     expireInvoices,
     followUpDuePayouts,
     sendDueMail,
+    announcer.tendSoundboxes.bind(announcer),
     forgetOldCodes,
     forgetEndedSessions,
   ]);
@@ -63,12 +69,12 @@ export function createServer(services: Services): Server {
   return { http, dueWork };
 }
 
-async function addAppApi(api: Api, services: Services): Promise<void> {
+async function addAppApi(api: Api, services: Services, announcer: Announcer): Promise<void> {
   await protect(api, services);
   await addOpenApi(api);
   addHealthRoute(api, services);
   addSignInRoutes(api, services);
-  addStreamRoute(api, services);
+  addLiveConnections(api, services, announcer);
   addOnboardingRoutes(api, services);
   addMerchantRoutes(api, services);
   addStaffRoutes(api, services);
@@ -82,5 +88,16 @@ async function addAppApi(api: Api, services: Services): Promise<void> {
   addBankAccountRoutes(api, services);
   addWithdrawalRoutes(api, services);
   addTopupRoutes(api, services);
+  addSoundboxRoutes(api, services);
   addTransactionRoutes(api, services);
+}
+
+function addLiveConnections(api: Api, services: Services, announcer: Announcer): void {
+  const feed = createFeed(services);
+  addStreamRoute(api, services, feed);
+
+  services.soundboxChannel.listen(api, (credentials, line) => announcer.admit(credentials, line));
+  api.addHook('onClose', () => announcer.stop());
+
+  listenForEvents(api, services, [{ wake: feed.wakeShop, wakeAll: feed.wakeAll }, announcer]);
 }

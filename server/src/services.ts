@@ -5,6 +5,7 @@ import type { Clock } from './ports/Clock';
 import type { Mailer } from './ports/Mailer';
 import type { OtpSender } from './ports/OtpSender';
 import type { PaymentGateway } from './ports/PaymentGateway';
+import type { SoundboxChannel } from './ports/SoundboxChannel';
 
 /** All that the server needs from outside. An entry point builds it, and operations take it first. */
 export type Services = {
@@ -15,6 +16,7 @@ export type Services = {
   biller: BillerCatalog;
   otpSender: OtpSender;
   mailer: Mailer;
+  soundboxChannel: SoundboxChannel;
   settings: {
     /** The address behind `db`, for the one connection that listens for events. */
     databaseUrl: string;

@@ -29,6 +29,7 @@ export function exampleBodies(world: World, id: string): Record<string, object> 
     'POST /bank-accounts/:id/delete': { pin: PIN },
     'POST /withdrawals': { id, bankAccountId: id, amount: 1_000, pin: PIN },
     'POST /sales': cashSale(world, { id }),
+    'POST /soundboxes': { serial: '7K2M-9XQD-4HTB' },
     'POST /pin/verifier': { pin: PIN },
     'POST /topups': { id, ...DATA10, pinVerifier: 'run out' },
     'POST /topups/meters': { customerNumber: '14234567891' },

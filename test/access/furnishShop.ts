@@ -4,6 +4,7 @@ import { INVOICE, payByLink } from '../support/invoices';
 import { PIN } from '../support/pin';
 import { cashSale, qrisSale } from '../support/sales';
 import type { Shop } from '../support/shop';
+import { linkNewSoundbox } from '../support/soundboxes';
 import { asReseller } from '../support/topups';
 import { ACCOUNT_HOLDER, BANK_ACCOUNT } from '../support/withdrawals';
 import type { World } from '../support/world';
@@ -14,6 +15,7 @@ export async function furnishShop(world: World, shop: Shop) {
 
   await create('/pin', { pin: PIN });
   await shop.addCashier();
+  await linkNewSoundbox(world, shop);
   await create('/staff/invitations', { name: 'Kasir Pagi', phone: '081234567890' });
   await create('/products', { name: 'Es Teh', price: 5_000 });
 

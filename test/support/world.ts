@@ -4,9 +4,11 @@ import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeGateway } from '../../dev/fakes/FakeGateway';
 import { FakeMailer } from '../../dev/fakes/FakeMailer';
 import { FakeOtpSender } from '../../dev/fakes/FakeOtpSender';
+import { FakeSoundboxChannel } from '../../dev/fakes/FakeSoundboxChannel';
 import { createServer } from '../../server/src/createServer';
 import { openDatabase } from '../../server/src/db/database';
 import type { MerchantRow } from '../../server/src/db/tables/people';
+import type { Services } from '../../server/src/services';
 import { createClient } from './client';
 import { openShop, signInNewUser } from './shop';
 import { borrowDatabase, giveBackDatabase } from './testDatabase';
@@ -24,6 +26,7 @@ export async function startWorld() {
     gateway: new FakeGateway({ clock }),
     otpSender: new FakeOtpSender(),
     mailer: new FakeMailer(),
+    soundboxChannel: new FakeSoundboxChannel(),
     biller: new FakeBiller({ clock }),
   };
   const settings = {
@@ -35,8 +38,8 @@ export async function startWorld() {
   const stops: (() => Promise<void>)[] = [];
 
   /** Each server has its own connections and memory, as another process would. */
-  async function startServer() {
-    const services = { ...fakes, db: openDatabase(databaseUrl, log), log, settings };
+  async function startServer(replacements: Partial<Services> = {}) {
+    const services = { ...fakes, db: openDatabase(databaseUrl, log), log, settings, ...replacements };
     const server = createServer(services);
     const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
     stops.push(async () => {

@@ -25,6 +25,7 @@ export const fieldProblems = {
   not_whole_rupiah: 'must be a whole number of rupiah',
   amount_too_small: 'is too small',
   amount_too_large: 'has more than 13 digits',
+  not_a_serial: "must be the 12 letters and digits on a soundbox's label",
 } as const;
 export type FieldProblem = keyof typeof fieldProblems;
 

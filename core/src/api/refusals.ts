@@ -77,6 +77,11 @@ export const refusals = {
 
   sku_taken: { status: 409, message: 'Another product has this SKU' },
   too_many_products: { status: 422, message: 'A shop can have 10,000 products' },
+
+  unknown_soundbox: { status: 422, message: 'No soundbox has this serial' },
+  soundbox_taken: { status: 409, message: 'This soundbox is linked to another shop' },
+  soundbox_offline: { status: 409, message: 'This soundbox is offline' },
+  too_many_soundboxes: { status: 422, message: 'A shop can have 20 soundboxes' },
 } as const;
 
 export type RefusalCode = keyof typeof refusals;

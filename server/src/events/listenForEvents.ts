@@ -1,19 +1,35 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
+import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { EVENTS_CHANNEL } from './appendEvents';
-import type { Feed } from './createFeed';
 
 /** A connection that only listens can die in silence, so it is asked something this often. */
 const PROBE_INTERVAL_MS = 2_000;
 const ANSWER_TIMEOUT_MS = 3_000;
 const RECONNECT_DELAY_MS = 250;
 
-/** Wakes the feed for each shop that PostgreSQL names, on a connection of its own. Resolves once it is stopped. */
-export async function listenForEvents(services: Services, feed: Feed, stopped: AbortSignal): Promise<void> {
+/** Whatever holds connections in this process, and must look again when something has been committed. */
+type Sleeper = { wake(id: string): void; wakeAll(): void };
+
+/** While the server listens, passes on each id that PostgreSQL names, from a connection of its own. */
+export function listenForEvents(api: Api, services: Services, sleepers: Sleeper[]): void {
+  const stop = new AbortController();
+  let listening: Promise<void> | undefined;
+
+  api.addHook('onListen', async () => {
+    listening = listenUntilStopped(services, sleepers, stop.signal);
+  });
+  api.addHook('onClose', async () => {
+    stop.abort();
+    await listening;
+  });
+}
+
+async function listenUntilStopped(services: Services, sleepers: Sleeper[], stopped: AbortSignal): Promise<void> {
   while (!stopped.aborted) {
     try {
-      await listenUntilLost(services.settings.databaseUrl, feed, stopped);
+      await listenUntilLost(services.settings.databaseUrl, sleepers, stopped);
     } catch (error) {
       if (stopped.aborted) return;
       services.log.warn(error, 'Lost the connection that listens for events');
@@ -22,7 +38,7 @@ export async function listenForEvents(services: Services, feed: Feed, stopped: A
   }
 }
 
-async function listenUntilLost(databaseUrl: string, feed: Feed, stopped: AbortSignal): Promise<never> {
+async function listenUntilLost(databaseUrl: string, sleepers: Sleeper[], stopped: AbortSignal): Promise<never> {
   const client = new pg.Client({
     connectionString: databaseUrl,
     application_name: 'event listener',
@@ -32,14 +48,15 @@ async function listenUntilLost(databaseUrl: string, feed: Feed, stopped: AbortSi
   const lost = new AbortController();
   const signal = AbortSignal.any([stopped, lost.signal]);
   client.on('error', (error) => lost.abort(error));
-  client.on('notification', ({ payload: merchantId }) => {
-    if (merchantId) feed.wakeShop(merchantId);
+  client.on('notification', ({ payload: id }) => {
+    if (id) sleepers.forEach((sleeper) => sleeper.wake(id));
   });
 
   try {
     await client.connect();
     await client.query(`listen ${EVENTS_CHANNEL}`);
-    feed.wakeAll(); // Notifications aren't stored, so any shop may have had events while nobody listened.
+    // Notifications aren't stored, so any shop may have had events while nobody listened.
+    sleepers.forEach((sleeper) => sleeper.wakeAll());
     for (;;) {
       await sleep(PROBE_INTERVAL_MS, undefined, { signal });
       await client.query('select 1');

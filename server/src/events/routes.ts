@@ -2,23 +2,10 @@ import { STREAM_PATH } from '@qris/core/api/stream';
 import type { Api } from '../http/api';
 import { Refusal } from '../Refusal';
 import type { Services } from '../services';
-import { createFeed } from './createFeed';
-import { listenForEvents } from './listenForEvents';
+import type { Feed } from './createFeed';
 import { serveSocket } from './serveSocket';
 
-export function addStreamRoute(api: Api, services: Services): void {
-  const feed = createFeed(services);
-  const stop = new AbortController();
-  let listening: Promise<void> | undefined;
-
-  api.addHook('onListen', async () => {
-    listening = listenForEvents(services, feed, stop.signal);
-  });
-  api.addHook('onClose', async () => {
-    stop.abort();
-    await listening;
-  });
-
+export function addStreamRoute(api: Api, services: Services, feed: Feed): void {
   api.route({
     method: 'GET',
     url: STREAM_PATH,

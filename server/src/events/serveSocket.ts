@@ -1,6 +1,7 @@
 import type { WebSocket } from '@fastify/websocket';
 import { HEARTBEAT_SECONDS, helloSchema, streamCloseCodes, type Hello } from '@qris/core/api/stream';
 import type { Database } from '../db/database';
+import { readMessage } from '../http/readMessage';
 import type { Services } from '../services';
 import { resumeSession } from '../sessions/sessions';
 import { isConnected, type Feed, type Subscriber } from './createFeed';
@@ -37,19 +38,11 @@ export function serveSocket(services: Services, feed: Feed, socket: WebSocket): 
     awaitingPong = false;
   });
   socket.once('message', (data) => {
-    greet(parseHello(String(data))).catch((error: unknown) => {
+    greet(readMessage(helloSchema, String(data))).catch((error: unknown) => {
       services.log.warn(error, "Couldn't start a stream");
       socket.terminate();
     });
   });
-}
-
-function parseHello(text: string): Hello | null {
-  try {
-    return helloSchema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
 }
 
 /** A cursor past the shop's last event, as after a backup is restored, would hide new payments. It starts from now. */

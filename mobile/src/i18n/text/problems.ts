@@ -22,6 +22,7 @@ const en: Record<FieldProblem, string> = {
   not_whole_rupiah: 'Enter whole rupiah, with no cents',
   amount_too_small: 'This amount is too small',
   amount_too_large: 'An amount can have at most 13 digits',
+  not_a_serial: 'Enter the 12 letters and digits on its label',
 };
 
 const id: typeof en = {
@@ -46,6 +47,7 @@ const id: typeof en = {
   not_whole_rupiah: 'Masukkan rupiah bulat, tanpa sen',
   amount_too_small: 'Nominal terlalu kecil',
   amount_too_large: 'Nominal paling banyak 13 angka',
+  not_a_serial: 'Masukkan 12 huruf dan angka pada labelnya',
 };
 
 export const problems = { en, id };

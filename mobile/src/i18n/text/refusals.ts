@@ -69,6 +69,11 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
 
   sku_taken: 'Another product has this SKU',
   too_many_products: 'A shop can have 10,000 products. Delete one first.',
+
+  unknown_soundbox: 'No soundbox has this serial number. Check its label.',
+  soundbox_taken: 'This soundbox is linked to another shop, which must unlink it first.',
+  soundbox_offline: 'This soundbox is offline. Check its power and signal.',
+  too_many_soundboxes: 'A shop can have 20 soundboxes. Unlink one first.',
 };
 
 const id: typeof en = {
@@ -139,6 +144,11 @@ const id: typeof en = {
 
   sku_taken: 'SKU ini sudah dipakai produk lain',
   too_many_products: 'Satu usaha bisa punya 10.000 produk. Hapus salah satu dulu.',
+
+  unknown_soundbox: 'Nomor seri ini tidak terdaftar. Periksa labelnya.',
+  soundbox_taken: 'Soundbox ini terhubung ke usaha lain, dan harus dilepas dulu di sana.',
+  soundbox_offline: 'Soundbox ini sedang offline. Periksa daya dan sinyalnya.',
+  too_many_soundboxes: 'Satu usaha bisa punya 20 soundbox. Lepas salah satu dulu.',
 };
 
 export const refusals = { en, id };

@@ -16,6 +16,7 @@ import { invoices } from './015-invoices';
 import { invoiceMail } from './016-invoice-mail';
 import { withdrawals } from './017-withdrawals';
 import { topups } from './018-topups';
+import { soundboxes } from './019-soundboxes';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -37,4 +38,5 @@ export const migrations: Record<string, string> = {
   '016-invoice-mail': invoiceMail,
   '017-withdrawals': withdrawals,
   '018-topups': topups,
+  '019-soundboxes': soundboxes,
 };

@@ -9,6 +9,7 @@ import type { PinsTable, PinVerifiersTable } from './pins';
 import type { ProductsTable } from './products';
 import type { DailyGoodsTable, SaleQueuesTable, SalesTable } from './sales';
 import type { SignInCodesTable } from './signInCodes';
+import type { SoundboxesTable } from './soundboxes';
 import type { BillsTable, TopupsTable } from './topups';
 import type { BankAccountsTable, WithdrawalsTable } from './withdrawals';
 
@@ -51,4 +52,5 @@ export type Tables = {
   products: ProductsTable;
   bills: BillsTable;
   topups: TopupsTable;
+  soundboxes: SoundboxesTable;
 };
