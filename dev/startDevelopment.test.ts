@@ -69,3 +69,11 @@ test('a code made before a restart can be paid after it', async ({ development }
   const ownerAfter = await development.signIn(OWNER);
   expect((await ownerAfter.get(`/qr-orders/${order.id}`)).body.status).toBe('paid');
 });
+
+test("the demo shop's soundbox says a new payment, and none of its history", async ({ development }) => {
+  const simulator = development.simulator();
+
+  await simulator.post('/notices', { rrn: '1', nmid: 'ID1020000000001', amount: 77_000 });
+
+  await expect.poll(async () => (await simulator.get('/soundbox')).body.said).toMatchObject([{ amount: 77_000 }]);
+});

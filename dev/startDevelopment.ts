@@ -6,6 +6,7 @@ import { openDatabase } from '../server/src/db/database';
 import { migrate } from '../server/src/db/migrate';
 import { demoOperatorCredentials } from './demo/operator';
 import { seedDemo } from './demo/seedDemo';
+import { demoSoundbox } from './demo/soundbox';
 import { FakeBiller } from './fakes/FakeBiller';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeGateway } from './fakes/FakeGateway';
@@ -14,6 +15,7 @@ import { FakeOtpSender } from './fakes/FakeOtpSender';
 import { SavedMemory } from './SavedMemory';
 import { LOOPBACK, type Settings } from './settings';
 import { createSimulator } from './simulator/createSimulator';
+import { SimulatedSoundbox } from './simulator/SimulatedSoundbox';
 
 export type Development = { serverUrl: string; simulatorUrl: string; stop: () => Promise<void> };
 
@@ -45,7 +47,8 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
     soundboxChannel: webSocketChannel,
     settings: { databaseUrl, publicUrl, secret: SECRET, proxyCount: 0 },
   };
-  await seedDemo(services, gateway, memory);
+  const soundboxCredentials = await demoSoundbox(services, memory);
+  await seedDemo({ services, gateway, soundboxSerial: soundboxCredentials.serial }, memory);
 
   const { http, dueWork } = createServer(services);
   const serverUrl = await http.listen({ host: settings.host, port: settings.port });
@@ -54,6 +57,9 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
   biller.deliverTo(serverUrl);
   dueWork.start();
 
+  const soundbox = new SimulatedSoundbox(serverUrl, soundboxCredentials);
+  soundbox.switchOn();
+
   const backOffice = { url: serverUrl + BACK_OFFICE_PATH, credentials: await demoOperatorCredentials(services) };
   const simulator = await createSimulator({
     clock,
@@ -61,6 +67,7 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
     biller,
     otpSender,
     mailer,
+    soundbox,
     backOffice,
     runDueWork: dueWork.runNow,
   });
@@ -70,6 +77,7 @@ export async function startDevelopment(settings: Settings, { log, printCode }: O
 
   async function stop(): Promise<void> {
     await simulator.close();
+    soundbox.switchOff();
     await http.close();
     await memory.save();
     await db.destroy();

@@ -10,7 +10,7 @@ export const DEMO_PIN = '135790';
 export const DEMO_CASHIER_PHONE = '081200000002';
 
 /** What each part of the demo is given. The shop's history runs from `openedAt` to `seededAt`. */
-export type Demo = { services: Services; gateway: FakeGateway; openedAt: Date; seededAt: Date };
+export type Demo = { services: Services; gateway: FakeGateway; soundboxSerial: string; openedAt: Date; seededAt: Date };
 
 /** Lets a real operation happen at a moment of the shop's history. */
 export function servicesAt(services: Services, time: Date): Services {

@@ -2,7 +2,6 @@ import { jakartaDay, startOfJakartaDay } from '@qris/core/rules/jakartaTime';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import type { Services } from '../../server/src/services';
-import type { FakeGateway } from '../fakes/FakeGateway';
 import type { SavedMemory } from '../SavedMemory';
 import { seedCashier } from './cashier';
 import type { Demo } from './Demo';
@@ -13,6 +12,7 @@ import { seedPin } from './pin';
 import { seedProducts } from './products';
 import { seedSales } from './sales';
 import { seedShop } from './shop';
+import { seedSoundbox } from './soundbox';
 import { seedTopups } from './topups';
 import { seedWithdrawals } from './withdrawals';
 
@@ -30,17 +30,18 @@ const parts: Record<string, (demo: Demo) => Promise<void>> = {
   payments: seedPayments,
   topups: seedTopups,
   withdrawals: seedWithdrawals,
+  soundbox: seedSoundbox, // After the payments, or it would announce them all.
 };
 
 /** Adds each part of the demo shop that this database doesn't have yet. */
-export async function seedDemo(services: Services, gateway: FakeGateway, memory: SavedMemory): Promise<void> {
-  const seededAt = await firstSeededAt(services, memory);
+export async function seedDemo(surroundings: Omit<Demo, 'openedAt' | 'seededAt'>, memory: SavedMemory): Promise<void> {
+  const seededAt = await firstSeededAt(surroundings.services, memory);
   const openedAt = startOfJakartaDay(jakartaDay(dayjs(seededAt).subtract(HISTORY_DAYS, 'day').toDate()));
 
   const finished = memory.collection('demo.finishedParts', z.boolean());
   for (const [name, seedPart] of Object.entries(parts)) {
     if (finished.get(name)) continue;
-    await seedPart({ services, gateway, openedAt, seededAt });
+    await seedPart({ ...surroundings, openedAt, seededAt });
     finished.set(name, true);
     await memory.save();
   }

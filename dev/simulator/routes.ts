@@ -13,6 +13,7 @@ const otpQuerySchema = z.object({ phone: phoneSchema });
 const clockSchema = z.object({ advanceMinutes: z.number().min(0).max(MAX_ADVANCE_MINUTES) });
 /** Any object: whether a notice is well formed is for the server to say. */
 const noticeSchema = z.looseObject({});
+const soundboxSchema = z.object({ on: z.boolean() });
 const acquirerSchema = z.object({ down: z.boolean() });
 const applicationSchema = z.object({
   name: requiredTextSchema(200),
@@ -77,6 +78,14 @@ export function registerRoutes(simulator: FastifyInstance, world: OutsideWorld):
   routes.post('/merchants', { schema: { body: applicationSchema } }, ({ body }) => world.gateway.enrol(body));
 
   routes.get('/operator', () => world.backOffice.credentials());
+
+  routes.get('/soundbox', () => ({ serial: world.soundbox.credentials.serial, said: world.soundbox.said }));
+
+  routes.post('/soundbox', { schema: { body: soundboxSchema } }, ({ body }) => {
+    if (body.on) world.soundbox.switchOn();
+    else world.soundbox.switchOff();
+    return body;
+  });
 
   routes.post('/clock', { schema: { body: clockSchema } }, async ({ body }) => {
     world.clock.advanceMinutes(body.advanceMinutes);

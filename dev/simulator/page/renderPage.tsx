@@ -11,6 +11,7 @@ import { Operator } from './Operator';
 import { Payments } from './Payments';
 import { ScanOrPaste } from './ScanOrPaste';
 import { SignInCodes } from './SignInCodes';
+import { Soundbox } from './Soundbox';
 import { Stickers } from './Stickers';
 import { Undecided } from './Undecided';
 
@@ -56,6 +57,7 @@ function Page({ world }: { world: OutsideWorld }): ReactElement {
             <Inbox mailer={world.mailer} />
           </div>
           <div>
+            <Soundbox soundbox={world.soundbox} />
             <ClockControls />
             <NextCall world={world} />
             <Undecided world={world} />

@@ -1,3 +1,5 @@
+import { speakNewAnnouncements } from './speak.js';
+
 const REFRESH_MS = 1000;
 
 setInterval(refreshLiveParts, REFRESH_MS);
@@ -12,6 +14,7 @@ export async function refreshLiveParts() {
     const shownPart = document.getElementById(freshPart.id);
     if (!shownPart.isEqualNode(freshPart)) shownPart.replaceWith(freshPart);
   }
+  speakNewAnnouncements();
 }
 
 /** Null if the simulator isn't running. */
