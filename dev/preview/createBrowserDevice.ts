@@ -1,7 +1,7 @@
 import { captureRef } from 'react-native-view-shot';
 import chimeUrl from '../../mobile/assets/sounds/chime.wav?url';
 import { createFlag } from '../../mobile/src/device/createFlag';
-import type { Device, Flag } from '../../mobile/src/device/Device';
+import type { Device, Download, Flag } from '../../mobile/src/device/Device';
 import { systemClock } from '../../mobile/src/device/systemClock';
 import { BrowserDayPicker } from './BrowserDayPicker';
 import { openTabDatabase } from './openTabDatabase';
@@ -24,6 +24,7 @@ export async function createBrowserDevice(): Promise<Device> {
     database: await openTabDatabase(),
     toast,
     chime: () => new Audio(chimeUrl).play(),
+    speak,
     notifications: {
       requestPermission: async () => {
         await Notification.requestPermission();
@@ -36,6 +37,8 @@ export async function createBrowserDevice(): Promise<Device> {
     captureView: (view) => captureRef(view, { format: 'png', result: 'data-uri' }),
     shareText: async (text) => download('shared.txt', `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`),
     shareImage: async (uri) => download('shared.png', uri),
+    shareCsv: async (uri) => download('shared.csv', uri),
+    downloadFile,
     gallery: {
       requestPermission: async () => true,
       save: async (uri) => download('saved.png', uri),
@@ -53,6 +56,20 @@ function toast(title: string): void {
   bubble.textContent = title;
   document.getElementById('toasts')?.append(bubble);
   setTimeout(() => bubble.remove(), TOAST_MILLISECONDS);
+}
+
+function speak(words: string): void {
+  const utterance = new SpeechSynthesisUtterance(words);
+  utterance.lang = 'id-ID';
+  speechSynthesis.speak(utterance);
+}
+
+async function downloadFile({ url, headers, onProgress, signal }: Download): Promise<string> {
+  const response = await fetch(url, { headers, signal });
+  if (!response.ok) throw new Error(`The response has status ${response.status}`);
+  const file = await response.blob();
+  onProgress(file.size);
+  return URL.createObjectURL(file);
 }
 
 function download(fileName: string, uri: string): void {

@@ -17,6 +17,9 @@ export class TestPhone implements Device {
   readonly shownNotifications: { title: string; body: string; sound: boolean }[] = [];
   readonly sharedTexts: string[] = [];
   readonly sharedImages: string[] = [];
+  readonly sharedCsvs: { fileName: string; text: string }[] = [];
+  readonly spoken: string[] = [];
+  private readonly files = new Map<string, string>();
   readonly savedImages: string[] = [];
   readonly keychainEntries = new Map<string, string>();
   private wasAskedToNotify = false;
@@ -48,9 +51,20 @@ export class TestPhone implements Device {
   newId = () => randomUUID();
   toast = (title: string) => void this.toasts.push(title);
   chime = async () => void (this.chimes += 1);
+  speak = (words: string) => void this.spoken.push(words);
   captureView = async () => `file:///cache/${randomUUID()}.png`;
   shareText = async (text: string) => void this.sharedTexts.push(text);
   shareImage = async (uri: string) => void this.sharedImages.push(uri);
+  shareCsv = async (uri: string) => void this.sharedCsvs.push({ fileName: uri, text: String(this.files.get(uri)) });
+
+  downloadFile: Device['downloadFile'] = async ({ url, headers, fileName, onProgress, signal }) => {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) throw new Error(`The response has status ${response.status}`);
+    const bytes = Buffer.from(await response.arrayBuffer());
+    onProgress(bytes.length);
+    this.files.set(fileName, bytes.toString());
+    return fileName;
+  };
 
   keepAwake = () => {
     this.awakeHolds += 1;

@@ -15,12 +15,17 @@ export type Device = {
   /** Android shows a title and nothing else, so that is all a toast has. */
   toast: (title: string) => void;
   chime: () => Promise<void>;
+  /** Says Indonesian words, after any that are still being said. */
+  speak: (words: string) => void;
   notifications: Notifications;
   /** Draws a view as a PNG, and gives the file's URI. */
   captureView: (view: View) => Promise<string>;
-  /** Both open the system's share sheet. Closing it without sharing is not an error. */
+  /** Streams a GET to a file, and gives its URI. Rejects on a status other than 2xx, a broken connection or an abort. */
+  downloadFile: (download: Download) => Promise<string>;
+  /** These open the system's share sheet. Closing it without sharing is not an error. */
   shareText: (text: string) => Promise<void>;
   shareImage: (uri: string) => Promise<void>;
+  shareCsv: (uri: string) => Promise<void>;
   gallery: Gallery;
   /** The phone's own calendar, which is open for as long as it is mounted. */
   DayPicker: ComponentType<DayPickerProps>;
@@ -30,6 +35,14 @@ export type Device = {
   foreground: Flag;
   /** Keeps the screen on until stopped. Several callers may hold it at once. */
   keepAwake: () => Stop;
+};
+
+export type Download = {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  onProgress: (bytesSoFar: number) => void;
+  signal: AbortSignal;
 };
 
 /** Ends a subscription, a timer or a hold. */

@@ -7,11 +7,13 @@ import { systemClock } from '../device/systemClock';
 import { loadChime } from './chime';
 import { openDatabase } from './database';
 import { DayPicker } from './DayPicker';
+import { downloadFile } from './downloadFile';
 import { watchConnection, watchForeground } from './flags';
 import { gallery } from './gallery';
 import { keepAwake } from './keepAwake';
 import { keychain } from './keychain';
 import { createNotifications } from './notifications';
+import { speak } from './speak';
 import { toast } from './toast';
 
 export function createPhoneDevice({ serverUrl }: { serverUrl: string }): Device {
@@ -25,6 +27,7 @@ export function createPhoneDevice({ serverUrl }: { serverUrl: string }): Device 
     database: openDatabase(),
     toast,
     chime: loadChime(),
+    speak,
     notifications: createNotifications(locale),
     // iOS's default way of capturing gives a blank picture of a large view, and reports success.
     captureView: (view) => captureRef(view, { format: 'png', result: 'tmpfile', useRenderInContext: true }),
@@ -32,6 +35,8 @@ export function createPhoneDevice({ serverUrl }: { serverUrl: string }): Device 
       await Share.share({ message });
     },
     shareImage: (uri) => shareAsync(uri, { mimeType: 'image/png' }),
+    shareCsv: (uri) => shareAsync(uri, { mimeType: 'text/csv' }),
+    downloadFile,
     gallery,
     DayPicker,
     connected: watchConnection(),
