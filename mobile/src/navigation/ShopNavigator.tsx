@@ -28,6 +28,8 @@ import { ReceiptScreen } from '../features/receipt/ReceiptScreen';
 import { UnsyncedSalesScreen } from '../features/saleQueue/UnsyncedSalesScreen';
 import { useSaleSync } from '../features/saleQueue/useSaleSync';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { LinkSoundboxScreen } from '../features/soundbox/LinkSoundboxScreen';
+import { SoundboxScreen } from '../features/soundbox/SoundboxScreen';
 import { InviteCashierScreen } from '../features/staff/InviteCashierScreen';
 import { StaffScreen } from '../features/staff/StaffScreen';
 import { TopupHistoryScreen } from '../features/topupStatus/TopupHistoryScreen';
@@ -108,6 +110,8 @@ export function ShopNavigator(): ReactElement {
             component={ConfirmTopupScreen}
             options={{ title: t('buyTopup.confirmTitle') }}
           />
+          <Stack.Screen name="Soundbox" component={SoundboxScreen} options={{ title: t('soundbox.title') }} />
+          <Stack.Screen name="LinkSoundbox" component={LinkSoundboxScreen} options={{ title: t('soundbox.link') }} />
           <Stack.Screen name="Staff" component={StaffScreen} options={{ title: t('staff.title') }} />
           <Stack.Screen name="InviteCashier" component={InviteCashierScreen} options={{ title: t('staff.invite') }} />
           <Stack.Screen name="SetPin" component={SetPinScreen} options={{ title: t('pin.set') }} />

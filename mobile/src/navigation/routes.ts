@@ -40,6 +40,8 @@ export type StackParams = {
   TopupHistory: undefined;
   Topups: undefined;
   ConfirmTopup: { product: TopupProduct; customerNumber: string };
+  Soundbox: undefined;
+  LinkSoundbox: undefined;
   Settings: undefined;
   Profile: undefined;
   Staff: undefined;

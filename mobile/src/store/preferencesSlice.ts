@@ -6,6 +6,7 @@ const preferencesSchema = z.object({
   /** Null follows the phone. */
   language: z.enum(['id', 'en']).nullable(),
   paymentSound: z.boolean(),
+  speakAmount: z.boolean().default(false),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -13,7 +14,7 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 export const storedPreferences: StoredValue<Preferences> = {
   key: 'preferences',
   schema: preferencesSchema,
-  initial: { language: null, paymentSound: true },
+  initial: { language: null, paymentSound: true, speakAmount: false },
 };
 
 export const preferencesSlice = createSlice({

@@ -11,6 +11,7 @@ const SECTIONS = [
   { name: 'Merchants', path: paths.merchants },
   { name: 'Cases', path: paths.cases },
   { name: 'Partner programs', path: paths.programs },
+  { name: 'Soundboxes', path: paths.soundboxes },
   { name: 'Audit log', path: paths.audit },
 ];
 

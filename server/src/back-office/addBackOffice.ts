@@ -11,6 +11,7 @@ import { BACK_OFFICE_PATH, paths } from './paths';
 import { addProgramRoutes } from './programs/routes';
 import { addReviewRoutes } from './review/routes';
 import { showError } from './showError';
+import { addDeviceRoutes } from './soundboxes/routes';
 
 /** The operator's pages. `office` is a scope of their own, so its cookies and hooks never touch the app's API. */
 export async function addBackOffice(office: Api, services: Services): Promise<void> {
@@ -30,5 +31,6 @@ export async function addBackOffice(office: Api, services: Services): Promise<vo
   addMerchantPages(office, services);
   addCaseRoutes(office, services);
   addProgramRoutes(office, services);
+  addDeviceRoutes(office, services);
   addAuditRoutes(office, services);
 }

@@ -7,6 +7,7 @@ export const paths = {
   merchants: `${BACK_OFFICE_PATH}/merchants`,
   cases: `${BACK_OFFICE_PATH}/cases`,
   programs: `${BACK_OFFICE_PATH}/programs`,
+  soundboxes: `${BACK_OFFICE_PATH}/soundboxes`,
   audit: `${BACK_OFFICE_PATH}/audit`,
 };
 

@@ -17,6 +17,7 @@ export const auditActionLabels: Record<AuditAction, string> = {
   case_credited: 'Credited a case',
   case_settled: 'Settled a case',
   case_closed: 'Closed a case',
+  soundbox_registered: 'Registered a soundbox',
   program_created: 'Created a partner program',
 };
 

@@ -1,10 +1,8 @@
 import type { Oddity } from '@qris/core/api/transactions';
+import { paymentWords, wasPaidEarlier } from '@qris/core/rules/announcement';
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { StreamedPayment } from '../../api/streamSocket';
 import { timeText, type Wording } from '../../i18n/timeText';
-
-/** An older payment must not pass for that of the customer at the counter. */
-const FRESH_MILLISECONDS = 5 * 60_000;
 
 /** Goods are handed over on an alert's word, so these are said first. */
 const WARNED_ODDITIES: Oddity[] = ['underpaid', 'extra'];
@@ -13,17 +11,25 @@ const WARNED_ODDITIES: Oddity[] = ['underpaid', 'extra'];
 export type PaymentNews = { payments: StreamedPayment[]; afterGap: boolean };
 
 /** A line for each payment, except that several earlier ones share a line. */
-export function alertTitles({ payments, afterGap }: PaymentNews, wording: Wording): string[] {
-  const isEarlier = (payment: StreamedPayment): boolean => afterGap || !isFresh(payment, wording.now);
-  const earlier = payments.filter(isEarlier);
-  if (earlier.length <= 1) {
-    return payments.map((payment) => paymentTitle(payment, wording));
-  }
+export function alertTitles(news: PaymentNews, wording: Wording): string[] {
+  const { summedUp, named } = splitNews(news, wording.now);
+  const titles = named.map((payment) => paymentTitle(payment, wording));
+  if (summedUp.length === 0) return titles;
 
-  const total = earlier.reduce((sum, payment) => sum + payment.gross, 0);
-  const summary = wording.t('alerts.missed', { payments: earlier.length, total: formatRupiah(total) });
-  const current = payments.filter((payment) => !isEarlier(payment));
-  return [summary, ...current.map((payment) => paymentTitle(payment, wording))];
+  const total = summedUp.reduce((sum, payment) => sum + payment.gross, 0);
+  return [wording.t('alerts.missed', { payments: summedUp.length, total: formatRupiah(total) }), ...titles];
+}
+
+/** What the phone says aloud. A sum is left unsaid, since it could be heard as one large payment. */
+export function alertWords(news: PaymentNews, now: number): string[] {
+  return splitNews(news, now).named.map((payment) => paymentWords(payment, !isFresh(payment, now)));
+}
+
+function splitNews({ payments, afterGap }: PaymentNews, now: number): Record<'summedUp' | 'named', StreamedPayment[]> {
+  const isEarlier = (payment: StreamedPayment): boolean => afterGap || !isFresh(payment, now);
+  const earlier = payments.filter(isEarlier);
+  if (earlier.length <= 1) return { summedUp: [], named: payments };
+  return { summedUp: earlier, named: payments.filter((payment) => !isEarlier(payment)) };
 }
 
 function paymentTitle(payment: StreamedPayment, wording: Wording): string {
@@ -37,5 +43,5 @@ function paymentTitle(payment: StreamedPayment, wording: Wording): string {
 }
 
 function isFresh(payment: StreamedPayment, now: number): boolean {
-  return now - Date.parse(payment.createdAt) <= FRESH_MILLISECONDS;
+  return !wasPaidEarlier(payment.createdAt, new Date(now));
 }

@@ -4,7 +4,7 @@ import { useApi } from '../../api/ApiContext';
 import { useDevice } from '../../device/DeviceContext';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAppSelector } from '../../store/store';
-import { alertTitles, type PaymentNews } from './alertTitles';
+import { alertTitles, alertWords, type PaymentNews } from './alertTitles';
 
 /** Tells the merchant of payments: by toast and chime while the app is in view, and otherwise by notification. */
 export function useAnnouncer(): (news: PaymentNews) => Promise<void> {
@@ -12,7 +12,7 @@ export function useAnnouncer(): (news: PaymentNews) => Promise<void> {
   const api = useApi();
   const { t } = useTranslation();
   const language = useLanguage();
-  const sound = useAppSelector((state) => state.preferences.paymentSound);
+  const { paymentSound: sound, speakAmount } = useAppSelector((state) => state.preferences);
   // Without permission to notify, payments wait here until the app is back in view.
   const unseen = useRef<PaymentNews['payments']>([]);
 
@@ -38,5 +38,8 @@ export function useAnnouncer(): (news: PaymentNews) => Promise<void> {
     return device.foreground.subscribe(() => void announceUnseen());
   }, [device]);
 
-  return announce;
+  return (news) => {
+    if (sound && speakAmount) alertWords(news, api.now()).forEach((words) => device.speak(words));
+    return announce(news);
+  };
 }

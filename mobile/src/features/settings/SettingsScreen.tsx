@@ -1,5 +1,7 @@
 import type { Language } from '@qris/core/rules/language';
 import { formatPhone } from '@qris/core/rules/phone';
+import Speech from 'lucide-react-native/icons/speech';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +15,7 @@ import { PinRows } from '../pin/PinRows';
 import { OtherPhonesRow } from './OtherPhonesRow';
 import { ShopRows } from './ShopRows';
 import { SignOutButton } from './SignOutButton';
-import { SoundRow } from './SoundRow';
+import { SwitchRow } from './SwitchRow';
 import { usePreferences } from './usePreferences';
 
 /** Each is named in its own language, so that it can be found from the other. */
@@ -40,7 +42,22 @@ export function SettingsScreen(): ReactElement {
         <OtherPhonesRow />
       </Section>
       <Section title={t('settings.thisPhone')}>
-        <SoundRow value={preferences.paymentSound} onChange={preferences.setPaymentSound} />
+        <SwitchRow
+          icon={Volume2}
+          title={t('settings.paymentSound')}
+          subtitle={t('settings.alertsNeedApp')}
+          value={preferences.paymentSound}
+          onChange={preferences.setPaymentSound}
+        />
+        {preferences.paymentSound && (
+          <SwitchRow
+            icon={Speech}
+            title={t('settings.speakAmount')}
+            subtitle={t('settings.speakAmountDetail')}
+            value={preferences.speakAmount}
+            onChange={preferences.setSpeakAmount}
+          />
+        )}
       </Section>
       <Section title={t('settings.language')}>
         <RadioList choices={languages} value={preferences.language} onChange={preferences.setLanguage} />

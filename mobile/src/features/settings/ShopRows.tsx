@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Package from 'lucide-react-native/icons/package';
+import Speaker from 'lucide-react-native/icons/speaker';
 import Store from 'lucide-react-native/icons/store';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
@@ -37,6 +38,12 @@ export function ShopRows(): ReactElement {
         title={t('bankAccounts.title')}
         subtitle={t('bankAccounts.summary')}
         onPress={() => navigation.navigate('BankAccounts')}
+      />
+      <LinkRow
+        icon={Speaker}
+        title={t('soundbox.title')}
+        subtitle={t('soundbox.summary')}
+        onPress={() => navigation.navigate('Soundbox')}
       />
     </Section>
   );

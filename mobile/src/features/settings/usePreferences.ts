@@ -9,12 +9,17 @@ import { useAppDispatch, useAppSelector } from '../../store/store';
 type PreferenceControls = {
   paymentSound: boolean;
   setPaymentSound: (isOn: boolean) => Promise<void>;
+  speakAmount: boolean;
+  setSpeakAmount: (isOn: boolean) => Promise<void>;
   language: Language;
   setLanguage: (language: Language) => Promise<void>;
 };
 
+/** Lets the merchant hear whether this phone has a voice. It must not sound like a payment. */
+const SAMPLE_WORDS = 'Ini hanya tes suara.';
+
 export function usePreferences(): PreferenceControls {
-  const { database } = useDevice();
+  const { database, speak } = useDevice();
   const { i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const current = useAppSelector((state) => state.preferences);
@@ -27,6 +32,11 @@ export function usePreferences(): PreferenceControls {
   return {
     paymentSound: current.paymentSound,
     setPaymentSound: (paymentSound) => save({ ...current, paymentSound }),
+    speakAmount: current.speakAmount,
+    setSpeakAmount(speakAmount) {
+      if (speakAmount) speak(SAMPLE_WORDS);
+      return save({ ...current, speakAmount });
+    },
     language: useLanguage(),
     async setLanguage(language) {
       await i18n.changeLanguage(language);

@@ -18,6 +18,7 @@ export { refusals } from './refusals';
 export { saleQueue } from './saleQueue';
 export { settings } from './settings';
 export { signIn } from './signIn';
+export { soundbox } from './soundbox';
 export { staff } from './staff';
 export { topupStatus } from './topupStatus';
 export { transactions } from './transactions';

@@ -6,6 +6,8 @@ const en = {
   thisPhone: 'This phone',
   paymentSound: 'Payment sound',
   alertsNeedApp: 'Alerts come only while the app is running.',
+  speakAmount: 'Speak the amount',
+  speakAmountDetail: 'In Indonesian, as a soundbox does.',
   language: 'Language',
   others: {
     signOut: 'Sign out on other phones',
@@ -29,6 +31,8 @@ const id: typeof en = {
   thisPhone: 'HP ini',
   paymentSound: 'Suara pembayaran',
   alertsNeedApp: 'Notifikasi hanya muncul selama aplikasi berjalan.',
+  speakAmount: 'Sebutkan nominal',
+  speakAmountDetail: 'HP berbicara seperti soundbox.',
   language: 'Bahasa',
   others: {
     signOut: 'Keluar dari HP lain',

@@ -31,6 +31,7 @@ export type AuditAction =
   | 'case_credited'
   | 'case_settled'
   | 'case_closed'
+  | 'soundbox_registered'
   | 'program_created';
 
 export type AuditLogTable = {

@@ -1,21 +1,19 @@
-import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
 import { ListRow } from '../../ui/ListRow';
 import { useColors } from '../../ui/theme';
 
-export function SoundRow({ value, onChange }: { value: boolean; onChange: (isOn: boolean) => void }): ReactElement {
-  const { t } = useTranslation();
+type Props = { icon: LucideIcon; title: string; subtitle: string; value: boolean; onChange: (isOn: boolean) => void };
+
+export function SwitchRow({ value, onChange, ...row }: Props): ReactElement {
   const colors = useColors();
   return (
     <ListRow
-      icon={Volume2}
-      title={t('settings.paymentSound')}
-      subtitle={t('settings.alertsNeedApp')}
+      {...row}
       trailing={
         <Switch
-          aria-label={t('settings.paymentSound')}
+          aria-label={row.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.outline, true: colors.brand }}
