@@ -95,6 +95,11 @@ ul {
   list-style: none;
 }
 
+ul + div ul {
+  margin-top: -12px;
+  border-top: 0;
+}
+
 li {
   display: flex;
   flex-wrap: wrap;
