@@ -22,6 +22,8 @@ module.exports = {
   globalSetup: './mobile/test/globalSetup.mjs',
   globalTeardown: './mobile/test/globalTeardown.mjs',
   testEnvironment: './mobile/test/environment.mjs',
+  // Reading a global through Jest's sandbox is slow, and React reads these for every element.
+  sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Symbol', 'Math', 'String', 'Number', 'Map', 'Set'],
   // Gives lists a size, without which they draw every row.
   setupFiles: ['@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['./mobile/test/setup.ts'],

@@ -15,3 +15,6 @@ timeoutManager.setTimeoutProvider({
   clearTimeout,
   clearInterval,
 });
+
+// In development React captures a stack for every element, and Jest asks for stacks 100 frames deep.
+Error.stackTraceLimit = 6;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors, type ColorName } from './theme';
@@ -25,7 +25,7 @@ const BAND = Array.from({ length: STRANDS }, (_, index) => strand((2 * Math.PI *
 type Props = { color?: ColorName; height?: number };
 
 /** A banknote's band of interlaced waves, as wide as its parent. */
-export function Guilloche({ color = 'brand', height = HEIGHT }: Props): ReactElement {
+export const Guilloche = memo(function Guilloche({ color = 'brand', height = HEIGHT }: Props): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -34,4 +34,4 @@ export function Guilloche({ color = 'brand', height = HEIGHT }: Props): ReactEle
       </Svg>
     </View>
   );
-}
+});
