@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParamsSchema, idSchema, timeSchema } from './fields';
+import { daySchema, idParamsSchema, idSchema, languageSchema, listOf, problem, textSchema, timeSchema } from './fields';
 import type { Route } from './route';
 
 export const TRANSACTION_TYPES = ['qris_in', 'invoice_in', 'cash_in', 'topup', 'withdrawal', 'fee'] as const;
@@ -39,9 +39,64 @@ export const transactionSchema = z.object({
 });
 export type Transaction = z.infer<typeof transactionSchema>;
 
+const transactionDetailSchema = transactionSchema.extend({
+  /** Who rang it up or made its code. The owner has no name here. */
+  cashier: z.object({ role: z.enum(['owner', 'cashier']), name: z.string().nullable() }).nullable(),
+});
+export type TransactionDetail = z.infer<typeof transactionDetailSchema>;
+
+/** Fewer would match too many references. */
+export const MIN_REFERENCE_ENDING = 4;
+
+const rangeDaySchema = daySchema.regex(/^20/, problem('not_a_date'));
+
+/** Jakarta days, both included. */
+export const dateRangeSchema = z
+  .object({ from: rangeDaySchema.optional(), to: rangeDaySchema.optional() })
+  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'must not be before from' });
+
+/** For a list that is paged by time. */
+export const timeCursorSchema = z.string().regex(/^-?\d{1,14}_\d{1,15}$/);
+
+/** `qris` takes in invoices' payments. Money out has no method, so either method leaves it out. */
+export const transactionFilterSchema = dateRangeSchema.safeExtend({
+  method: z.enum(['qris', 'cash']).optional(),
+  type: transactionTypeSchema.optional(),
+});
+export type TransactionFilter = z.infer<typeof transactionFilterSchema>;
+
+const transactionQuerySchema = transactionFilterSchema.safeExtend({
+  /** An amount, written any usual way, or the end of a reference. */
+  search: textSchema(80).optional(),
+  cursor: timeCursorSchema.optional(),
+});
+export type TransactionQuery = z.infer<typeof transactionQuerySchema>;
+
+export const listTransactionsRoute = {
+  method: 'GET',
+  url: '/transactions',
+  config: { access: 'member' },
+  schema: {
+    summary: 'Transactions, newest first',
+    querystring: transactionQuerySchema,
+    response: { 200: listOf(transactionSchema) },
+  },
+} satisfies Route;
+
+export const exportTransactionsRoute = {
+  method: 'GET',
+  url: '/transactions.csv',
+  config: { access: 'owner' },
+  schema: {
+    summary: 'All that a filter lists, streamed as CSV. In Indonesian it is parted by semicolons.',
+    querystring: transactionFilterSchema.safeExtend({ language: languageSchema.optional() }),
+    response: { 200: z.unknown().describe('text/csv') },
+  },
+} satisfies Route;
+
 export const getTransactionRoute = {
   method: 'GET',
   url: '/transactions/:id',
   config: { access: 'member' },
-  schema: { summary: 'One transaction', params: idParamsSchema, response: { 200: transactionSchema } },
+  schema: { summary: 'One transaction', params: idParamsSchema, response: { 200: transactionDetailSchema } },
 } satisfies Route;
