@@ -2,6 +2,7 @@ export { alerts } from './alerts';
 export { bankAccounts } from './bankAccounts';
 export { buyTopup } from './buyTopup';
 export { common } from './common';
+export { filters } from './filters';
 export { home } from './home';
 export { invoiceForm } from './invoiceForm';
 export { invoices } from './invoices';
