@@ -15,6 +15,7 @@ import { addPaymentRoutes } from './features/payments/routes';
 import { addPinRoutes } from './features/pin/routes';
 import { addProductRoutes } from './features/products/routes';
 import { addQrOrderRoutes } from './features/qr-orders/routes';
+import { addReportRoutes } from './features/reports/routes';
 import { addSaleRoutes } from './features/sales/routes';
 import { forgetOldCodes } from './features/sign-in/forgetOldCodes';
 import { addSignInRoutes } from './features/sign-in/routes';
@@ -90,6 +91,7 @@ async function addAppApi(api: Api, services: Services, announcer: Announcer): Pr
   addTopupRoutes(api, services);
   addSoundboxRoutes(api, services);
   addTransactionRoutes(api, services);
+  addReportRoutes(api, services);
 }
 
 function addLiveConnections(api: Api, services: Services, announcer: Announcer): void {

@@ -40,6 +40,11 @@ export function formatDayAndTime(time: Date | string, language: Language): strin
   return `${formatDay(jakartaDay(time), language)}, ${formatTime(time, language)}`;
 }
 
+/** `2025-08-17 10:15:00`, which a spreadsheet reads as a time in any language. */
+export function formatForSpreadsheet(time: Date): string {
+  return onJakartaClock(time).toISOString().slice(0, 19).replace('T', ' ');
+}
+
 /** A moment shifted so that its UTC fields read as a clock in Jakarta does. Good only for formatting. */
 function onJakartaClock(time: Date | string): Dayjs {
   return dayjs.utc(time).add(JAKARTA_OFFSET_HOURS, 'hour');

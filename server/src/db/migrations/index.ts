@@ -17,6 +17,7 @@ import { invoiceMail } from './016-invoice-mail';
 import { withdrawals } from './017-withdrawals';
 import { topups } from './018-topups';
 import { soundboxes } from './019-soundboxes';
+import { reports } from './020-reports';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -39,4 +40,5 @@ export const migrations: Record<string, string> = {
   '017-withdrawals': withdrawals,
   '018-topups': topups,
   '019-soundboxes': soundboxes,
+  '020-reports': reports,
 };

@@ -10,7 +10,7 @@ import type { ProductsTable } from './products';
 import type { DailyGoodsTable, SaleQueuesTable, SalesTable } from './sales';
 import type { SignInCodesTable } from './signInCodes';
 import type { SoundboxesTable } from './soundboxes';
-import type { BillsTable, TopupsTable } from './topups';
+import type { BillsTable, DailyTopupProfitsTable, TopupsTable } from './topups';
 import type { BankAccountsTable, WithdrawalsTable } from './withdrawals';
 
 /** Names are snake_case in SQL and camelCase here. */
@@ -52,5 +52,6 @@ export type Tables = {
   products: ProductsTable;
   bills: BillsTable;
   topups: TopupsTable;
+  dailyTopupProfits: DailyTopupProfitsTable;
   soundboxes: SoundboxesTable;
 };

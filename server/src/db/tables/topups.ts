@@ -27,3 +27,6 @@ export type TopupsTable = Claimable &
     createdAt: Date;
   };
 export type TopupRow = Selectable<TopupsTable>;
+
+/** Selling prices less costs, of the successful top-ups bought on each Jakarta day. */
+export type DailyTopupProfitsTable = { merchantId: string; day: string; profit: number };

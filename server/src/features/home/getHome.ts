@@ -3,7 +3,7 @@ import { INCOME_TYPES, QRIS_TYPES } from '@qris/core/api/transactions';
 import { jakartaDay } from '@qris/core/rules/jakartaTime';
 import type { Database } from '../../db/database';
 import { inSnapshot } from '../../db/inSnapshot';
-import { latestTransactions } from '../../ledger/latestTransactions';
+import { latestTransactions } from '../../ledger/findTransactions';
 import { toTransaction, typesSeenBy } from '../../ledger/transactionView';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
@@ -17,8 +17,8 @@ export function getHome({ db, clock }: Services, { merchantId, role }: Member, q
   return inSnapshot(db, async (snapshot) => {
     const merchant = await readMerchant(snapshot, merchantId);
     const today = await incomeOn(snapshot, merchantId, jakartaDay(clock.now()));
-    const latest = await latestTransactions(snapshot, merchantId, typesSeenBy(role), LATEST_TRANSACTIONS);
-    const latestPayments = await latestTransactions(snapshot, merchantId, QRIS_TYPES, LATEST_PAYMENTS);
+    const latest = await latestTransactions(snapshot, { merchantId, types: typesSeenBy(role) }, LATEST_TRANSACTIONS);
+    const latestPayments = await latestTransactions(snapshot, { merchantId, types: QRIS_TYPES }, LATEST_PAYMENTS);
     return {
       balance: role === 'owner' ? merchant.balance : undefined,
       today,

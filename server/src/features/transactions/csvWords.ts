@@ -1,0 +1,45 @@
+import type { Language } from '@qris/core/rules/language';
+
+const en = {
+  headings: ['Time (WIB)', 'Type', 'Status', 'Gross', 'Fee', 'Net', 'Reference', 'Paid from', 'Note', 'Remarks', 'Id'],
+  types: {
+    qris_in: 'QRIS',
+    invoice_in: 'Invoice',
+    cash_in: 'Cash',
+    topup: 'Top-up',
+    withdrawal: 'Withdrawal',
+    fee: 'Fee',
+  },
+  statuses: { pending: 'Pending', success: 'Success', failed: 'Failed' },
+  oddities: { late: 'Late', extra: 'Extra payment', underpaid: 'Underpaid', overpaid: 'Overpaid' },
+};
+
+export type CsvWords = typeof en;
+
+const id: CsvWords = {
+  headings: [
+    'Waktu (WIB)',
+    'Jenis',
+    'Status',
+    'Bruto',
+    'Biaya',
+    'Bersih',
+    'Referensi',
+    'Dibayar dari',
+    'Catatan',
+    'Keterangan',
+    'Id',
+  ],
+  types: {
+    qris_in: 'QRIS',
+    invoice_in: 'Tagihan',
+    cash_in: 'Tunai',
+    topup: 'Isi ulang',
+    withdrawal: 'Tarik Dana',
+    fee: 'Biaya',
+  },
+  statuses: { pending: 'Diproses', success: 'Berhasil', failed: 'Gagal' },
+  oddities: { late: 'Terlambat', extra: 'Pembayaran tambahan', underpaid: 'Kurang bayar', overpaid: 'Lebih bayar' },
+};
+
+export const csvWords: Record<Language, CsvWords> = { en, id };
