@@ -18,7 +18,7 @@ describe('Static QR payment', () => {
   });
 
   test('the balance becomes 49,850', async () => {
-    await eventually(() => expect(screen.getByRole('summary', { name: 'Balance' })).toHaveTextContent(/Rp49\.850/));
+    await eventually(() => expect(screen.getByRole('button', { name: 'Balance' })).toHaveTextContent(/Rp49\.850/));
   });
 
   test('a toast appears', async () => {

@@ -15,7 +15,7 @@ describe('Duplicate notice', () => {
     await openApp();
 
     expect(screen.getByText('1 transaction')).toBeVisible();
-    expect(screen.getByRole('summary', { name: 'Balance' })).toHaveTextContent(/Rp49\.850/);
+    expect(screen.getByRole('button', { name: 'Balance' })).toHaveTextContent(/Rp49\.850/);
   });
 
   test('no second toast appears before that of the next payment', async () => {

@@ -49,7 +49,7 @@ describe('The owner, by contrast', () => {
 
   test('sees the balance and Withdraw on Home', async () => {
     expect(await see('Withdraw')).toBeVisible();
-    expect(screen.getByRole('summary', { name: 'Balance' })).toHaveTextContent(/Rp49\.850/);
+    expect(screen.getByRole('button', { name: 'Balance' })).toHaveTextContent(/Rp49\.850/);
   });
 
   test('sees Bank Accounts in Settings', async () => {

@@ -14,7 +14,9 @@ import { LastUpdated } from './LastUpdated';
 
 type Props<Item> = {
   list: UseInfiniteQueryResult<Item[]>;
-  renderItem: (item: Item) => ReactElement;
+  /** What to show, if not just the list's own items. */
+  items?: Item[];
+  renderItem: (item: Item, previous: Item | undefined) => ReactElement;
   /** Scrolls with the list, above it. */
   head?: ReactNode;
   /** What `head` shows. It is refreshed with the list, and "last updated" is its time. */
@@ -25,6 +27,7 @@ type Props<Item> = {
 /** An endless list, for a `<Screen scrolls={false}>`, with its loading, offline and failed states. */
 export function PagedList<Item extends { id: string }>({
   list,
+  items = list.data,
   renderItem,
   head,
   headQuery,
@@ -44,9 +47,9 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
-      data={list.data}
+      data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, items?.[index - 1])}</View>}
       ListHeaderComponent={
         <View style={styles.head}>
           <LastUpdated query={headQuery ?? list} />

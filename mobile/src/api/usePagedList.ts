@@ -1,5 +1,11 @@
 import type { List } from '@qris/core/api/fields';
-import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { z } from 'zod';
 import { useApi, useReplyCache } from './ApiContext';
 import type { ApiRequest, TypedRoute, UrlFields } from './request';
@@ -14,17 +20,33 @@ type Cursor = string | null;
 export function usePagedList<Item, Params extends UrlFields = never, Query extends UrlFields = never>(
   route: TypedRoute<List<Item>, Params, Query, never>,
   request: NoInfer<ApiRequest<Params, Query, never>> = {},
+  { enabled = true } = {},
 ): UseInfiniteQueryResult<Item[]> {
+  return useInfiniteQuery({ ...usePagesOptions(route, request), select: itemsOf<Item>, enabled });
+}
+
+/** For what a page holds beside its items. It shares its requests with `usePagedList`. */
+export function useFirstPage<Page extends List<unknown>, Query extends UrlFields = never>(
+  route: TypedRoute<Page, never, Query, never>,
+  request: NoInfer<ApiRequest<never, Query, never>>,
+): Page | undefined {
+  return useInfiniteQuery(usePagesOptions(route, request)).data?.pages[0];
+}
+
+function usePagesOptions<Page extends List<unknown>>(
+  route: TypedRoute<Page, UrlFields, UrlFields, never>,
+  request: ApiRequest,
+): UseInfiniteQueryOptions<Page, Error, InfiniteData<Page, Cursor>, QueryKey, Cursor> {
   const api = useApi();
   const replyCache = useReplyCache();
   const queryKey = [...queryKeyOf(route, request), 'pages'];
 
-  function fetchPage({ pageParam }: { pageParam: Cursor }): Promise<List<Item>> {
+  function fetchPage({ pageParam }: { pageParam: Cursor }): Promise<Page> {
     const query = { ...request.query, cursor: pageParam ?? undefined };
-    return api.call<List<Item>, UrlFields, UrlFields>(route, { params: request.params, query });
+    return api.call<Page, UrlFields, UrlFields>(route, { params: request.params, query });
   }
 
-  function restorePages(): InfiniteData<List<Item>, Cursor> | undefined {
+  function restorePages(): InfiniteData<Page, Cursor> | undefined {
     const schema = z.object({ pages: z.array(route.schema.response[200]), pageParams: z.array(z.string().nullable()) });
     const saved = replyCache.restore(queryKey, schema);
     return (
@@ -32,16 +54,15 @@ export function usePagedList<Item, Params extends UrlFields = never, Query exten
     );
   }
 
-  return useInfiniteQuery({
+  return {
     queryKey,
     queryFn: fetchPage,
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    select: itemsOf<Item>,
     initialData: restorePages,
     initialDataUpdatedAt: () => replyCache.savedAt(queryKey),
     gcTime: 0,
-  });
+  };
 }
 
 function itemsOf<Item>({ pages }: { pages: List<Item>[] }): Item[] {

@@ -32,8 +32,10 @@ import { LinkSoundboxScreen } from '../features/soundbox/LinkSoundboxScreen';
 import { SoundboxScreen } from '../features/soundbox/SoundboxScreen';
 import { InviteCashierScreen } from '../features/staff/InviteCashierScreen';
 import { StaffScreen } from '../features/staff/StaffScreen';
+import { StatementScreen } from '../features/statement/StatementScreen';
 import { TopupHistoryScreen } from '../features/topupStatus/TopupHistoryScreen';
 import { TopupStatusScreen } from '../features/topupStatus/TopupStatusScreen';
+import { TransactionScreen } from '../features/transactions/TransactionScreen';
 import { WithdrawalScreen } from '../features/withdraw/WithdrawalScreen';
 import { WithdrawalsScreen } from '../features/withdraw/WithdrawalsScreen';
 import { WithdrawScreen } from '../features/withdraw/WithdrawScreen';
@@ -58,6 +60,7 @@ export function ShopNavigator(): ReactElement {
       <Stack.Screen name="Charge" component={ChargeScreen} options={{ title: t('pos.chargeTitle') }} />
       <Stack.Screen name="Cash" component={CashScreen} options={{ title: t('pos.cash') }} />
       <Stack.Screen name="SaleQr" component={SaleQrScreen} options={{ title: t('pos.qris') }} />
+      <Stack.Screen name="Transaction" component={TransactionScreen} options={{ title: t('history.detail') }} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} options={{ title: t('receipt.title') }} />
       <Stack.Screen name="UnsyncedSales" component={UnsyncedSalesScreen} options={{ title: t('saleQueue.title') }} />
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />
@@ -112,6 +115,7 @@ export function ShopNavigator(): ReactElement {
           />
           <Stack.Screen name="Soundbox" component={SoundboxScreen} options={{ title: t('soundbox.title') }} />
           <Stack.Screen name="LinkSoundbox" component={LinkSoundboxScreen} options={{ title: t('soundbox.link') }} />
+          <Stack.Screen name="Statement" component={StatementScreen} options={{ title: t('history.statement') }} />
           <Stack.Screen name="Staff" component={StaffScreen} options={{ title: t('staff.title') }} />
           <Stack.Screen name="InviteCashier" component={InviteCashierScreen} options={{ title: t('staff.invite') }} />
           <Stack.Screen name="SetPin" component={SetPinScreen} options={{ title: t('pin.set') }} />

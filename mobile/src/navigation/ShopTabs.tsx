@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { PosScreen } from '../features/pos/PosScreen';
 import { StaticQrScreen } from '../features/qr/StaticQrScreen';
+import { TransactionsScreen } from '../features/transactions/TransactionsScreen';
 import { Icon } from '../ui/Icon';
 import { typeScale, useColors } from '../ui/theme';
 import type { TabParams } from './routes';
@@ -35,6 +37,7 @@ export function ShopTabs(): ReactElement {
       <Tabs.Screen name="Home" component={HomeScreen} options={tab(t('home.tab'), House)} />
       <Tabs.Screen name="StaticQr" component={StaticQrScreen} options={tab(t('qr.tab'), QrCode)} />
       <Tabs.Screen name="Pos" component={PosScreen} options={tab(t('pos.tab'), ShoppingBasket)} />
+      <Tabs.Screen name="Transactions" component={TransactionsScreen} options={tab(t('history.title'), ReceiptText)} />
     </Tabs.Navigator>
   );
 }

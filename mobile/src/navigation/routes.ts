@@ -1,6 +1,7 @@
 import type { Invoice } from '@qris/core/api/invoices';
 import type { Product } from '@qris/core/api/products';
 import type { TopupProduct } from '@qris/core/api/topups';
+import type { Transaction } from '@qris/core/api/transactions';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Cart } from '../store/cartsSlice';
@@ -9,6 +10,7 @@ export type TabParams = {
   Home: undefined;
   StaticQr: undefined;
   Pos: undefined;
+  Transactions: undefined;
 };
 
 export type StackParams = {
@@ -42,6 +44,9 @@ export type StackParams = {
   ConfirmTopup: { product: TopupProduct; customerNumber: string };
   Soundbox: undefined;
   LinkSoundbox: undefined;
+  Transaction: { transaction: Transaction };
+  Statement: undefined;
+  Reports: undefined;
   Settings: undefined;
   Profile: undefined;
   Staff: undefined;

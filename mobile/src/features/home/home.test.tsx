@@ -10,7 +10,7 @@ test("an owner sees the balance, and today's total and count", async () => {
 
   await openApp();
 
-  expect(screen.getByRole('summary', { name: 'Balance' })).toHaveTextContent(/Rp69\.790/);
+  expect(screen.getByRole('button', { name: 'Balance' })).toHaveTextContent(/Rp69\.790/);
   expect(screen.getByText('Rp70.000')).toBeVisible();
   expect(screen.getByText('2 transactions')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { INCOME_TYPES, type Transaction, type TransactionType } from '@qris/core/api/transactions';
+import { formatTime } from '@qris/core/rules/jakartaTime';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -9,6 +10,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../api/useTimeText';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Amount } from '../../ui/Amount';
 import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
@@ -24,17 +26,19 @@ const icons: Record<TransactionType, LucideIcon> = {
   fee: Percent,
 };
 
-type Props = { transaction: Transaction; onPress: () => void };
+type Props = { transaction: Transaction; showsDay?: boolean; onPress: () => void };
 
-export function TransactionRow({ transaction, onPress }: Props): ReactElement {
+export function TransactionRow({ transaction, showsDay = true, onPress }: Props): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const timeText = useTimeText();
   const queued = useQueuedSale(transaction.id);
   const { type, gross, note, payerIssuer, createdAt, status, oddities } = transaction;
 
   const typeName = t(`transactions.type.${type}`);
   const title = note ?? payerIssuer ?? typeName;
-  const details = [payerIssuer ?? typeName, timeText(createdAt)].filter((detail) => detail !== title);
+  const when = showsDay ? timeText(createdAt) : formatTime(createdAt, language);
+  const details = [payerIssuer ?? typeName, when].filter((detail) => detail !== title);
 
   return (
     <ListRow

@@ -3,6 +3,7 @@ export { bankAccounts } from './bankAccounts';
 export { buyTopup } from './buyTopup';
 export { common } from './common';
 export { filters } from './filters';
+export { history } from './history';
 export { home } from './home';
 export { invoiceForm } from './invoiceForm';
 export { invoices } from './invoices';

@@ -1,0 +1,34 @@
+import { listTransactionsRoute, type Transaction, type TransactionQuery } from '@qris/core/api/transactions';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { PagedList } from '../../api/PagedList';
+import { usePagedList } from '../../api/usePagedList';
+import { useUncountedSales } from '../saleQueue/useUncountedSales';
+import { DayHeading } from './DayHeading';
+import { TransactionRow } from './TransactionRow';
+import { withLocalSales } from './withLocalSales';
+
+type Props = { query: TransactionQuery; today: string; whenEmpty: ReactElement };
+
+export function TransactionList({ query, today, whenEmpty }: Props): ReactElement {
+  const navigation = useNavigation();
+  // A tab stays mounted, and would otherwise fetch all its pages again at every sale.
+  const list = usePagedList(listTransactionsRoute, { query }, { enabled: useIsFocused() });
+  const localSales = useUncountedSales();
+  const items = list.data && withLocalSales({ listed: list.data, hasMore: list.hasNextPage, query }, localSales);
+
+  function renderItem(transaction: Transaction, previous: Transaction | undefined): ReactElement {
+    return (
+      <>
+        <DayHeading time={transaction.createdAt} previousTime={previous?.createdAt} today={today} />
+        <TransactionRow
+          transaction={transaction}
+          showsDay={false}
+          onPress={() => navigation.navigate('Transaction', { transaction })}
+        />
+      </>
+    );
+  }
+
+  return <PagedList list={list} items={items} renderItem={renderItem} whenEmpty={whenEmpty} />;
+}

@@ -1,0 +1,79 @@
+import { getTransactionRoute, INCOME_TYPES, type Transaction } from '@qris/core/api/transactions';
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRouteQuery } from '../../api/useRouteQuery';
+import type { StackParams } from '../../navigation/routes';
+import { useMember } from '../../session/useMember';
+import { Amount } from '../../ui/Amount';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { space, type Tone } from '../../ui/theme';
+import { SyncBadge } from '../saleQueue/SyncBadge';
+import { useQueuedSale } from '../saleQueue/useQueuedSale';
+import { Oddities } from './Oddities';
+import { TransactionFacts } from './TransactionFacts';
+import { useOpenTransaction } from './useOpenTransaction';
+
+const tones: Record<Transaction['status'], Tone> = { pending: 'waiting', success: 'paid', failed: 'failed' };
+
+export function TransactionScreen({ route }: NativeStackScreenProps<StackParams, 'Transaction'>): ReactElement {
+  const { t } = useTranslation();
+  const { id } = route.params.transaction;
+  const queued = useQueuedSale(id);
+  const detail = useRouteQuery(getTransactionRoute, { params: { id } }, { enabled: queued === undefined });
+  // A saved detail may be older than the row that was tapped. Only a pending transaction ever changes.
+  const transaction = detail.data && detail.data.status !== 'pending' ? detail.data : route.params.transaction;
+  const { type, gross, status } = transaction;
+
+  return (
+    <Screen footer={<Links transaction={transaction} />}>
+      <View>
+        <View style={styles.kind}>
+          <Text color="muted">{t(`transactions.type.${type}`)}</Text>
+          <Badge
+            tone={tones[status]}
+            label={t(status === 'success' ? 'history.completed' : `transactions.status.${status}`)}
+          />
+          {queued && <SyncBadge status={queued.status} />}
+        </View>
+        <Amount size="hero" value={INCOME_TYPES.includes(type) ? gross : -gross} />
+      </View>
+      <Oddities transaction={transaction} />
+      <TransactionFacts transaction={transaction} cashier={detail.data?.cashier} />
+    </Screen>
+  );
+}
+
+function Links({ transaction }: { transaction: Transaction }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = useOpenTransaction();
+  const { role } = useMember();
+  const { type, sourceId } = transaction;
+  const moneyOut = type === 'topup' ? 'topup' : 'withdrawal';
+
+  return (
+    <>
+      {type === 'invoice_in' && sourceId !== null && role === 'owner' && (
+        <Button
+          variant="secondary"
+          label={t('history.open.invoice')}
+          onPress={() => navigation.navigate('Invoice', { invoiceId: sourceId })}
+        />
+      )}
+      <Button
+        label={t(`history.open.${INCOME_TYPES.includes(type) ? 'receipt' : moneyOut}`)}
+        onPress={() => open(transaction)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  kind: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+});

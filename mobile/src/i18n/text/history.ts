@@ -1,0 +1,61 @@
+const en = {
+  title: 'Transactions',
+  reports: 'Reports',
+  search: 'Amount, or end of a reference',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  noMatches: 'No transactions match',
+  searchHelp: 'Type the whole amount, or at least the last {{length}} characters of a reference.',
+  showAll: 'Show all',
+
+  detail: 'Transaction',
+  completed: 'Completed',
+  gross: 'Gross',
+  fee: 'Fee',
+  feeAt: 'Fee ({{rate}})',
+  net: 'Net',
+  rrn: 'RRN',
+  cashier: 'Cashier',
+  open: { receipt: 'View receipt', invoice: 'View invoice', topup: 'View top-up', withdrawal: 'View withdrawal' },
+
+  statement: 'Balance statement',
+  opening: 'Opening balance',
+  closing: 'Closing balance',
+  balanceAfter: 'Balance {{balance}}',
+  afterFee: 'fee {{fee}}',
+  returned: 'Returned: {{what}}',
+  cashApart: "Cash sales aren't here, since they never enter your balance.",
+  noMovements: "Your balance didn't change on these dates",
+};
+
+const id: typeof en = {
+  title: 'Transaksi',
+  reports: 'Laporan',
+  search: 'Nominal atau akhir no. referensi',
+  today: 'Hari ini',
+  yesterday: 'Kemarin',
+  noMatches: 'Tidak ada transaksi yang cocok',
+  searchHelp: 'Ketik nominal lengkap, atau minimal {{length}} karakter terakhir no. referensi.',
+  showAll: 'Tampilkan semua',
+
+  detail: 'Rincian transaksi',
+  completed: 'Berhasil',
+  gross: 'Bruto',
+  fee: 'Biaya',
+  feeAt: 'Biaya ({{rate}})',
+  net: 'Bersih',
+  rrn: 'RRN',
+  cashier: 'Kasir',
+  open: { receipt: 'Lihat struk', invoice: 'Lihat tagihan', topup: 'Lihat pembelian', withdrawal: 'Lihat penarikan' },
+
+  statement: 'Mutasi saldo',
+  opening: 'Saldo awal',
+  closing: 'Saldo akhir',
+  balanceAfter: 'Saldo {{balance}}',
+  afterFee: 'biaya {{fee}}',
+  returned: 'Dikembalikan: {{what}}',
+  cashApart: 'Penjualan tunai tidak tercantum karena tidak masuk ke saldo.',
+  noMovements: 'Tidak ada mutasi pada tanggal ini',
+};
+
+export const history = { en, id };
