@@ -2,6 +2,7 @@ import type { Merchant } from '@qris/core/api/merchant';
 import type { Transaction } from '@qris/core/api/transactions';
 import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
 import type { Language } from '@qris/core/rules/language';
+import { referenceOf } from '@qris/core/rules/reference';
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { TFunction } from 'i18next';
 import type { FactProps } from '../../ui/Fact';
@@ -22,18 +23,14 @@ export type Receipt = {
 
 type Subject = { merchant: Merchant; transaction: Transaction; basket: Basket | undefined };
 
-const SALE_REFERENCE_LENGTH = 8;
-
 export function receiptOf(t: TFunction, language: Language, { merchant, transaction, basket }: Subject): Receipt {
-  // Cash has no RRN. The start of its sale's id is the same before and after it is synced.
-  const reference = transaction.rrn ?? transaction.saleId?.slice(0, SALE_REFERENCE_LENGTH).toUpperCase();
   // An invoice is paid by QRIS, and its payment's note holds its number and title.
   const isForInvoice = transaction.type === 'invoice_in';
   const facts = [
     { label: t('receipt.method'), value: t(`transactions.type.${isForInvoice ? 'qris_in' : transaction.type}`) },
     { label: t('receipt.paidWith'), value: transaction.payerIssuer },
     { label: t('receipt.time'), value: formatDayAndTime(transaction.createdAt, language) },
-    { label: t('receipt.reference'), value: reference },
+    { label: t('receipt.reference'), value: referenceOf(transaction) },
     { label: t(isForInvoice ? 'transactions.type.invoice_in' : 'receipt.note'), value: transaction.note },
   ];
   return {

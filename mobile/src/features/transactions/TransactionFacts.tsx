@@ -1,5 +1,6 @@
 import { QRIS_TYPES, type Transaction, type TransactionDetail } from '@qris/core/api/transactions';
 import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
+import { referenceOf } from '@qris/core/rules/reference';
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ export function TransactionFacts({ transaction, cashier }: Props): ReactElement 
   const { t } = useTranslation();
   const language = useLanguage();
   const { createdAt, payerIssuer, rrn, note } = transaction;
+  const reference = referenceOf(transaction);
 
   return (
     <>
@@ -21,7 +23,7 @@ export function TransactionFacts({ transaction, cashier }: Props): ReactElement 
       <View>
         <Fact label={t('receipt.time')} value={formatDayAndTime(createdAt, language)} />
         {payerIssuer !== null && <Fact label={t('receipt.paidWith')} value={payerIssuer} />}
-        {rrn !== null && <Fact label={t('history.rrn')} value={rrn} />}
+        {reference ? <Fact label={t(rrn === null ? 'receipt.reference' : 'history.rrn')} value={reference} /> : null}
         {cashier && <Fact label={t('history.cashier')} value={cashier.name ?? t(`settings.role.${cashier.role}`)} />}
         {note !== null && <Fact label={t('receipt.note')} value={note} />}
       </View>

@@ -1,5 +1,6 @@
-import type { Transaction, TransactionQuery } from '@qris/core/api/transactions';
+import { MIN_REFERENCE_ENDING, type Transaction, type TransactionQuery } from '@qris/core/api/transactions';
 import { jakartaDay } from '@qris/core/rules/jakartaTime';
+import { referenceOf } from '@qris/core/rules/reference';
 import { parseRupiah } from '@qris/core/rules/rupiah';
 
 type Listing = { listed: Transaction[]; hasMore: boolean; query: TransactionQuery };
@@ -24,6 +25,7 @@ function matches(
   const day = jakartaDay(sale.createdAt);
   if (method !== 'cash' || type !== 'cash_in' || day < (from ?? day) || day > (to ?? day)) return false;
   if (search === undefined) return true;
+  if (search.length >= MIN_REFERENCE_ENDING && referenceOf(sale)?.endsWith(search.toUpperCase())) return true;
   const sought = parseRupiah(search);
   return sought.ok && sought.amount === sale.gross;
 }
