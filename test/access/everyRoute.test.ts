@@ -36,6 +36,7 @@ const OPEN_TO_A_CASHIER = [
   'POST /sales',
   'GET /sales/:id',
   'GET /products',
+  'GET /transactions',
   'GET /transactions/:id',
 ];
 
