@@ -30,7 +30,7 @@ export function ShopTabs(): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: typeScale.caption,
+        tabBarLabelStyle: { ...typeScale.caption, fontFamily: 'System', fontSize: 12 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
       }}
     >
