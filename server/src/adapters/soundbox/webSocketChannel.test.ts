@@ -3,6 +3,7 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { test } from '../../../../test/support/serverTest';
 import { linkNewSoundbox, soundboxesOf } from '../../../../test/support/soundboxes';
+import { resetSoundbox } from '../../features/soundboxes/resetSoundbox';
 import { webSocketChannel } from './webSocketChannel';
 
 /** Connects to a server of its own, so payments and the owner's calls always reach another. */
@@ -62,6 +63,25 @@ test('a device that connects again loses its old line, and stays online', async 
   await old.closeCode;
   expect(old.messages).toEqual([{ type: 'ready' }]);
   expect(await soundboxesOf(shop)).toMatchObject([{ online: true }]);
+});
+
+test('a device that is reset is cut off, and leaves its shop', async ({ world, shop }) => {
+  const soundbox = await linkNewSoundbox(world, shop);
+  const { socket } = await connect(world, soundbox);
+
+  await world.db.transaction().execute((commit) => resetSoundbox(commit, soundbox.id));
+
+  await expect.poll(() => socket.readyState).toBe(WebSocket.CLOSED);
+  expect(await soundboxesOf(shop)).toEqual([]);
+});
+
+test('after a reset, only the new secret connects', async ({ world, shop }) => {
+  const soundbox = await linkNewSoundbox(world, shop);
+
+  const renewed = await world.db.transaction().execute((commit) => resetSoundbox(commit, soundbox.id));
+
+  expect(await (await connect(world, soundbox)).closeCode).toBe(4401);
+  expect((await connect(world, renewed)).messages).toEqual([{ type: 'ready' }]);
 });
 
 test('a device that never reads its socket holds up no payment', async ({ world, shop }) => {
