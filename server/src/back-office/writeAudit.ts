@@ -18,6 +18,7 @@ export const auditActionLabels: Record<AuditAction, string> = {
   case_settled: 'Settled a case',
   case_closed: 'Closed a case',
   soundbox_registered: 'Registered a soundbox',
+  soundbox_reset: 'Reset a soundbox',
   program_created: 'Created a partner program',
 };
 

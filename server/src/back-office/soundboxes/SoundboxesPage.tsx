@@ -8,7 +8,7 @@ import { Layout } from '../Layout';
 import { MerchantLink } from '../MerchantLink';
 import { NextPage } from '../paging';
 import { paths } from '../paths';
-import type { ListedDevice } from './listDevices';
+import { resetPath, type ListedDevice } from './listDevices';
 
 const COLUMNS: Column<ListedDevice>[] = [
   { heading: 'Serial', cell: ({ serial }) => serial },
@@ -23,6 +23,7 @@ const COLUMNS: Column<ListedDevice>[] = [
   },
   { heading: 'Last online', cell: ({ lastSeen }) => (lastSeen ? formatDayAndTime(lastSeen, 'en') : 'Never') },
   { heading: 'Registered', cell: ({ createdAt }) => formatDayAndTime(createdAt, 'en') },
+  { heading: 'If lost', cell: ({ serial }) => <a href={resetPath(serial)}>Reset</a> },
 ];
 
 export function SoundboxesPage({ serial, devices }: { serial: string; devices: Paged<ListedDevice> }): ReactElement {

@@ -2,7 +2,9 @@ import { sql } from 'kysely';
 import { PAGE_LIMIT, toPage, type Paged } from '../../db/paging';
 import type { SoundboxRow } from '../../db/tables/soundboxes';
 import { isOnline } from '../../features/soundboxes/presence';
+import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
+import { paths } from '../paths';
 import { writeTimeCursor, type TimeCursor } from '../timeCursor';
 
 export type ListedDevice = SoundboxRow & { businessName: string | null; online: boolean };
@@ -25,4 +27,14 @@ export async function listDevices({ db, clock }: Services, { serial, cursor }: F
   const rows = await query.limit(PAGE_LIMIT).execute();
   const devices = rows.map((row) => ({ ...row, online: isOnline(row, clock.now()) }));
   return toPage(devices, (device) => writeTimeCursor(device.createdAt, device.id));
+}
+
+export async function readDevice(services: Services, serial: string): Promise<ListedDevice> {
+  const { rows } = await listDevices(services, { serial });
+  if (!rows[0]) throw new Refusal('not_found');
+  return rows[0];
+}
+
+export function resetPath(serial: string): string {
+  return `${paths.soundboxes}/${serial}/reset`;
 }

@@ -32,6 +32,7 @@ export type AuditAction =
   | 'case_settled'
   | 'case_closed'
   | 'soundbox_registered'
+  | 'soundbox_reset'
   | 'program_created';
 
 export type AuditLogTable = {
