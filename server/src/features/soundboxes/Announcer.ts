@@ -120,8 +120,11 @@ export class Announcer {
     if (standing?.connectionId !== device.connectionId) return device.line.close(); // It has connected again.
 
     const { merchantId, owed } = standing;
-    this.relist(device, device.merchantId, merchantId);
-    device.merchantId = merchantId;
+    if (merchantId !== device.merchantId) {
+      this.relist(device, device.merchantId, merchantId);
+      device.merchantId = merchantId;
+      this.wakeDevice(device); // A payment may have come before it was listed under its shop.
+    }
 
     const now = this.services.clock.now();
     const { sent } = device;
