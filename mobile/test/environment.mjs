@@ -1,4 +1,5 @@
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit.js';
 import { fileURLToPath } from 'node:url';
 import { tsImport } from 'tsx/esm/api';
 import { WebSocket } from 'ws';
@@ -7,6 +8,7 @@ const tsconfig = fileURLToPath(new URL('../../tsconfig.base.json', import.meta.u
 
 // The server is loaded outside Jest's sandbox: once for all of a worker's files, and untouched by the phone's Babel.
 let worldModule;
+let canvasKit;
 
 async function startWorld() {
   worldModule ??= tsImport('../../test/support/world.ts', { parentURL: import.meta.url, tsconfig });
@@ -19,5 +21,8 @@ export default class extends ReactNativeEnvironment {
     this.global.startWorld = startWorld;
     // Node 20 has none of its own.
     this.global.WebSocket = WebSocket;
+    // Skia's own Jest set-up draws with this.
+    canvasKit ??= loadCanvasKit();
+    this.global.CanvasKit = await canvasKit;
   }
 }

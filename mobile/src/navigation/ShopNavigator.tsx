@@ -25,6 +25,7 @@ import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { DynamicQrScreen } from '../features/qr/DynamicQrScreen';
 import { QrOrderScreen } from '../features/qr/QrOrderScreen';
 import { ReceiptScreen } from '../features/receipt/ReceiptScreen';
+import { ReportsScreen } from '../features/reports/ReportsScreen';
 import { UnsyncedSalesScreen } from '../features/saleQueue/UnsyncedSalesScreen';
 import { useSaleSync } from '../features/saleQueue/useSaleSync';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -134,6 +135,7 @@ export function ShopNavigator(): ReactElement {
             component={TopupHistoryScreen}
             options={{ title: t('topupStatus.history') }}
           />
+          <Stack.Screen name="Reports" component={ReportsScreen} options={{ title: t('reports.title') }} />
         </Stack.Group>
       )}
     </Stack.Navigator>

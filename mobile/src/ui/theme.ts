@@ -19,6 +19,7 @@ const lightColors = {
   waitingWash: '#FFF3D6',
   failed: '#A83400',
   failedWash: '#FFECE2',
+  chartGross: '#E3A3B6',
 };
 
 export type Colors = typeof lightColors;
@@ -42,6 +43,7 @@ const darkColors: Colors = {
   waitingWash: '#352A0E',
   failed: '#FFAB85',
   failedWash: '#3D1C0D',
+  chartGross: '#8A4560',
 };
 
 export type Tone = 'paid' | 'waiting' | 'failed' | 'neutral';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import Landmark from 'lucide-react-native/icons/landmark';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -35,6 +36,9 @@ export function Shortcuts({ isActive }: { isActive: boolean }): ReactElement {
       )}
       {isActive && role === 'owner' && (
         <Tile icon={Landmark} label={t('withdraw.title')} onPress={() => navigation.navigate('Withdraw')} />
+      )}
+      {role === 'owner' && (
+        <Tile icon={ChartColumn} label={t('reports.title')} onPress={() => navigation.navigate('Reports')} />
       )}
     </Tiles>
   );

@@ -17,6 +17,7 @@ export { profile } from './profile';
 export { qr } from './qr';
 export { receipt } from './receipt';
 export { refusals } from './refusals';
+export { reports } from './reports';
 export { saleQueue } from './saleQueue';
 export { settings } from './settings';
 export { signIn } from './signIn';

@@ -1,0 +1,28 @@
+import type { Report } from '@qris/core/api/reports';
+import { periodStarts, type DateRange } from '@qris/core/rules/dateRanges';
+import type { Language } from '@qris/core/rules/language';
+import dayjs from 'dayjs';
+import type { ColorName } from '../../ui/theme';
+
+export const SERIES = ['gross', 'fee', 'net'] as const;
+type Series = (typeof SERIES)[number];
+
+export const seriesColors: Record<Series, ColorName> = { gross: 'chartGross', fee: 'ink', net: 'brand' };
+
+export type PeriodLength = 'day' | 'month';
+
+/** One bar of the chart. */
+export type Period = Record<Series, number> & { name: string; axisLabel: string };
+
+const formats = { day: { name: 'dddd, D MMM YYYY', axis: 'D' }, month: { name: 'MMMM YYYY', axis: 'MMM' } };
+const NO_INCOME = { gross: 0, fee: 0, net: 0 };
+
+/** Every day or month of the range, including those that the server leaves out for having no income. */
+export function periodsOf({ buckets }: Report, range: DateRange, by: PeriodLength, language: Language): Period[] {
+  const incomeByStart = new Map(buckets.map((bucket) => [bucket.start, bucket]));
+  return periodStarts(range, by).map((start) => {
+    const { gross, fee, net } = incomeByStart.get(start) ?? NO_INCOME;
+    const day = dayjs(start).locale(language);
+    return { gross, fee, net, name: day.format(formats[by].name), axisLabel: day.format(formats[by].axis) };
+  });
+}
