@@ -4,7 +4,7 @@ import { useApi } from './ApiContext';
 import { useIsOffline } from './useIsOffline';
 import { useTimeText } from './useTimeText';
 
-export type QueryAge = Pick<UseQueryResult, 'dataUpdatedAt' | 'isError'>;
+export type QueryAge = Pick<UseQueryResult, 'dataUpdatedAt' | 'isError' | 'isRefetching'>;
 
 /** Says how old a query's data is. Null while there is no reason to doubt it. */
 export function useLastUpdated(query: QueryAge): string | null {

@@ -1,12 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useDevice } from '../device/DeviceContext';
 
-const TYPING_PAUSE_MILLISECONDS = 350;
-
-/** Follows typed text once the typing pauses, so that a request isn't made for each key. */
-export function useSettled(text: string): string {
+/** Follows a value once it has stayed the same for that long. */
+export function useSettled<Value extends string | boolean>(value: Value, milliseconds: number, first = value): Value {
   const { clock } = useDevice();
-  const [settled, setSettled] = useState(text);
-  useEffect(() => clock.after(TYPING_PAUSE_MILLISECONDS, () => setSettled(text)), [clock, text]);
+  const [settled, setSettled] = useState(first);
+  useEffect(() => clock.after(milliseconds, () => setSettled(value)), [clock, milliseconds, value]);
   return settled;
 }

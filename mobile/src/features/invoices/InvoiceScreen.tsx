@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PagedList } from '../../api/PagedList';
 import { UnloadedScreen } from '../../api/UnloadedScreen';
+import { useMerchant } from '../../api/useMerchant';
 import { usePagedList } from '../../api/usePagedList';
 import { useRouteQuery } from '../../api/useRouteQuery';
 import type { StackParams } from '../../navigation/routes';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { ShopStatusBanner } from '../onboarding/ShopStatusBanner';
 import { useOpenReceipt } from '../receipt/useOpenReceipt';
 import { TransactionRow } from '../transactions/TransactionRow';
 import { InvoiceActions } from './InvoiceActions';
@@ -21,6 +23,8 @@ import { MainAction } from './MainAction';
 export function InvoiceScreen({ route }: NativeStackScreenProps<StackParams, 'Invoice'>): ReactElement {
   const { t } = useTranslation();
   const openReceipt = useOpenReceipt();
+  const merchant = useMerchant().data;
+  const isBarred = merchant !== undefined && merchant.status !== 'active';
   const params = { id: route.params.invoiceId };
   const invoice = useRouteQuery(getInvoiceRoute, { params });
   const payments = usePagedList(listInvoicePaymentsRoute, { params });
@@ -29,11 +33,11 @@ export function InvoiceScreen({ route }: NativeStackScreenProps<StackParams, 'In
   const head = (
     <>
       <InvoiceHead invoice={invoice.data} />
-      <InvoiceActions invoice={invoice.data} />
+      {isBarred ? <ShopStatusBanner merchant={merchant} /> : <InvoiceActions invoice={invoice.data} />}
       <InvoiceDetails invoice={invoice.data} lastPaidAt={payments.data?.[0]?.createdAt} />
     </>
   );
-  const footer = <MainAction invoice={invoice.data} />;
+  const footer = !isBarred && <MainAction invoice={invoice.data} />;
   if (invoice.data.status === 'draft') return <Screen footer={footer}>{head}</Screen>;
 
   return (

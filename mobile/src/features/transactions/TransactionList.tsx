@@ -1,8 +1,11 @@
 import { listTransactionsRoute, type Transaction, type TransactionQuery } from '@qris/core/api/transactions';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { errorText } from '../../api/errorText';
 import { PagedList } from '../../api/PagedList';
 import { usePagedList } from '../../api/usePagedList';
+import { Banner } from '../../ui/Banner';
 import { useUncountedSales } from '../saleQueue/useUncountedSales';
 import { DayHeading } from './DayHeading';
 import { TransactionRow } from './TransactionRow';
@@ -11,11 +14,13 @@ import { withLocalSales } from './withLocalSales';
 type Props = { query: TransactionQuery; today: string; whenEmpty: ReactElement };
 
 export function TransactionList({ query, today, whenEmpty }: Props): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   // A tab stays mounted, and would otherwise fetch all its pages again at every sale.
   const list = usePagedList(listTransactionsRoute, { query }, { enabled: useIsFocused() });
   const localSales = useUncountedSales();
-  const items = list.data && withLocalSales({ listed: list.data, hasMore: list.hasNextPage, query }, localSales);
+  const items = withLocalSales({ listed: list.data ?? [], hasMore: list.hasNextPage, query }, localSales);
+  const isOnlyLocal = list.isLoadingError && items.length > 0;
 
   function renderItem(transaction: Transaction, previous: Transaction | undefined): ReactElement {
     return (
@@ -30,5 +35,13 @@ export function TransactionList({ query, today, whenEmpty }: Props): ReactElemen
     );
   }
 
-  return <PagedList list={list} items={items} renderItem={renderItem} whenEmpty={whenEmpty} />;
+  return (
+    <PagedList
+      list={list}
+      items={list.isPending ? undefined : items}
+      head={isOnlyLocal && <Banner tone="waiting" message={`${errorText(t, list.error)}\n${t('history.onlyLocal')}`} />}
+      renderItem={renderItem}
+      whenEmpty={whenEmpty}
+    />
+  );
 }

@@ -20,14 +20,17 @@ import { TransactionFacts } from './TransactionFacts';
 import { useOpenTransaction } from './useOpenTransaction';
 
 const tones: Record<Transaction['status'], Tone> = { pending: 'waiting', success: 'paid', failed: 'failed' };
+/** A provider can reverse a success, so failure comes last. */
+const progress: Record<Transaction['status'], number> = { pending: 0, success: 1, failed: 2 };
 
 export function TransactionScreen({ route }: NativeStackScreenProps<StackParams, 'Transaction'>): ReactElement {
   const { t } = useTranslation();
   const { id } = route.params.transaction;
   const queued = useQueuedSale(id);
   const detail = useRouteQuery(getTransactionRoute, { params: { id } }, { enabled: queued === undefined });
-  // A saved detail may be older than the row that was tapped. Only a pending transaction ever changes.
-  const transaction = detail.data && detail.data.status !== 'pending' ? detail.data : route.params.transaction;
+  // A saved detail may be older than the row that was tapped. The copy that has got further is the newer.
+  const tapped = route.params.transaction;
+  const transaction = detail.data && progress[detail.data.status] >= progress[tapped.status] ? detail.data : tapped;
   const { type, gross, status } = transaction;
 
   return (

@@ -14,13 +14,15 @@ import { useFilter } from '../filters/useFilter';
 import { NoTransactions } from './NoTransactions';
 import { TransactionList } from './TransactionList';
 
+const TYPING_PAUSE_MILLISECONDS = 350;
+
 export function TransactionsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useMember();
   const filter = useFilter('any');
   const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim());
+  const search = useSettled(typed.trim(), TYPING_PAUSE_MILLISECONDS);
   const query = { ...filter.query, search: search === '' ? undefined : search };
 
   function showAll(): void {

@@ -73,3 +73,23 @@ test('offline, the saved list shows an unsynced sale, which is still listed once
 
   await expectAmounts('Rp50.000', 'Rp40.000', 'Rp30.000', 'Rp20.000', 'Rp10.000');
 });
+
+test("offline, a filter with no saved page still lists this phone's own sales, and says that it is only those", async () => {
+  await restartOfflineWith([cashSale(40_000)]);
+  await press('Transactions');
+
+  await press('Dates');
+  await press('Today', 'radio');
+
+  await see(/Only this phone's recent cash sales/);
+  await expectAmounts('Rp40.000');
+});
+
+test("on a hanging signal, the saved list doesn't pass for the latest", async () => {
+  phone.network.hang();
+
+  await press('Home');
+  await press('Transactions');
+
+  expect(await see('Still fetching the latest')).toBeOnTheScreen();
+});

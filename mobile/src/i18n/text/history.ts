@@ -7,6 +7,7 @@ const en = {
   noMatches: 'No transactions match',
   searchHelp: 'Type the whole amount, or at least the last {{length}} characters of a reference.',
   showAll: 'Show all',
+  onlyLocal: "Only this phone's recent cash sales are listed.",
 
   detail: 'Transaction',
   completed: 'Completed',
@@ -37,6 +38,7 @@ const id: typeof en = {
   noMatches: 'Tidak ada transaksi yang cocok',
   searchHelp: 'Ketik nominal lengkap, atau minimal {{length}} karakter terakhir no. referensi.',
   showAll: 'Tampilkan semua',
+  onlyLocal: 'Hanya penjualan tunai terbaru dari HP ini yang tampil.',
 
   detail: 'Rincian transaksi',
   completed: 'Berhasil',

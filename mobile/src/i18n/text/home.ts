@@ -11,8 +11,10 @@ const en = {
   emptyTitle: 'No transactions yet',
   emptyMessage: 'Each payment shows here as soon as it arrives.',
   status: {
-    pending_review: 'Your shop is being reviewed. You can take QRIS once it is approved.',
-    suspended: "Your shop is suspended, so it can't show QR codes. Payments to your printed code still reach you.",
+    pending_review:
+      'Your shop is being reviewed. You can sell for cash now. QRIS, invoices, top-ups and withdrawals open once it is approved.',
+    suspended:
+      'Your shop is suspended, so QR codes, invoices, top-ups and withdrawals are closed. Cash sales and payments to your printed code still count.',
   },
 };
 
@@ -29,8 +31,10 @@ const id: typeof en = {
   emptyTitle: 'Belum ada transaksi',
   emptyMessage: 'Setiap pembayaran langsung muncul di sini.',
   status: {
-    pending_review: 'Usaha Anda sedang ditinjau. QRIS bisa dipakai setelah disetujui.',
-    suspended: 'Usaha Anda ditangguhkan, jadi kode QR tidak bisa ditampilkan. Pembayaran ke QR cetak tetap masuk.',
+    pending_review:
+      'Usaha Anda sedang ditinjau. Penjualan tunai sudah bisa. QRIS, tagihan, pulsa, dan tarik dana terbuka setelah disetujui.',
+    suspended:
+      'Usaha Anda ditangguhkan, jadi kode QR, tagihan, pulsa, dan tarik dana ditutup. Penjualan tunai dan pembayaran ke QR cetak tetap masuk.',
   },
 };
 

@@ -13,7 +13,7 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   signed_out: 'Your session has ended. Sign in again.',
   forbidden: "This account isn't allowed to do that.",
   invalid_code: 'Invalid code',
-  code_expired: 'This code has expired. Ask for a new one.',
+  code_expired: 'Invalid code. It has expired, so ask for a new one.',
   sign_in_locked: 'Too many wrong codes. Try again later.',
   resend_too_soon: 'A code was just sent. Wait before asking for another.',
   too_many_codes: 'Too many codes were sent to this number today.',
