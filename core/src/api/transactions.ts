@@ -26,6 +26,8 @@ export const transactionSchema = z.object({
   net: z.int().optional(),
   rateBasisPoints: z.int().optional(),
   rrn: z.string().nullable(),
+  /** Present for money out: what the provider knows it by. */
+  reference: z.string().optional(),
   payerIssuer: z.string().nullable(),
   /** What the money was for, such as a QR order. Null for a payment to the sticker. */
   sourceId: idSchema.nullable(),

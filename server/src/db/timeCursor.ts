@@ -1,30 +1,22 @@
-import { endOfJakartaDay, startOfJakartaDay } from '@qris/core/rules/jakartaTime';
-import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
 
-/** A row's place in a table that is ordered by time. Its column must hold whole milliseconds, as a Date does. */
-type Position = { createdAt: Date; sequence: number };
-export type Span = { after?: Position; before?: Position };
+/** A place in a list that is ordered by a time, and then by a key. */
+export type TimeCursor = { time: Date; key: string };
 
-export function toCursor({ createdAt, sequence }: Position): string {
-  return `${createdAt.getTime()}_${sequence}`;
+export function writeTimeCursor(time: Date, key: string | number): string {
+  return `${time.getTime()}_${key}`;
 }
 
-export function fromCursor(cursor: string): Position {
-  const [time, sequence] = cursor.split('_');
-  return { createdAt: new Date(Number(time)), sequence: Number(sequence) };
+export function readTimeCursor(text: string): TimeCursor {
+  const [milliseconds, key = ''] = text.split('_');
+  return { time: new Date(Number(milliseconds)), key };
 }
 
-/** The rows of some Jakarta days. Sequences begin at 1, so 0 comes before every row of its millisecond. */
-export function spanOfDays({ from, to }: { from?: string; to?: string }): Span {
-  return {
-    after: from ? { createdAt: startOfJakartaDay(from), sequence: 0 } : undefined,
-    before: to ? { createdAt: endOfJakartaDay(to), sequence: 0 } : undefined,
-  };
-}
-
-export function isWithin({ after, before }: Span): RawBuilder<boolean> {
-  const conditions = [sql`true`];
-  if (after) conditions.push(sql`(created_at, sequence) > (${after.createdAt}, ${after.sequence})`);
-  if (before) conditions.push(sql`(created_at, sequence) < (${before.createdAt}, ${before.sequence})`);
-  return sql`${sql.join(conditions, sql` and `)}`;
+export function keyedCursorSchema(keySchema: z.ZodType<string, string>): z.ZodType<TimeCursor | undefined> {
+  return z
+    .string()
+    .regex(/^\d{1,14}_[^_]+$/)
+    .transform(readTimeCursor)
+    .pipe(z.object({ time: z.date(), key: keySchema }))
+    .optional();
 }

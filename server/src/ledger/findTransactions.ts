@@ -4,11 +4,13 @@ import { withoutSeparators } from '@qris/core/rules/identity';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../db/database';
 import type { TransactionsTable } from '../db/tables/ledger';
-import { isWithin, type Span } from '../db/timeCursor';
+import { isWithin, type Span } from '../db/timeSpan';
 
 type FoundTransaction = Selectable<TransactionsTable>;
 type Scope = Span & { merchantId: string; types: readonly TransactionType[] };
 
+/** As the index of endings spells it. */
+const REFERENCE = sql`reference_of(coalesce(rrn, reference), sale_id)`;
 const NEWEST_FIRST = sql`order by created_at desc, sequence desc`;
 
 export async function latestTransactions(db: Database, scope: Scope, limit: number): Promise<FoundTransaction[]> {
@@ -54,8 +56,8 @@ function withReferenceEnding(scope: Scope, ending: string): RawBuilder<unknown> 
     select *
     from (
       select * from transactions
-      where merchant_id = ${scope.merchantId} and right(reference_of(rrn, sale_id), 4) = right(${ending}, 4)
+      where merchant_id = ${scope.merchantId} and right(${REFERENCE}, 4) = right(${ending}, 4)
       offset 0
     ) as found
-    where right(reference_of(rrn, sale_id), ${ending.length}) = ${ending} and type = any(${scope.types}) and ${isWithin(scope)}`;
+    where right(${REFERENCE}, ${ending.length}) = ${ending} and type = any(${scope.types}) and ${isWithin(scope)}`;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { TransactionRow } from '../db/tables/ledger';
 
-type Debit = Pick<TransactionRow, 'merchantId' | 'type' | 'gross' | 'sourceId' | 'note' | 'createdAt'>;
+type Debit = Pick<TransactionRow, 'merchantId' | 'type' | 'gross' | 'sourceId' | 'reference' | 'note' | 'createdAt'>;
 
 /** The transaction for money on its way out. Posting it takes the money, and `settleTransactions` ends it. */
 export function pendingDebit(debit: Debit): TransactionRow {

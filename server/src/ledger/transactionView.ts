@@ -16,6 +16,7 @@ export function toTransaction(row: TransactionRow, role: Role): Transaction {
     net: row.net,
     rateBasisPoints: row.rateBasisPoints,
     rrn: row.rrn,
+    reference: row.reference ?? undefined,
     payerIssuer: row.payerIssuer,
     sourceId: row.sourceId,
     saleId: row.saleId ?? undefined,

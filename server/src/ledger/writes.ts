@@ -9,13 +9,13 @@ export function insertTransactions(transactions: TransactionRow[]): Write {
     insert into transactions (
       id, merchant_id, type, status, created_at,
       gross, fee, net, rate_basis_points,
-      rrn, payer_issuer, note, oddities,
+      rrn, reference, payer_issuer, note, oddities,
       source_id, qr_order_id, sale_id, cashier_uid
     )
     select * from ${rowsOf(transactions)} as added (
       id uuid, "merchantId" uuid, type text, status text, "createdAt" timestamptz,
       gross bigint, fee bigint, net bigint, "rateBasisPoints" integer,
-      rrn text, "payerIssuer" text, note text, oddities text[],
+      rrn text, reference text, "payerIssuer" text, note text, oddities text[],
       "sourceId" uuid, "qrOrderId" uuid, "saleId" uuid, "cashierUid" uuid
     )`;
 }

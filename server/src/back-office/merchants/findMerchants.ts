@@ -4,7 +4,7 @@ import type { Database } from '../../db/database';
 import type { MerchantRow } from '../../db/tables/people';
 import { Refusal } from '../../Refusal';
 import { PAGE_LIMIT, toPage, type Paged } from '../../db/paging';
-import { writeTimeCursor, type TimeCursor } from '../timeCursor';
+import { writeTimeCursor, type TimeCursor } from '../../db/timeCursor';
 
 export type MerchantWithOwner = MerchantRow & { ownerPhone: string };
 

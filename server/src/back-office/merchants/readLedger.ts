@@ -2,7 +2,7 @@ import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../db/database';
 import type { TransactionRow, TransfersTable } from '../../db/tables/ledger';
 import { PAGE_LIMIT, toPage, type Paged } from '../../db/paging';
-import { writeTimeCursor, type TimeCursor } from '../timeCursor';
+import { writeTimeCursor, type TimeCursor } from '../../db/timeCursor';
 
 export type LedgerLine = Selectable<TransfersTable> & Pick<TransactionRow, 'type' | 'rrn'>;
 

@@ -7,7 +7,7 @@ import type { Services } from '../../services';
 import { forOperators, operatorOf } from '../access';
 import { merchantPath, paths } from '../paths';
 import { sendPage } from '../sendPage';
-import { timeCursorSchema } from '../timeCursor';
+import { keyedCursorSchema } from '../../db/timeCursor';
 import { writeAudit } from '../writeAudit';
 import { addMerchantForm } from './addMerchantForm';
 import { findMerchants, getMerchant } from './findMerchants';
@@ -19,12 +19,12 @@ import { readLedger } from './readLedger';
 import { reasonFormSchema } from './ReasonField';
 
 const searchSchema = {
-  querystring: z.object({ search: textSchema(MAX_SEARCH_LENGTH).default(''), cursor: timeCursorSchema(idSchema) }),
+  querystring: z.object({ search: textSchema(MAX_SEARCH_LENGTH).default(''), cursor: keyedCursorSchema(idSchema) }),
 };
 const merchantSchema = { params: idParamsSchema };
 const ledgerSchema = {
   params: idParamsSchema,
-  querystring: z.object({ cursor: timeCursorSchema(z.string().regex(/^\d{1,15}$/)) }),
+  querystring: z.object({ cursor: keyedCursorSchema(z.string().regex(/^\d{1,15}$/)) }),
 };
 const pricingFormSchema = z.object({
   rate: typedPercentSchema,

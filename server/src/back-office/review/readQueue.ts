@@ -2,7 +2,7 @@ import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../db/database';
 import type { MerchantRow } from '../../db/tables/people';
 import { PAGE_LIMIT, toPage, type Paged } from '../../db/paging';
-import { writeTimeCursor, type TimeCursor } from '../timeCursor';
+import { writeTimeCursor, type TimeCursor } from '../../db/timeCursor';
 
 export type Applicant = MerchantRow & { reviewRequestedAt: Date };
 

@@ -12,12 +12,12 @@ import { describePricing } from '../merchants/rates';
 import { reasonFormSchema } from '../merchants/ReasonField';
 import { paths } from '../paths';
 import { sendPage } from '../sendPage';
-import { timeCursorSchema } from '../timeCursor';
+import { keyedCursorSchema } from '../../db/timeCursor';
 import { QueuePage } from './QueuePage';
 import { readQueue } from './readQueue';
 import { requireSameName } from './requireSameName';
 
-const queueSchema = { querystring: z.object({ cursor: timeCursorSchema(idSchema) }) };
+const queueSchema = { querystring: z.object({ cursor: keyedCursorSchema(idSchema) }) };
 
 const approvalFormSchema = z.object({
   acquirerMerchantId: z

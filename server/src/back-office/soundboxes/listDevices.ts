@@ -5,7 +5,7 @@ import { isOnline } from '../../features/soundboxes/presence';
 import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import { paths } from '../paths';
-import { writeTimeCursor, type TimeCursor } from '../timeCursor';
+import { writeTimeCursor, type TimeCursor } from '../../db/timeCursor';
 
 export type ListedDevice = SoundboxRow & { businessName: string | null; online: boolean };
 

@@ -11,7 +11,7 @@ import { reasonFormSchema } from '../merchants/ReasonField';
 import { paths } from '../paths';
 import { sendPage } from '../sendPage';
 import { submitForm } from '../submitForm';
-import { timeCursorSchema } from '../timeCursor';
+import { keyedCursorSchema } from '../../db/timeCursor';
 import { writeAudit } from '../writeAudit';
 import { listDevices, readDevice, resetPath } from './listDevices';
 import { ResetPage } from './ResetPage';
@@ -22,7 +22,7 @@ const MAX_SEARCH_LENGTH = 100;
 const listSchema = {
   querystring: z.object({
     serial: textSchema(MAX_SEARCH_LENGTH).overwrite(normalizeSerial).default(''),
-    cursor: timeCursorSchema(idSchema),
+    cursor: keyedCursorSchema(idSchema),
   }),
 };
 const oneDevice = { config: forOperators, schema: { params: soundboxLinkSchema } };

@@ -18,6 +18,7 @@ import { withdrawals } from './017-withdrawals';
 import { topups } from './018-topups';
 import { soundboxes } from './019-soundboxes';
 import { reports } from './020-reports';
+import { moneyOutReferences } from './021-money-out-references';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -41,4 +42,5 @@ export const migrations: Record<string, string> = {
   '018-topups': topups,
   '019-soundboxes': soundboxes,
   '020-reports': reports,
+  '021-money-out-references': moneyOutReferences,
 };

@@ -11,6 +11,8 @@ export type TransactionRow = {
   net: number;
   rateBasisPoints: number;
   rrn: string | null;
+  /** Ours at the provider, for money out. */
+  reference: string | null;
   payerIssuer: string | null;
   sourceId: string | null;
   qrOrderId: string | null;

@@ -16,6 +16,7 @@ export function creditFor(payment: Payment, payee: Payee, id: string, now: Date)
     net: amount - fee,
     rateBasisPoints: amount > payee.rateFreeUpTo ? payee.rateBasisPoints : 0,
     rrn: payment.rrn ?? payment.reference,
+    reference: null,
     payerIssuer: payment.issuer,
     sourceId: null,
     qrOrderId: null,

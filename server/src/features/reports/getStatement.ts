@@ -4,7 +4,7 @@ import type { Database } from '../../db/database';
 import { inSnapshot } from '../../db/inSnapshot';
 import { PAGE_LIMIT, toPage } from '../../db/paging';
 import type { TransfersTable } from '../../db/tables/ledger';
-import { fromCursor, isWithin, spanOfDays, toCursor, type Span } from '../../db/timeCursor';
+import { fromCursor, isWithin, spanOfDays, toCursor, type Span } from '../../db/timeSpan';
 import { toTransaction } from '../../ledger/transactionView';
 import { balanceChange } from '../../ledger/transfersFor';
 import type { Services } from '../../services';

@@ -40,6 +40,7 @@ async function takeCash(commit: Commit, sale: SaleRow, now: Date): Promise<void>
     net: sale.total,
     rateBasisPoints: 0,
     rrn: null,
+    reference: null,
     payerIssuer: null,
     sourceId: sale.id,
     qrOrderId: null,

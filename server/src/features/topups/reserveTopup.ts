@@ -38,7 +38,15 @@ export function reserveTopup(
     if (!request.repeat) await refuseRepeat(commit, merchantId, purchase, now);
 
     const note = `${purchase.productName} ${purchase.customerNumber}`;
-    const debit = pendingDebit({ merchantId, type: 'topup', gross: purchase.cost, sourceId: id, note, createdAt: now });
+    const debit = pendingDebit({
+      merchantId,
+      type: 'topup',
+      gross: purchase.cost,
+      sourceId: id,
+      reference: purchase.reference,
+      note,
+      createdAt: now,
+    });
     await postTransactions(commit, [debit], now);
     return commit
       .insertInto('topups')

@@ -4,7 +4,7 @@ import type { Language } from '@qris/core/rules/language';
 import { referenceOf } from '@qris/core/rules/reference';
 import { stringify } from 'csv-stringify/sync';
 import type { TransactionRow } from '../../db/tables/ledger';
-import { spanOfDays } from '../../db/timeCursor';
+import { spanOfDays } from '../../db/timeSpan';
 import { latestTransactions } from '../../ledger/findTransactions';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';

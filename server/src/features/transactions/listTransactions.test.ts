@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { cashSale } from '../../../../test/support/sales';
 import { test } from '../../../../test/support/serverTest';
+import { asReseller } from '../../../../test/support/topups';
 import { openShopWithAccount } from '../../../../test/support/withdrawals';
 
 test('17:30 UTC on 31 January belongs to February', async ({ world, shop }) => {
@@ -56,4 +57,22 @@ test("a transaction's detail says who rang it up", async ({ world, shop }) => {
   const { body } = await shop.owner.get(`/transactions/${transaction.id}`);
 
   expect(body.cashier).toMatchObject({ role: 'cashier' });
+});
+
+test('a top-up is found by the reference on its receipt', async ({ world }) => {
+  const shop = await asReseller(await world.openShop({ balance: 20_000 }));
+  const { reference } = await shop.buy();
+
+  const { body } = await shop.owner.get(`/transactions?search=${reference.slice(-8)}`);
+
+  expect(body.items).toMatchObject([{ type: 'topup', reference }]);
+});
+
+test('a withdrawal and its fee are found by its reference', async ({ world }) => {
+  const shop = await openShopWithAccount(world);
+  const { reference } = (await shop.withdraw(50_000)).body;
+
+  const { body } = await shop.owner.get(`/transactions?search=${reference}`);
+
+  expect(body.items).toMatchObject([{ type: 'fee' }, { type: 'withdrawal' }]);
 });

@@ -1,7 +1,7 @@
 import type { List } from '@qris/core/api/fields';
 import type { Transaction, TransactionQuery } from '@qris/core/api/transactions';
 import { PAGE_LIMIT, toPage } from '../../db/paging';
-import { fromCursor, spanOfDays, toCursor } from '../../db/timeCursor';
+import { fromCursor, spanOfDays, toCursor } from '../../db/timeSpan';
 import { latestTransactions, searchTransactions } from '../../ledger/findTransactions';
 import { toTransaction } from '../../ledger/transactionView';
 import type { Services } from '../../services';

@@ -19,7 +19,8 @@ export async function debitWithdrawal(
 ): Promise<WithdrawalRow> {
   const { merchantId, bankCode, accountNumber, accountName } = account;
   const note = `${bankName(bankCode)} ${maskNumber(accountNumber)}`;
-  const debit = { merchantId, sourceId: withdrawal.id, note, createdAt: now };
+  const reference = newReference();
+  const debit = { merchantId, sourceId: withdrawal.id, reference, note, createdAt: now };
   const transactions = [pendingDebit({ ...debit, type: 'withdrawal', gross: withdrawal.amount })];
   if (withdrawal.fee > 0) transactions.push(pendingDebit({ ...debit, type: 'fee', gross: withdrawal.fee }));
   await postTransactions(commit, transactions, now);
@@ -34,7 +35,7 @@ export async function debitWithdrawal(
       bankCode,
       accountNumber,
       accountName,
-      reference: newReference(),
+      reference,
       status: 'requested',
       transactionIds: transactions.map(({ id }) => id),
       createdAt: now,
