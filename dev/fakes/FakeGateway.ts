@@ -4,6 +4,8 @@ import type { Outcome } from '../../server/src/ports/Outcome';
 import {
   NOTICE_PATH,
   type AcquirerOrder,
+  type HistoryPage,
+  type HistoryQuery,
   type Notice,
   type PaymentGateway,
   type Payout,
@@ -29,7 +31,7 @@ import {
 } from './standInNotice';
 import { writeDynamicQris, writeStaticQris } from './writeQris';
 
-export const GATEWAY_CALLS = ['qr', 'query', 'cancel', 'account', 'payout', 'payout_query'] as const;
+export const GATEWAY_CALLS = ['qr', 'query', 'cancel', 'history', 'account', 'payout', 'payout_query'] as const;
 type GatewayCall = (typeof GATEWAY_CALLS)[number];
 
 type Application = { name: string; city: string; postalCode: string; mcc: string; nmid?: string };
@@ -40,6 +42,8 @@ type PayRequest = Scan & {
   /** False loses the notice, so that the server learns of the payment only by asking. */
   notify?: boolean;
 };
+
+const HISTORY_PAGE_SIZE = 50;
 
 const noticeReplies = {
   payment: { status: 200, body: { responseCode: '2005200', responseMessage: 'Successful' } },
@@ -79,6 +83,17 @@ export class FakeGateway implements PaymentGateway {
       const notice = this.books.paymentFor(orderReference);
       if (notice === undefined) return { kind: 'succeeded', value: { state: 'unpaid' } };
       return { kind: 'succeeded', value: { state: 'paid', payment: toPayment(notice) } };
+    });
+  }
+
+  async listPayments({ from, to, page }: HistoryQuery): Promise<Outcome<HistoryPage>> {
+    return this.plan.answer('history', () => {
+      const history = this.books
+        .latestPayments()
+        .filter(({ paidAt }) => new Date(paidAt) >= from && new Date(paidAt) <= to);
+      const end = (page + 1) * HISTORY_PAGE_SIZE;
+      const payments = history.slice(end - HISTORY_PAGE_SIZE, end).map(toPayment);
+      return { kind: 'succeeded', value: { payments, unreadableCount: 0, isLast: end >= history.length } };
     });
   }
 

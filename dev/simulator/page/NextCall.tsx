@@ -8,6 +8,7 @@ const callLabels: Record<Call, string> = {
   qr: 'Make a code',
   query: 'Check a code',
   cancel: 'Cancel a code',
+  history: 'List payments',
   account: 'Check a bank account',
   payout: 'Send a payout',
   payout_query: 'Check a payout',

@@ -41,6 +41,17 @@ export type AcquirerOrder = { orderReference: string; acquirerMerchantId: string
 
 export type QrStatus = { state: 'paid'; payment: Payment } | { state: 'unpaid' };
 
+/** `page` counts from 0. The window stays the same from one page to the next. */
+export type HistoryQuery = { from: Date; to: Date; page: number };
+
+export type HistoryPage = {
+  /** Only money that arrived: never a refund, a payout or an unpaid order. So it may be empty before the last page. */
+  payments: Payment[];
+  /** Rows that seem to be payments, and lack a usable reference or amount. */
+  unreadableCount: number;
+  isLast: boolean;
+};
+
 /** The bank transfer that carries out a withdrawal. It is the same on every attempt. */
 export type Payout = BankDetails & {
   /** Ours: 24 digits. The provider pays once for a reference. */
@@ -58,6 +69,8 @@ export interface PaymentGateway {
   queryQr(order: AcquirerOrder): Promise<Outcome<QrStatus>>;
   /** A refusal may mean that the code was paid, so query after one. */
   cancelQr(order: AcquirerOrder): Promise<Outcome<null>>;
+  /** The acquirer's history, for all of our merchants. */
+  listPayments(query: HistoryQuery): Promise<Outcome<HistoryPage>>;
   /** Verifies the signature on the raw bytes before it reads them. */
   readNotice(call: IncomingCall): Notice;
   /** What the acquirer expects to hear. For a payment, it is sent only after the commit. */
