@@ -1,11 +1,28 @@
+import { parseRupiah } from '@qris/core/rules/rupiah';
 import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fieldBox, FieldFrame } from './FieldFrame';
-import { typeScale, useColors } from './theme';
+import { Text } from './Text';
+import { space, TOUCH_TARGET, typeScale, useColors } from './theme';
 
-export type TextFieldProps = TextInputProps & { label: string; hint?: string; error?: string; ref?: Ref<TextInput> };
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  hint?: string;
+  error?: string;
+  hasThousandKey?: boolean;
+  ref?: Ref<TextInput>;
+};
 
-export function TextField({ label, hint, error, style, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  hasThousandKey,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorder = isFocused ? colors.ink : colors.outline;
@@ -13,26 +30,53 @@ export function TextField({ label, hint, error, style, onFocus, onBlur, ...input
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <TextInput
-        aria-label={label}
-        accessibilityHint={error ?? hint}
-        placeholderTextColor={colors.muted}
-        cursorColor={colors.brand}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          fieldBox,
-          { fontSize: typeScale.body.fontSize, color: colors.ink, backgroundColor: colors.wash, borderColor },
-          style,
-        ]}
-        {...inputProps}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.brand}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            fieldBox,
+            { fontSize: typeScale.body.fontSize, color: colors.ink, backgroundColor: colors.wash, borderColor },
+            hasThousandKey && styles.besideKey,
+            style,
+          ]}
+          {...inputProps}
+        />
+        {hasThousandKey && <ThousandKey {...inputProps} />}
+      </View>
     </FieldFrame>
   );
 }
+
+/** Phones' number keyboards have no such key, and most prices end in it. */
+function ThousandKey({ value = '', onChangeText }: TextInputProps): ReactElement {
+  const parsed = parseRupiah(value);
+  return (
+    <Pressable
+      role="button"
+      disabled={!parsed.ok}
+      onPress={() => parsed.ok && onChangeText?.(`${parsed.amount}000`)}
+      style={({ pressed }) => [styles.key, pressed && styles.pressed]}
+    >
+      <Text variant="figure" color={parsed.ok ? 'brand' : 'muted'}>
+        000
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  besideKey: { paddingRight: TOUCH_TARGET + space.sm },
+  key: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center', paddingHorizontal: space.md },
+  pressed: { opacity: 0.6 },
+});

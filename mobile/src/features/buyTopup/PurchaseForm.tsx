@@ -42,6 +42,7 @@ export function PurchaseForm({ firstQuote }: { firstQuote: Quote }): ReactElemen
         <Recipient quote={quote} />
         <FormField
           name="sellPrice"
+          hasThousandKey
           label={t('buyTopup.sellPrice')}
           inputMode="numeric"
           autoComplete="off"

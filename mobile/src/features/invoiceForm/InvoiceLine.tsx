@@ -61,7 +61,7 @@ export const InvoiceLine = memo(function InvoiceLine(props: Props): ReactElement
           <TextField {...fieldFor('qty', props.qtyProblem)} inputMode="numeric" autoComplete="off" selectTextOnFocus />
         </View>
         <View style={styles.wide}>
-          <TextField {...fieldFor('price', props.priceProblem)} inputMode="numeric" autoComplete="off" />
+          <TextField {...fieldFor('price', props.priceProblem)} hasThousandKey inputMode="numeric" autoComplete="off" />
         </View>
       </View>
     </View>

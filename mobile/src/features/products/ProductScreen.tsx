@@ -35,6 +35,7 @@ export function ProductScreen({ route }: NativeStackScreenProps<StackParams, 'Pr
       />
       <FormField
         name="price"
+        hasThousandKey
         label={t('products.price')}
         hint={price.ok ? formatRupiah(price.amount) : t('products.priceHint')}
         inputMode="numeric"

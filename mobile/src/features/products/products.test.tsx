@@ -42,6 +42,14 @@ describe('managing products', () => {
     expect(await productsOnServer()).toMatchObject([{ name: 'Es Teh', price: 20_000, sku: null }]);
   });
 
+  test('the 000 key multiplies the typed price by a thousand', async () => {
+    await fillNewProduct('Mesin Kopi', '1.500');
+
+    await press('000');
+
+    await eventually(() => expect(screen.getByLabelText('Price')).toHaveDisplayValue('1500000'));
+  });
+
   test('a price with cents is refused, with the reason', async () => {
     await fillNewProduct('Es Teh', '20,5');
 
