@@ -31,7 +31,8 @@ import { addWithdrawalRoutes } from './features/withdrawals/routes';
 import { acceptWebSockets } from './http/acceptWebSockets';
 import type { Api } from './http/api';
 import { createHttp } from './http/createHttp';
-import { addHealthRoute } from './http/health';
+import { finishHandlersOnClose } from './http/finishHandlersOnClose';
+import { addHealthRoutes } from './http/health';
 import { addOpenApi } from './http/openApi';
 import { protect } from './http/protect';
 import { sendDueMail } from './mail/sendDueMail';
@@ -47,6 +48,7 @@ export type Server = { http: Api; dueWork: DueWork };
 export function createServer(services: Services): Server {
   const http = createHttp(services);
   const announcer = new Announcer(services);
+  finishHandlersOnClose(http);
   acceptWebSockets(http);
   enforceAccess(http, services);
   addNoticeWebhook(http, services);
@@ -73,7 +75,7 @@ export function createServer(services: Services): Server {
 async function addAppApi(api: Api, services: Services, announcer: Announcer): Promise<void> {
   await protect(api, services);
   await addOpenApi(api);
-  addHealthRoute(api, services);
+  addHealthRoutes(api, services);
   addSignInRoutes(api, services);
   addLiveConnections(api, services, announcer);
   addOnboardingRoutes(api, services);

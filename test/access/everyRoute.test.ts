@@ -6,6 +6,7 @@ import { belongingsOf, registeredRoutes, walk } from './walk';
 // These lists repeat the routes' own `access` on purpose: opening a route to more people must be done twice.
 const OPEN_TO_ANYONE = [
   'GET /health',
+  'GET /health/live',
   'GET /openapi.json',
   'POST /auth/otp/request',
   'POST /auth/otp/verify',

@@ -9,6 +9,8 @@ export type Database = Kysely<Tables>;
 export type Commit = Transaction<Tables>;
 
 const POOL_SIZE = 10;
+/** Finds a database host that vanished while we waited for its answer. */
+const KEEP_ALIVE_MS = 10_000;
 const CONNECT_TIMEOUT_MS = 10_000;
 /** Locks are held for milliseconds. A longer wait is a fault, and must not stall everything behind it. */
 const LOCK_TIMEOUT_MS = 5_000;
@@ -25,6 +27,8 @@ export function openDatabase(url: string, log: FastifyBaseLogger): Database {
     connectionString: url,
     types,
     max: POOL_SIZE,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_COMMIT_TIMEOUT_MS,

@@ -5,7 +5,17 @@ import type { Api } from './api';
 
 const healthSchema = z.object({ status: z.enum(['ok', 'database_unreachable']) });
 
-export function addHealthRoute(api: Api, { db, log }: Services): void {
+export function addHealthRoutes(api: Api, { db, log }: Services): void {
+  api.route({
+    method: 'GET',
+    url: '/health/live',
+    config: { access: 'anyone' },
+    schema: {
+      summary: 'Whether this process is running, whatever the state of the database',
+      response: { 200: healthSchema },
+    },
+    handler: (_request, reply) => reply.send({ status: 'ok' }),
+  });
   api.route({
     method: 'GET',
     url: '/health',
