@@ -14,7 +14,7 @@ export function addHealthRoutes(api: Api, { db, log }: Services): void {
       summary: 'Whether this process is running, whatever the state of the database',
       response: { 200: healthSchema },
     },
-    handler: (_request, reply) => reply.send({ status: 'ok' }),
+    handler: () => ({ status: 'ok' as const }),
   });
   api.route({
     method: 'GET',
