@@ -15,6 +15,7 @@ import { addPaymentRoutes } from './features/payments/routes';
 import { addPinRoutes } from './features/pin/routes';
 import { addProductRoutes } from './features/products/routes';
 import { addQrOrderRoutes } from './features/qr-orders/routes';
+import { reconcile } from './features/reconciliation/reconcile';
 import { addReportRoutes } from './features/reports/routes';
 import { addSaleRoutes } from './features/sales/routes';
 import { forgetOldCodes } from './features/sign-in/forgetOldCodes';
@@ -63,6 +64,7 @@ export function createServer(services: Services): Server {
     followUpDueTopups,
     expireInvoices,
     followUpDuePayouts,
+    reconcile,
     sendDueMail,
     announcer.tendSoundboxes.bind(announcer),
     forgetOldCodes,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timeSchema } from './fields';
+import { idSchema, listOf, timeSchema } from './fields';
 import type { Route } from './route';
 import { dateRangeSchema, timeCursorSchema, transactionFilterSchema, transactionSchema } from './transactions';
 
@@ -68,7 +68,7 @@ export const getBestSellersRoute = {
   schema: {
     summary: 'The ten products of which most were sold',
     querystring: transactionFilterSchema,
-    response: { 200: z.object({ items: z.array(bestSellerSchema) }) },
+    response: { 200: listOf(bestSellerSchema) },
   },
 } satisfies Route;
 

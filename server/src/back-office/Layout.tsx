@@ -10,6 +10,7 @@ const SECTIONS = [
   { name: 'Review', path: paths.review },
   { name: 'Merchants', path: paths.merchants },
   { name: 'Cases', path: paths.cases },
+  { name: 'Reconciliation', path: paths.reconciliation },
   { name: 'Partner programs', path: paths.programs },
   { name: 'Soundboxes', path: paths.soundboxes },
   { name: 'Audit log', path: paths.audit },

@@ -9,6 +9,7 @@ import { addMerchantPages } from './merchants/routes';
 import { addOperatorRoutes } from './operators/routes';
 import { BACK_OFFICE_PATH, paths } from './paths';
 import { addProgramRoutes } from './programs/routes';
+import { addReconciliationRoutes } from './reconciliation/routes';
 import { addReviewRoutes } from './review/routes';
 import { showError } from './showError';
 import { addDeviceRoutes } from './soundboxes/routes';
@@ -30,6 +31,7 @@ export async function addBackOffice(office: Api, services: Services): Promise<vo
   addReviewRoutes(office, services);
   addMerchantPages(office, services);
   addCaseRoutes(office, services);
+  addReconciliationRoutes(office, services);
   addProgramRoutes(office, services);
   addDeviceRoutes(office, services);
   addAuditRoutes(office, services);

@@ -6,6 +6,7 @@ export const paths = {
   review: `${BACK_OFFICE_PATH}/review`,
   merchants: `${BACK_OFFICE_PATH}/merchants`,
   cases: `${BACK_OFFICE_PATH}/cases`,
+  reconciliation: `${BACK_OFFICE_PATH}/reconciliation`,
   programs: `${BACK_OFFICE_PATH}/programs`,
   soundboxes: `${BACK_OFFICE_PATH}/soundboxes`,
   audit: `${BACK_OFFICE_PATH}/audit`,

@@ -19,6 +19,7 @@ export const auditActionLabels: Record<AuditAction, string> = {
   case_closed: 'Closed a case',
   soundbox_registered: 'Registered a soundbox',
   soundbox_reset: 'Reset a soundbox',
+  reconciliation_started: 'Started a reconciliation',
   program_created: 'Created a partner program',
 };
 

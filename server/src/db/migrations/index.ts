@@ -19,6 +19,7 @@ import { topups } from './018-topups';
 import { soundboxes } from './019-soundboxes';
 import { reports } from './020-reports';
 import { moneyOutReferences } from './021-money-out-references';
+import { reconciliations } from './022-reconciliations';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -43,4 +44,5 @@ export const migrations: Record<string, string> = {
   '019-soundboxes': soundboxes,
   '020-reports': reports,
   '021-money-out-references': moneyOutReferences,
+  '022-reconciliations': reconciliations,
 };

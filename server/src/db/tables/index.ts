@@ -7,6 +7,7 @@ import type { CasesTable, PaymentsTable, QrOrdersTable } from './payments';
 import type { MembersTable, MerchantsTable, PartnerProgramsTable, SessionsTable, UsersTable } from './people';
 import type { PinsTable, PinVerifiersTable } from './pins';
 import type { ProductsTable } from './products';
+import type { HistoryReferencesTable, ReconciliationsTable } from './reconciliations';
 import type { DailyGoodsTable, SaleQueuesTable, SalesTable } from './sales';
 import type { SignInCodesTable } from './signInCodes';
 import type { SoundboxesTable } from './soundboxes';
@@ -30,6 +31,8 @@ export type Tables = {
   qrOrders: QrOrdersTable;
   payments: PaymentsTable;
   cases: CasesTable;
+  reconciliations: ReconciliationsTable;
+  historyReferences: HistoryReferencesTable;
   invoices: InvoicesTable;
   invoiceMailCounts: InvoiceMailCountsTable;
 

@@ -31,6 +31,7 @@ export type AuditAction =
   | 'case_credited'
   | 'case_settled'
   | 'case_closed'
+  | 'reconciliation_started'
   | 'soundbox_registered'
   | 'soundbox_reset'
   | 'program_created';

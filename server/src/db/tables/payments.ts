@@ -44,6 +44,7 @@ export type CaseKind =
   | 'other_merchants_order'
   | 'reference_reused'
   | 'unreadable_notice'
+  | 'payment_not_in_history'
   | 'payout_unknown'
   | 'payout_completed_after_refund'
   | 'payout_failed_after_completion'

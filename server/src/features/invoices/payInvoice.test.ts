@@ -60,6 +60,16 @@ test('money for a deactivated invoice is credited as an extra payment, and is no
   expect(await rereadInvoice(shop, invoice)).toMatchObject({ status: 'inactive', usesCount: 0 });
 });
 
+test('too little money for a deactivated invoice is marked as underpaid too', async ({ world, shop }) => {
+  const invoice = await makeInvoice(shop);
+  const order = await askForCode(world, invoice);
+  await shop.owner.post(`/invoices/${invoice.id}/deactivate`);
+
+  await world.gateway.pay({ ...order, amount: 1_000, late: true });
+
+  expect(await shop.transactions()).toMatchObject([{ oddities: ['extra', 'underpaid'] }]);
+});
+
 test('when ten payers race for two uses, two count and all the money is recorded', async ({ world, shop }) => {
   const invoice = await makeInvoice(shop, { type: 'reusable', maxUses: 2 });
   const orders = await Promise.all(Array.from({ length: 10 }, () => askForCode(world, invoice)));

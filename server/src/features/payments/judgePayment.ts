@@ -9,12 +9,10 @@ type Verdict = { paysOrder: boolean; oddities: Oddity[] };
 export function judgePayment(amount: number, order: Order): Verdict {
   if (order.status === 'paid') return { paysOrder: false, oddities: ['extra'] };
 
-  const paysOrder = amount >= order.amount;
-  if (!order.isOwed) return { paysOrder, oddities: ['extra'] };
-
   const oddities: Oddity[] = [];
-  if (order.status !== 'open') oddities.push('late');
+  if (!order.isOwed) oddities.push('extra');
+  else if (order.status !== 'open') oddities.push('late');
   if (amount < order.amount) oddities.push('underpaid');
   if (amount > order.amount) oddities.push('overpaid');
-  return { paysOrder, oddities };
+  return { paysOrder: amount >= order.amount, oddities };
 }

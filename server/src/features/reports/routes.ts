@@ -10,7 +10,10 @@ export function addReportRoutes(api: Api, services: Services): void {
   api.route({ ...getReportRoute, handler: (request) => getReport(services, memberOf(request), request.query) });
   api.route({
     ...getBestSellersRoute,
-    handler: async (request) => ({ items: await getBestSellers(services, memberOf(request), request.query) }),
+    handler: async (request) => ({
+      items: await getBestSellers(services, memberOf(request), request.query),
+      nextCursor: null,
+    }),
   });
   api.route({ ...getStatementRoute, handler: (request) => getStatement(services, memberOf(request), request.query) });
 }

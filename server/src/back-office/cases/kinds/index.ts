@@ -2,6 +2,7 @@ import type { CaseKind } from '../../../db/tables/payments';
 import type { CaseGuide } from '../CaseGuide';
 import { accountNameMismatch } from './accountNameMismatch';
 import { otherMerchantsOrder, unknownMerchant } from './heldPayment';
+import { paymentNotInHistory } from './paymentNotInHistory';
 import { payoutCompletedAfterRefund, payoutFailedAfterCompletion, payoutUnknown } from './payouts';
 import { referenceReused } from './referenceReused';
 import { topupFailedAfterSuccess, topupSucceededAfterRefund } from './topupChanged';
@@ -12,6 +13,7 @@ export const caseGuides: Record<CaseKind, CaseGuide> = {
   other_merchants_order: otherMerchantsOrder,
   reference_reused: referenceReused,
   unreadable_notice: unreadableNotice,
+  payment_not_in_history: paymentNotInHistory,
   payout_unknown: payoutUnknown,
   payout_completed_after_refund: payoutCompletedAfterRefund,
   payout_failed_after_completion: payoutFailedAfterCompletion,
