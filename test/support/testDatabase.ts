@@ -1,10 +1,14 @@
+import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
-import pg from 'pg';
+import { pino } from 'pino';
 import { administer, databaseName, developmentDatabaseUrl, siblingUrl } from '../../dev/postgres';
+import { openDatabase, type Database } from '../../server/src/db/database';
 import { migrate } from '../../server/src/db/migrate';
 
-/** Databases that this process has finished with and emptied. Reusing one is far quicker than making one. */
-const spare: string[] = [];
+type Borrowed = { url: string; db: Database };
+
+/** Databases that this process has emptied. Reusing one, with its connections, is far quicker than making one. */
+const spare: Borrowed[] = [];
 
 export function createEmptyDatabase() {
   return copyDatabase('template1', 'qris_test');
@@ -24,18 +28,18 @@ export async function dropDatabase(url: string) {
 export async function borrowDatabase() {
   const template = process.env.TEST_TEMPLATE_DATABASE;
   if (!template) throw new Error('Run the setup in test/support/globalSetup.ts first');
-  return spare.pop() ?? copyDatabase(template, template);
+  const used = spare.pop();
+  if (used) return used;
+
+  const url = await copyDatabase(template, template);
+  // No test crashes PostgreSQL itself, so none needs to wait for its disk.
+  await administer(url, `alter database ${databaseName(url)} set synchronous_commit = off`);
+  return { url, db: openDatabase(url, pino({ level: 'error' })) };
 }
 
-export async function giveBackDatabase(url: string) {
-  const client = new pg.Client(url);
-  await client.connect();
-  try {
-    await deleteAllRows(client);
-  } finally {
-    await client.end();
-  }
-  spare.push(url);
+export async function giveBackDatabase(database: Borrowed) {
+  await deleteAllRows(database.db);
+  spare.push(database);
 }
 
 async function copyDatabase(template: string, prefix: string) {
@@ -45,13 +49,17 @@ async function copyDatabase(template: string, prefix: string) {
 }
 
 /** One statement empties every table, so foreign keys never object. Triggers keep some tables append-only. */
-async function deleteAllRows(client: pg.Client) {
-  const { rows } = await client.query(`
+async function deleteAllRows(db: Database) {
+  const { rows } = await sql`
     select tablename as name, exists (select from pg_trigger where tgrelid = tablename::regclass and not tgisinternal) as guarded
-    from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`);
+    from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`.execute(db);
   const guarded = rows.filter((table) => table.guarded);
-  await client.query(`
+  await sql
+    .raw(
+      `
     ${guarded.map(({ name }) => `alter table ${name} disable trigger user;`).join('')}
     with ${rows.map(({ name }) => `old_${name} as (delete from ${name})`).join(', ')} select;
-    ${guarded.map(({ name }) => `alter table ${name} enable trigger user;`).join('')}`);
+    ${guarded.map(({ name }) => `alter table ${name} enable trigger user;`).join('')}`,
+    )
+    .execute(db);
 }

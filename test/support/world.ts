@@ -18,7 +18,8 @@ const START = new Date('2025-03-14T10:00:00+07:00');
 
 /** The real server on a database of its own, with stand-ins for the world outside. Due work runs only when asked. */
 export async function startWorld() {
-  const databaseUrl = await borrowDatabase();
+  const database = await borrowDatabase();
+  const databaseUrl = database.url;
   const log = pino({ level: 'error' });
   const clock = new FakeClock(START);
   const fakes = {
@@ -39,17 +40,18 @@ export async function startWorld() {
 
   /** Each server has its own connections and memory, as another process would. */
   async function startServer(replacements: Partial<Services> = {}) {
-    const services = { ...fakes, db: openDatabase(databaseUrl, log), log, settings, ...replacements };
+    const ownDb = openDatabase(databaseUrl, log);
+    const services = { ...fakes, db: ownDb, log, settings, ...replacements };
     const server = createServer(services);
     const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
     stops.push(async () => {
       await server.http.close();
-      await services.db.destroy();
+      await ownDb.destroy();
     });
     return { url, server, services };
   }
 
-  const { url, server, services } = await startServer();
+  const { url, server, services } = await startServer({ db: database.db });
   settings.publicUrl = url; // The port is known only now.
   const { db } = services;
   const surroundings = { ...fakes, db, url, settings };
@@ -72,7 +74,7 @@ export async function startWorld() {
     },
     async stop() {
       await Promise.all(stops.map((stop) => stop()));
-      await giveBackDatabase(databaseUrl);
+      await giveBackDatabase(database);
     },
   };
 }

@@ -27,6 +27,7 @@ export function openDatabase(url: string, log: FastifyBaseLogger): Database {
     connectionString: url,
     types,
     max: POOL_SIZE,
+    allowExitOnIdle: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
