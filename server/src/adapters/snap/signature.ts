@@ -1,4 +1,4 @@
-import { createHash, sign, verify, type KeyObject } from 'node:crypto';
+import { createHash, createHmac, sign, verify, type KeyObject } from 'node:crypto';
 import type { IncomingCall } from '../../ports/Webhook';
 
 /** What a SNAP signature covers. Every call is a POST, and `path` includes any query. */
@@ -7,6 +7,17 @@ type SignedParts = { path: string; body: Buffer | string; timestamp: string };
 /** SNAP's asymmetric signature, for the `X-SIGNATURE` header. */
 export function signWithRsa(privateKey: KeyObject, parts: SignedParts): string {
   return sign('sha256', textToSign(parts), privateKey).toString('base64');
+}
+
+/** SNAP's symmetric signature, for a call that carries a token. */
+export function signWithSecret(clientSecret: string, token: string, { path, body, timestamp }: SignedParts): string {
+  return createHmac('sha512', clientSecret)
+    .update(`POST:${path}:${token}:${hashOf(body)}:${timestamp}`)
+    .digest('base64');
+}
+
+export function signTokenRequest(privateKey: KeyObject, clientId: string, timestamp: string): string {
+  return sign('sha256', Buffer.from(`${clientId}|${timestamp}`), privateKey).toString('base64');
 }
 
 /**
@@ -24,8 +35,11 @@ export function hasValidRsaSignature(publicKey: KeyObject, call: IncomingCall): 
 }
 
 function textToSign({ path, body, timestamp }: SignedParts): Buffer {
-  const bodyHash = createHash('sha256').update(body).digest('hex');
-  return Buffer.from(`POST:${path}:${bodyHash}:${timestamp}`);
+  return Buffer.from(`POST:${path}:${hashOf(body)}:${timestamp}`);
+}
+
+function hashOf(body: Buffer | string): string {
+  return createHash('sha256').update(body).digest('hex');
 }
 
 // The closing quote is optional, so that a string which never ends is scanned only once.

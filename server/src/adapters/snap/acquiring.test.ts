@@ -1,0 +1,76 @@
+import { parseQris } from '@qris/core/rules/qris';
+import { describe, expect } from 'vitest';
+import { test } from '../../../../test/providers/snapTest';
+
+const AMOUNT = { value: '25000.00', currency: 'IDR' };
+const THIS_WEEK = { from: new Date('2025-03-08'), to: new Date('2025-03-15'), page: 0 };
+
+async function openOrder(provider, gateway) {
+  const { acquirerMerchantId } = provider.fake.enrol({ name: 'Kopi', city: 'Depok', postalCode: '16411', mcc: '5812' });
+  const request = { orderReference: '1'.repeat(24), acquirerMerchantId, amount: 25_000 };
+  const { value } = await gateway.createQr({ ...request, expiresAt: new Date('2025-03-14T10:15:00+07:00') });
+  return { ...request, ...value };
+}
+
+describe('an order', () => {
+  test('gets a code for its amount, also as a sub-merchant', async ({ provider }) => {
+    const { payload } = await openOrder(provider, provider.connect({ SNAP_ACQUIRER_MERCHANT_ID: 'PLATFORM' }));
+
+    expect(parseQris(payload).code).toMatchObject({ name: 'Kopi', amount: 25_000 });
+  });
+
+  test('is unpaid until it is paid', async ({ provider, gateway }) => {
+    const order = await openOrder(provider, gateway);
+    expect((await gateway.queryQr(order)).value).toEqual({ state: 'unpaid' });
+
+    const { rrn } = await provider.fake.pay({ payload: order.payload, notify: false });
+    expect((await gateway.queryQr(order)).value.payment).toMatchObject({ rrn, amount: 25_000 });
+  });
+
+  test("can't be paid once it is cancelled", async ({ provider, gateway }) => {
+    const order = await openOrder(provider, gateway);
+
+    expect((await gateway.cancelQr(order)).kind).toBe('succeeded');
+    expect(provider.fake.books.openOrders()).toEqual([]);
+  });
+
+  test.for([
+    ['is being paid', { latestTransactionStatus: '02' }],
+    ['has a status that is not listed', { latestTransactionStatus: '42' }],
+    ['is paid, with no reference to count it once by', { latestTransactionStatus: '00', amount: AMOUNT }],
+  ])('that %s is unknown', async ([, fields], { provider, gateway }) => {
+    const order = await openOrder(provider, gateway);
+    provider.answerNext({ responseCode: '2005100', ...fields });
+
+    expect(await gateway.queryQr(order)).toEqual({ kind: 'unknown' });
+  });
+});
+
+describe('the history', () => {
+  test('gives a payment the reference that a query gives it', async ({ provider, gateway }) => {
+    const order = await openOrder(provider, gateway);
+    await provider.fake.pay({ payload: order.payload, notify: false });
+    const { payment } = (await gateway.queryQr(order)).value;
+
+    expect((await gateway.listPayments(THIS_WEEK)).value.payments).toEqual([{ ...payment, paidAt: null }]);
+  });
+
+  test('holds only money that arrived, and counts the payments that it cannot read', async ({ provider, gateway }) => {
+    const row = (type, status, referenceNo) => ({ type, status, amount: AMOUNT, additionalInfo: { referenceNo } });
+    const others = [row('REFUND', 'SUCCESS', 'B'), row('SEND_MONEY', 'SUCCESS', 'C'), row('PAYMENT', 'INIT', 'D')];
+    provider.answerNext({
+      responseCode: '2001200',
+      detailData: [row('PAYMENT', 'SUCCESS', 'A'), row('PAYMENT', 'SUCCESS'), ...others],
+    });
+
+    expect((await gateway.listPayments(THIS_WEEK)).value).toMatchObject({
+      payments: [{ reference: 'A' }],
+      unreadableCount: 1,
+      isLast: false,
+    });
+  });
+
+  test('ends on an empty page', async ({ gateway }) => {
+    expect((await gateway.listPayments(THIS_WEEK)).value.isLast).toBe(true);
+  });
+});

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import type { Outcome } from '../../ports/Outcome';
+import type { HistoryPage, HistoryQuery, Payment } from '../../ports/PaymentGateway';
+import type { Acquirer } from './acquiring';
+import { detailSchema, snapTime } from './fields';
+import { readPayment } from './payments';
+
+/** The most that Midtrans gives. */
+const PAGE_SIZE = 50;
+const OUR_REFERENCE = /^\d{24}$/;
+
+/** The standard's rows have no reference. Providers put both in `additionalInfo`. */
+const referencesSchema = z.looseObject({ referenceNo: detailSchema, partnerReferenceNo: detailSchema });
+const rowSchema = z.looseObject({
+  type: detailSchema,
+  status: detailSchema,
+  additionalInfo: referencesSchema.catch(referencesSchema.parse({})),
+});
+const historySchema = z.object({ detailData: z.array(rowSchema).nullish() });
+
+export async function listPayments(
+  acquirer: Acquirer,
+  { from, to, page }: HistoryQuery,
+): Promise<Outcome<HistoryPage>> {
+  const body = { fromDateTime: snapTime(from), toDateTime: snapTime(to), pageSize: PAGE_SIZE, pageNumber: page };
+  const { outcome } = await acquirer.connection.call({ path: '/v1.0/transaction-history-list', body }, historySchema);
+  if (outcome.kind !== 'succeeded') return outcome;
+
+  const rows = outcome.value.detailData ?? [];
+  const paidRows = rows.filter(({ type, status }) => type === 'PAYMENT' && status === 'SUCCESS');
+  const payments = paidRows.flatMap((row) => paymentOf(row, acquirer) ?? []);
+  // There is no total, and a provider may give fewer rows a page than were asked for, so only an empty page ends it.
+  const isLast = rows.length === 0;
+  return { kind: 'succeeded', value: { payments, unreadableCount: paidRows.length - payments.length, isLast } };
+}
+
+function paymentOf(row: z.infer<typeof rowSchema>, { platformId }: Acquirer): Payment | null {
+  const { referenceNo, partnerReferenceNo } = row.additionalInfo;
+  // An order's row may be dated when its code was made, which can be the day before it was paid.
+  const paidTime = OUR_REFERENCE.test(partnerReferenceNo ?? '') ? null : row.dateTime;
+  return readPayment(
+    { ...row, originalReferenceNo: referenceNo, originalPartnerReferenceNo: partnerReferenceNo, paidTime },
+    platformId,
+  );
+}
