@@ -22,7 +22,10 @@ module.exports = {
   transform: {
     '^.+\\.(js|mjs|ts|tsx)$': [
       'babel-jest',
-      { configFile: require.resolve('./babel.config.js'), plugins: [require.resolve('./test/importAsRequire.js')] },
+      {
+        configFile: require.resolve('./babel.config.js'),
+        plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+      },
     ],
     '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },

@@ -7,6 +7,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMerchant } from '../api/useMerchant';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { PosScreen } from '../features/pos/PosScreen';
 import { StaticQrScreen } from '../features/qr/StaticQrScreen';
@@ -23,6 +24,8 @@ export function ShopTabs(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const status = useMerchant().data?.status;
+  const showsQr = status === undefined || status === 'active';
 
   return (
     <Tabs.Navigator
@@ -35,7 +38,7 @@ export function ShopTabs(): ReactElement {
       }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} options={tab(t('home.tab'), House)} />
-      <Tabs.Screen name="StaticQr" component={StaticQrScreen} options={tab(t('qr.tab'), QrCode)} />
+      {showsQr && <Tabs.Screen name="StaticQr" component={StaticQrScreen} options={tab(t('qr.tab'), QrCode)} />}
       <Tabs.Screen name="Pos" component={PosScreen} options={tab(t('pos.tab'), ShoppingBasket)} />
       <Tabs.Screen name="Transactions" component={TransactionsScreen} options={tab(t('history.title'), ReceiptText)} />
     </Tabs.Navigator>

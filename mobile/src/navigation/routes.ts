@@ -4,6 +4,7 @@ import type { TopupProduct } from '@qris/core/api/topups';
 import type { Transaction } from '@qris/core/api/transactions';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { FilterChoice } from '../features/filters/useFilter';
 import type { Cart } from '../store/cartsSlice';
 
 export type TabParams = {
@@ -46,7 +47,7 @@ export type StackParams = {
   LinkSoundbox: undefined;
   Transaction: { transaction: Transaction };
   Statement: undefined;
-  Reports: undefined;
+  Reports: FilterChoice | undefined;
   Settings: undefined;
   Profile: undefined;
   Staff: undefined;

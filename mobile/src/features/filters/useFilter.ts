@@ -9,7 +9,7 @@ const TICK_MILLISECONDS = 60_000;
 export type Period = 'any' | RangePreset | DateRange;
 
 /** A preset is kept by name, so that it moves on when the day turns. */
-type FilterChoice = Pick<TransactionFilter, 'method' | 'type'> & { period: Period };
+export type FilterChoice = Pick<TransactionFilter, 'method' | 'type'> & { period: Period };
 
 export type Filter = {
   choice: FilterChoice;
@@ -21,8 +21,8 @@ export type Filter = {
   query: TransactionFilter;
 };
 
-export function useFilter(firstPeriod: Period): Filter {
-  const [choice, choose] = useState<FilterChoice>({ period: firstPeriod });
+export function useFilter(firstPeriod: Period, firstKind: Omit<FilterChoice, 'period'> = {}): Filter {
+  const [choice, choose] = useState<FilterChoice>({ ...firstKind, period: firstPeriod });
   const today = jakartaDay(new Date(useNow(TICK_MILLISECONDS)));
   const range = rangeOf(choice.period, today);
   return { choice, choose, today, range, query: { ...range, method: choice.method, type: choice.type } };

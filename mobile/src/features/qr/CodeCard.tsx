@@ -11,12 +11,14 @@ import { payeeOf } from './payeeOf';
 /** The rest of the screen's height stays free for news of the payment. */
 const CODE_SHARE_OF_HEIGHT = 0.38;
 
-type Props = { payload: string; children?: ReactNode; ref?: Ref<View> };
+type Props = { payload: string; fillsWidth?: boolean; children?: ReactNode; ref?: Ref<View> };
 
 /** A code for a customer to scan off the screen, under the name that their app will show. */
-export function CodeCard({ payload, children, ref }: Props): ReactElement {
+export function CodeCard({ payload, fillsWidth = false, children, ref }: Props): ReactElement {
   useKeepAwake();
   const { width, height } = useWindowDimensions();
+  const largestSize = Math.min(width, height) - 2 * space.xl;
+  const size = fillsWidth ? largestSize : Math.min(largestSize, height * CODE_SHARE_OF_HEIGHT);
   const { data: merchant } = useMerchant();
   const payee = merchant && payeeOf(payload, merchant);
 
@@ -33,7 +35,7 @@ export function CodeCard({ payload, children, ref }: Props): ReactElement {
             NMID: {payee.nmid}
           </Text>
         )}
-        <QrCode payload={payload} size={Math.min(width - 2 * space.xl, height * CODE_SHARE_OF_HEIGHT)} />
+        <QrCode payload={payload} size={size} />
         {children && <View style={styles.details}>{children}</View>}
       </View>
     </Printable>

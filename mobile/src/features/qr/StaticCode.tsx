@@ -37,7 +37,7 @@ export function StaticCode({ payload, payee }: { payload: string; payee: Payee }
       >
         {isOffline && <Banner tone="waiting" message={t('qr.offline')} />}
         {failure !== null && <Banner tone="failed" message={failure} />}
-        <CodeCard payload={payload} />
+        <CodeCard payload={payload} fillsWidth />
         <ButtonRow>
           <Button variant="secondary" label={t('qr.saveToGallery')} onPress={() => attempt(saveOrShare)} />
           <Button variant="secondary" label={t('common.shareImage')} onPress={() => attempt(sharePicture)} />

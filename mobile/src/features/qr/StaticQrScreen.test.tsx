@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { openApp, phone, restartApp, shop, world } from '../../../test/app';
+import { operator } from '../../../test/operator';
 import { scan, scanScreen } from '../../../test/scan';
 import { eventually, press, see } from '../../../test/user';
 import { Poster } from './Poster';
@@ -95,13 +96,12 @@ test('the screen stays awake only while the code is in view', async () => {
   await eventually(() => expect(phone.isKeptAwake).toBe(false));
 });
 
-test('a suspended shop gets an explanation in place of its code', async () => {
-  await openApp();
-  await shop.update({ status: 'suspended' });
+test('a suspension takes away the code and its tab, with an explanation', async () => {
+  await openStaticQr();
 
-  await press('Shop QR');
+  await operator.suspend(shop.id, 'Surcharges were reported');
 
-  expect(await see('No QR code for now')).toBeVisible();
-  expect(screen.getByText(/Your shop is suspended/)).toBeVisible();
+  expect(await see(/Your shop is suspended/)).toBeVisible();
+  expect(screen.queryByText('QR')).not.toBeOnTheScreen();
   expect(screen.queryByRole('img', { name: 'QRIS code' })).not.toBeOnTheScreen();
 });

@@ -82,7 +82,11 @@ export default function IncomeChart({ periods, size, chosenIndex, onChoose }: Pr
                 barWidth={barWidth * 0.55}
                 color={colors[seriesColors.net]}
               />
-              <Scatter points={points.fee} radius={FEE_DOT_RADIUS} color={colors[seriesColors.fee]} />
+              <Scatter
+                points={points.fee.filter(({ yValue }) => yValue !== 0)}
+                radius={FEE_DOT_RADIUS}
+                color={colors[seriesColors.fee]}
+              />
             </>
           );
         }}

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { errorText } from '../../api/errorText';
 import { LastUpdated } from '../../api/LastUpdated';
+import type { StackParams } from '../../navigation/routes';
 import { ChipRow } from '../../ui/ChipRow';
 import { ErrorState } from '../../ui/ErrorState';
 import { LinkRow } from '../../ui/LinkRow';
@@ -19,10 +20,10 @@ import { IncomeByPeriod } from './IncomeByPeriod';
 import { IncomeByMethod, IncomeTotals, MoneyOut } from './ReportTotals';
 import { useReport } from './useReport';
 
-export function ReportsScreen(): ReactElement {
+export function ReportsScreen({ navigation, route }: NativeStackScreenProps<StackParams, 'Reports'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const filter = useFilter('thisMonth');
+  const listedPeriod = route.params?.period ?? 'any';
+  const filter = useFilter(listedPeriod === 'any' ? 'thisMonth' : listedPeriod, route.params);
   const { query, periods, lengths, by, chooseBy } = useReport(filter);
   const report = query.data;
 

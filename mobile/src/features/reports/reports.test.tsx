@@ -84,6 +84,17 @@ test("a top-up's cost and profit are totalled apart from income", async () => {
   expect(screen.getByLabelText('Net income: Rp149.550')).toBeVisible();
 });
 
+test('opened from the list, it keeps the filter', async () => {
+  await openApp();
+  await press('Transactions');
+  await press('Dates');
+  await press('Today', 'radio');
+
+  await press('Reports');
+
+  expect(await screen.findByLabelText('Net income: Rp49.850')).toBeVisible();
+});
+
 describe('Export CSV', () => {
   test('shares a file that obeys the filter', async () => {
     await openReports();

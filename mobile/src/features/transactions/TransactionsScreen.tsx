@@ -38,7 +38,11 @@ export function TransactionsScreen(): ReactElement {
             {t('history.title')}
           </Text>
           {role === 'owner' && (
-            <Button variant="plain" label={t('history.reports')} onPress={() => navigation.navigate('Reports')} />
+            <Button
+              variant="plain"
+              label={t('history.reports')}
+              onPress={() => navigation.navigate('Reports', filter.choice)}
+            />
           )}
         </View>
         <SearchField label={t('history.search')} value={typed} onChangeText={setTyped} />

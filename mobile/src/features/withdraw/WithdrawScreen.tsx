@@ -1,4 +1,5 @@
 import { listBankAccountsRoute } from '@qris/core/api/bankAccounts';
+import { formatRupiah } from '@qris/core/rules/rupiah';
 import { useNavigation } from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
@@ -8,7 +9,10 @@ import { useMerchant } from '../../api/useMerchant';
 import { useRouteQuery } from '../../api/useRouteQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Fact } from '../../ui/Fact';
 import { Screen } from '../../ui/Screen';
+import { BankAccountRow } from '../bankAccounts/BankAccountRow';
+import { ShopStatusBanner } from '../onboarding/ShopStatusBanner';
 import { WithdrawForm } from './WithdrawForm';
 
 export function WithdrawScreen(): ReactElement {
@@ -16,6 +20,14 @@ export function WithdrawScreen(): ReactElement {
   const navigation = useNavigation();
   const merchant = useMerchant();
   const accounts = useRouteQuery(listBankAccountsRoute);
+
+  if (merchant.data && merchant.data.status !== 'active') {
+    return (
+      <Screen>
+        <ShopStatusBanner merchant={merchant.data} />
+      </Screen>
+    );
+  }
 
   const { balance, withdrawalFee } = merchant.data ?? {};
   if (balance === undefined || withdrawalFee === undefined) return <UnloadedScreen query={merchant} />;
@@ -32,6 +44,10 @@ export function WithdrawScreen(): ReactElement {
       : { label: t('bankAccounts.title'), onPress: () => navigation.navigate('BankAccounts') };
   return (
     <Screen footer={<Button {...nextStep} />}>
+      <Fact label={t('home.balance')} value={formatRupiah(balance)} />
+      {accounts.data.items.map((account) => (
+        <BankAccountRow key={account.id} account={account} />
+      ))}
       <EmptyState icon={Landmark} title={t('withdraw.noAccount')} message={t('withdraw.noAccountDetail')} />
     </Screen>
   );

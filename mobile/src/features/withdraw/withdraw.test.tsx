@@ -3,6 +3,7 @@ import { lockPin, PIN, WRONG_PIN } from '../../../../test/support/pin';
 import { openShopWithAccount } from '../../../../test/support/withdrawals';
 import { advanceMinutes, openApp, phone, renderApp, world } from '../../../test/app';
 import { typeAmount } from '../../../test/charge';
+import { operator } from '../../../test/operator';
 import { enterPin } from '../../../test/pin';
 import { press, see, untilGone } from '../../../test/user';
 
@@ -196,10 +197,20 @@ test('the choice of account leads on to Bank Accounts', async () => {
   expect(await screen.findByRole('button', { name: /^Add/ })).toBeVisible();
 });
 
+test('a suspension takes the form away', async () => {
+  await press('Withdraw');
+
+  await operator.suspend(shop.id, 'Surcharges were reported');
+
+  expect(await see(/Your shop is suspended/)).toBeVisible();
+  expect(screen.queryByText('Continue')).not.toBeOnTheScreen();
+});
+
 test('with no verified account, Withdraw asks for one', async () => {
   await shop.deleteAccount();
 
   await press('Withdraw');
 
   expect(await see('No verified bank account')).toBeVisible();
+  expect(screen.getByLabelText('Balance: Rp100.000')).toBeVisible();
 });

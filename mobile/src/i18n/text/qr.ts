@@ -6,7 +6,6 @@ const en = {
   latestPayments: 'Latest payments',
   noPayments: 'No payments yet. Each one shows here as soon as it arrives.',
   offline: "You're offline. Payments can't be confirmed now.",
-  unavailable: 'No QR code for now',
 
   dynamicTitle: 'Charge an amount',
   amount: 'Amount',
@@ -47,7 +46,6 @@ const id: typeof en = {
   latestPayments: 'Pembayaran terakhir',
   noPayments: 'Belum ada pembayaran. Setiap pembayaran langsung tampil di sini.',
   offline: 'Anda sedang offline. Pembayaran belum bisa dipastikan.',
-  unavailable: 'Kode QR belum tersedia',
 
   dynamicTitle: 'Terima pembayaran',
   amount: 'Nominal',
