@@ -40,7 +40,9 @@ export function ReconciliationPage({ runs }: { runs: Paged<ReconciliationRow> })
           <Table columns={DISCREPANCY_COLUMNS} rows={latest.discrepancies} whenEmpty="The books balance." />
         </Section>
       )}
-      <Table columns={RUN_COLUMNS} rows={runs.rows} whenEmpty="There has been no run yet." />
+      <Section title="Runs">
+        <Table columns={RUN_COLUMNS} rows={runs.rows} whenEmpty="There has been no run yet." />
+      </Section>
       <NextPage cursor={runs.nextCursor} />
     </Layout>
   );

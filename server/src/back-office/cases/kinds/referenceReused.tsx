@@ -43,7 +43,7 @@ async function describeEarlierPayment(db: Database, reference: string): Promise<
     .leftJoin('transactions', 'transactions.id', 'payments.transactionId')
     .leftJoin('merchants', 'merchants.id', 'transactions.merchantId')
     .select(['amount', 'paidAt', 'receivedAt', 'merchants.id', 'businessName'])
-    .where('reference', '=', reference)
+    .where('payments.reference', '=', reference)
     .executeTakeFirstOrThrow();
   return (
     <>
