@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { errorText } from '../../api/errorText';
 import { LastUpdated } from '../../api/LastUpdated';
 import type { StackParams } from '../../navigation/routes';
+import { Banner } from '../../ui/Banner';
 import { ChipRow } from '../../ui/ChipRow';
 import { ErrorState } from '../../ui/ErrorState';
 import { LinkRow } from '../../ui/LinkRow';
@@ -14,6 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { FilterBar } from '../filters/FilterBar';
 import { useFilter } from '../filters/useFilter';
+import { useUnsyncedSummary } from '../saleQueue/useUnsyncedSummary';
 import { BestSellers } from './BestSellers';
 import { ExportButton } from './ExportButton';
 import { IncomeByPeriod } from './IncomeByPeriod';
@@ -26,6 +28,7 @@ export function ReportsScreen({ navigation, route }: NativeStackScreenProps<Stac
   const filter = useFilter(listedPeriod === 'any' ? 'thisMonth' : listedPeriod, route.params);
   const { query, periods, lengths, by, chooseBy } = useReport(filter);
   const report = query.data;
+  const hasUnsyncedSales = useUnsyncedSummary() !== null;
 
   return (
     <Screen footer={<ExportButton filter={filter.query} />}>
@@ -35,6 +38,7 @@ export function ReportsScreen({ navigation, route }: NativeStackScreenProps<Stac
       {report && (
         <>
           <LastUpdated query={query} />
+          {hasUnsyncedSales && <Banner tone="waiting" message={t('reports.unsyncedLeftOut')} />}
           <IncomeTotals report={report} />
           <View>
             <View style={styles.edgeToEdge}>

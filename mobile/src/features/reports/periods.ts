@@ -14,15 +14,24 @@ export type PeriodLength = 'day' | 'month';
 /** One bar of the chart. */
 export type Period = Record<Series, number> & { name: string; axisLabel: string };
 
-const formats = { day: { name: 'dddd, D MMM YYYY', axis: 'D' }, month: { name: 'MMMM YYYY', axis: 'MMM' } };
-const NO_INCOME = { gross: 0, fee: 0, net: 0 };
+const formats = {
+  day: { name: 'dddd, D MMM YYYY', axis: 'D', prefix: 'YYYY-MM-DD' },
+  month: { name: 'MMMM YYYY', axis: 'MMM', prefix: 'YYYY-MM' },
+};
 
 /** Every day or month of the range, including those that the server leaves out for having no income. */
 export function periodsOf({ buckets }: Report, range: DateRange, by: PeriodLength, language: Language): Period[] {
-  const incomeByStart = new Map(buckets.map((bucket) => [bucket.start, bucket]));
   return periodStarts(range, by).map((start) => {
-    const { gross, fee, net } = incomeByStart.get(start) ?? NO_INCOME;
     const day = dayjs(start).locale(language);
-    return { gross, fee, net, name: day.format(formats[by].name), axisLabel: day.format(formats[by].axis) };
+    const datePrefix = day.format(formats[by].prefix);
+    const within = buckets.filter((bucket) => bucket.start.startsWith(datePrefix));
+    const sumOf = (series: Series): number => within.reduce((sum, bucket) => sum + bucket[series], 0);
+    return {
+      gross: sumOf('gross'),
+      fee: sumOf('fee'),
+      net: sumOf('net'),
+      name: day.format(formats[by].name),
+      axisLabel: day.format(formats[by].axis),
+    };
   });
 }

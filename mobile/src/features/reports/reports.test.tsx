@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { cashSale } from '../../../../test/support/sales';
 import { asReseller } from '../../../../test/support/topups';
 import { openApp, phone, shop, world } from '../../../test/app';
-import { eventually, press, see } from '../../../test/user';
+import { openPos, ringUpAmount, takeCash } from '../../../test/pos';
+import { eventually, goBack, press, see } from '../../../test/user';
 
 function payOn(paidAt: string, amount: number) {
   return world.gateway.sendNotice(shop.notice({ paidAt, amount }));
@@ -16,10 +17,13 @@ async function openReports() {
 
 /** Makes the next download deliver 12 KB and then fall silent. */
 function stallDownload() {
+  const download = { wasAborted: false };
   phone.downloadFile = ({ onProgress, signal }) => {
+    signal.addEventListener('abort', () => (download.wasAborted = true));
     onProgress(12_000);
     return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
   };
+  return download;
 }
 
 beforeEach(async () => {
@@ -46,8 +50,9 @@ test("stepping back shows an earlier day's exact figures", async () => {
   expect(screen.getByRole('summary', { name: 'Net' })).toHaveTextContent(/Rp99\.700/);
 });
 
-test("Monthly sums up the month's days", async () => {
+test("Monthly sums up the month's days, even offline", async () => {
   await openReports();
+  phone.network.turnOff();
 
   await press('Monthly', 'radio');
 
@@ -95,6 +100,21 @@ test('opened from the list, it keeps the filter', async () => {
   expect(await screen.findByLabelText('Net income: Rp49.850')).toBeVisible();
 });
 
+test('it says that an unsynced sale is left out', async () => {
+  await openReports();
+  goBack();
+  phone.network.turnOff();
+  await openPos();
+  await ringUpAmount(40_000);
+  await takeCash();
+  await press('Next sale');
+  await press(/^Home/);
+
+  await press('Reports');
+
+  expect(await see(/hasn't synced yet aren't counted/)).toBeVisible();
+});
+
 describe('Export CSV', () => {
   test('shares a file that obeys the filter', async () => {
     await openReports();
@@ -126,6 +146,28 @@ describe('Export CSV', () => {
     await press('Export CSV');
 
     expect(await see('Exporting: 12 KB so far')).toBeVisible();
+  });
+
+  test('can be cancelled, with no complaint', async () => {
+    stallDownload();
+    await openReports();
+    await press('Export CSV');
+
+    await press('Cancel');
+
+    expect(await see('Export CSV')).toBeVisible();
+    expect(screen.queryByText(/cut off/)).not.toBeOnTheScreen();
+  });
+
+  test('stops when Reports is left', async () => {
+    const download = stallDownload();
+    await openReports();
+    await press('Export CSV');
+    await see(/12 KB/);
+
+    goBack();
+
+    await eventually(() => expect(download.wasAborted).toBe(true));
   });
 
   test('shares nothing when the download stalls', async () => {

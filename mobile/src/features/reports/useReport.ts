@@ -23,7 +23,8 @@ export function useReport({ range, query: filterQuery }: Filter): ShownReport {
   const [chosenBy, chooseBy] = useState<PeriodLength>('day');
   const fitsByDay = range !== undefined && dayjs(range.to).diff(range.from, 'day') < MOST_DAILY_BARS;
   const by = fitsByDay ? chosenBy : 'month';
-  const query = useRouteQuery(getReportRoute, { query: { ...filterQuery, by } });
+  // Days add up to months, so switching between the two needs no connection.
+  const query = useRouteQuery(getReportRoute, { query: { ...filterQuery, by: fitsByDay ? 'day' : 'month' } });
 
   const periods = query.data && range ? periodsOf(query.data, range, by, language) : [];
   return { query, periods, lengths: fitsByDay ? ['day', 'month'] : ['month'], by, chooseBy };
