@@ -1,6 +1,6 @@
 import { pino } from 'pino';
 import { BACK_OFFICE_PATH } from '../server/src/back-office/paths';
-import { DEMO_CASHIER_PHONE, DEMO_OWNER_PHONE } from './demo/Demo';
+import { DEMO_CASHIER_PHONE, DEMO_OWNER_PHONE, DEMO_PIN } from './demo/Demo';
 import { createDatabaseIfMissing } from './createDatabaseIfMissing';
 import { readSettings } from './settings';
 import { SetupProblem } from './SetupProblem';
@@ -21,7 +21,7 @@ async function serve(): Promise<void> {
   console.log(`Server     ${settings.publicUrl ?? development.serverUrl}`);
   console.log(`Simulator  ${development.simulatorUrl}`);
   console.log(`Operator   ${development.serverUrl}${BACK_OFFICE_PATH}, with the sign-in that the simulator shows`);
-  console.log(`Sign in as ${DEMO_OWNER_PHONE} (owner) or ${DEMO_CASHIER_PHONE} (cashier).`);
+  console.log(`Sign in as ${DEMO_OWNER_PHONE} (owner, PIN ${DEMO_PIN}) or ${DEMO_CASHIER_PHONE} (cashier).`);
   console.log('Sign-in codes appear here and in the simulator.');
 
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));

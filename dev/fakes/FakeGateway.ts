@@ -1,4 +1,5 @@
 import type { BankDetails } from '@qris/core/api/bankAccounts';
+import { replyToNotice } from '../../server/src/adapters/snap/notices';
 import type { Clock } from '../../server/src/ports/Clock';
 import type { Outcome } from '../../server/src/ports/Outcome';
 import {
@@ -22,6 +23,7 @@ import { OutcomePlan, type PlannedOutcome } from './OutcomePlan';
 import { postToServer, type SignedCall } from './postToServer';
 import { randomDigits, randomNmid } from './randomIds';
 import { scanCode, type Scan } from './scanCode';
+import { StalledCodes } from './StalledCodes';
 import {
   lenientNoticeSchema,
   readStandInNotice,
@@ -45,17 +47,11 @@ type PayRequest = Scan & {
 
 const HISTORY_PAGE_SIZE = 50;
 
-const noticeReplies = {
-  payment: { status: 200, body: { responseCode: '2005200', responseMessage: 'Successful' } },
-  no_payment: { status: 200, body: { responseCode: '2005200', responseMessage: 'Successful' } },
-  malformed: { status: 400, body: { responseCode: '4005200', responseMessage: 'Bad Request' } },
-  bad_signature: { status: 401, body: { responseCode: '4015200', responseMessage: 'Unauthorized' } },
-};
-
 /** Stands in for the acquirer. The port's methods come first, and then the controls for tests and the simulator. */
 export class FakeGateway implements PaymentGateway {
   readonly books: AcquirerBooks;
   readonly banks: FakeBanks;
+  readonly stalledCodes: StalledCodes;
   secondsBeforePayoutQuery = 10;
   private readonly clock: Clock;
   private readonly plan: OutcomePlan<GatewayCall>;
@@ -65,17 +61,18 @@ export class FakeGateway implements PaymentGateway {
     this.clock = clock;
     this.books = new AcquirerBooks(clock, memory);
     this.banks = new FakeBanks(memory);
+    this.stalledCodes = new StalledCodes(memory);
     this.plan = new OutcomePlan(memory, 'acquirer');
   }
 
   async createQr(request: QrRequest): Promise<Outcome<QrCode>> {
-    return this.plan.answer<QrCode>('qr', () => {
-      const merchant = this.books.merchants.get(request.acquirerMerchantId);
-      if (merchant === undefined) return { kind: 'refused', message: 'Invalid Merchant' };
-
-      const order = this.books.orders.get(request.orderReference) ?? this.openOrder(merchant, request);
-      return { kind: 'succeeded', value: { payload: order.payload, acquirerReference: order.acquirerReference } };
-    });
+    const stalled = this.stalledCodes.outcomeFor(request.orderReference);
+    if (stalled) return stalled;
+    return this.plan.answer(
+      'qr',
+      () => this.makeCode(request),
+      () => this.stalledCodes.add(request),
+    );
   }
 
   async queryQr({ orderReference }: AcquirerOrder): Promise<Outcome<QrStatus>> {
@@ -113,7 +110,7 @@ export class FakeGateway implements PaymentGateway {
   }
 
   replyToNotice(notice: Notice): Reply {
-    return { ...noticeReplies[notice.kind], headers: { 'x-timestamp': this.clock.now().toISOString() } };
+    return replyToNotice(notice, this.clock.now());
   }
 
   async inquireAccount({ accountNumber }: BankDetails): Promise<Outcome<{ accountName: string }>> {
@@ -184,6 +181,14 @@ export class FakeGateway implements PaymentGateway {
 
   isDown(): boolean {
     return this.plan.isDown();
+  }
+
+  private makeCode(request: QrRequest): Outcome<QrCode> {
+    const merchant = this.books.merchants.get(request.acquirerMerchantId);
+    if (merchant === undefined) return { kind: 'refused', message: 'Invalid Merchant' };
+
+    const order = this.books.orders.get(request.orderReference) ?? this.openOrder(merchant, request);
+    return { kind: 'succeeded', value: { payload: order.payload, acquirerReference: order.acquirerReference } };
   }
 
   private openOrder(merchant: BookedMerchant, { orderReference, amount, expiresAt }: QrRequest): BookedOrder {

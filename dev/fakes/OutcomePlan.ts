@@ -7,7 +7,7 @@ export type PlannedOutcome = z.infer<typeof plannedOutcomeSchema>;
 
 const planSchema = z.object({ outcome: plannedOutcomeSchema, message: z.string().optional() });
 
-const DEFAULT_REFUSAL = 'Transaction Not Permitted';
+export const DEFAULT_REFUSAL = 'Transaction Not Permitted';
 
 /** How the next call of each kind will end. A time-out answers at once, so that nobody has to wait for it. */
 export class OutcomePlan<Call extends string> {

@@ -5,7 +5,7 @@ import staticFiles from '@fastify/static';
 import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { explainFailure } from './explainFailure';
-import { registerMoneyOutRoutes } from './moneyOutRoutes';
+import { registerDecisionRoutes } from './decisionRoutes';
 import type { OutsideWorld } from './OutsideWorld';
 import { renderPage } from './page/renderPage';
 import { registerRoutes } from './routes';
@@ -32,7 +32,7 @@ export async function createSimulator(world: OutsideWorld): Promise<FastifyInsta
   simulator.get('/serif.ttf', (_request, reply) => reply.sendFile('IBMPlexSerif-SemiBold.ttf', FONTS_FOLDER));
   simulator.get('/', (_request, reply) => reply.type('text/html; charset=utf-8').send(renderPage(world)));
   registerRoutes(simulator, world);
-  registerMoneyOutRoutes(simulator, world);
+  registerDecisionRoutes(simulator, world);
   return simulator;
 }
 

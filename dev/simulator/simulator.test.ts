@@ -189,6 +189,24 @@ describe('POST /next-outcome', () => {
     expect((await simulator.get('/codes')).body.items).toHaveLength(count);
   });
 
+  test.for([
+    [true, { payload: expect.any(String) }],
+    [false, { status: 'cancelled', refusalMessage: 'Transaction Not Permitted' }],
+  ])(
+    'a code that timed out waits to be settled, with success %s',
+    async ([succeeds, settled], { simulator, world, shop }) => {
+      await simulator.post('/next-outcome', { call: 'qr', outcome: 'timeout' });
+      const { id } = await shop.createOrder(25_000);
+      await world.advanceMinutes(1);
+      expect((await shop.order(id)).payload).toBeNull();
+
+      const [{ reference }] = (await simulator.get('/undecided')).body.codes;
+      await simulator.post('/codes/settle', { reference, succeeds });
+      await world.advanceMinutes(2);
+      expect(await shop.order(id)).toMatchObject(settled);
+    },
+  );
+
   test('a sign-in code can fail to be sent', async ({ simulator, world }) => {
     await simulator.post('/next-outcome', { call: 'otp', outcome: 'refuse' });
 

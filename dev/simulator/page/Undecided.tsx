@@ -5,6 +5,15 @@ import type { OutsideWorld } from '../OutsideWorld';
 import { Form, LiveList, Row, Section } from './parts';
 
 export function Undecided({ world: { gateway, biller } }: { world: OutsideWorld }): ReactElement {
+  const codes = gateway.stalledCodes
+    .undecided()
+    .map(({ reference, amount }) => ({
+      reference,
+      amount,
+      detail: 'A code that is being prepared',
+      action: '/codes/settle',
+      done: 'Settled. The server learns of it when it next asks.',
+    }));
   const payouts = gateway.banks.payouts('pending').map(({ reference, amount, bankCode, accountNumber }) => ({
     reference,
     amount,
@@ -20,9 +29,9 @@ export function Undecided({ world: { gateway, biller } }: { world: OutsideWorld 
     done: 'Settled, and reported to the server',
   }));
   return (
-    <Section title="Undecided" hint="A payout or top-up that timed out waits here until you settle it.">
+    <Section title="Undecided" hint="A code, payout or top-up that timed out waits here until you settle it.">
       <LiveList id="undecided" whenEmpty="Nothing is waiting.">
-        {[...payouts, ...topups].map(({ reference, amount, detail, action, done }) => (
+        {[...codes, ...payouts, ...topups].map(({ reference, amount, detail, action, done }) => (
           <Row key={reference} title={<span className="figure">{formatRupiah(amount)}</span>} detail={detail}>
             <Form action={action} fixed={{ reference }} done={done}>
               <button name="succeeds" value="false">

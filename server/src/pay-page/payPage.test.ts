@@ -109,7 +109,7 @@ describe('pressing Pay', () => {
 
   test('while the acquirer is slow gives the code later, on the same page', async ({ world, shop }) => {
     const payer = payerOf(world, await makeInvoice(shop));
-    world.gateway.setNextOutcome('qr', 'timeout');
+    world.gateway.setNextOutcome('qr', 'succeed_then_timeout');
 
     const page = await payer.pressPay();
     await world.advanceMinutes(1);

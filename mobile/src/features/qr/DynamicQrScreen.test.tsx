@@ -117,7 +117,7 @@ describe('when the acquirer refuses', () => {
 });
 
 test('when the acquirer times out, the code is said to be in preparation until it appears', async () => {
-  world.gateway.setNextOutcome('qr', 'timeout');
+  world.gateway.setNextOutcome('qr', 'succeed_then_timeout');
   await typeAmount(25_000);
   await press('Create QR');
   await see('The code is being prepared');

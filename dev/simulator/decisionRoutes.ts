@@ -13,7 +13,7 @@ const verdictSchema = z.object({
 });
 const topupVerdictSchema = verdictSchema.extend({ report: z.boolean().optional() });
 
-export function registerMoneyOutRoutes(simulator: FastifyInstance, { gateway, biller }: OutsideWorld): void {
+export function registerDecisionRoutes(simulator: FastifyInstance, { gateway, biller }: OutsideWorld): void {
   const routes = simulator.withTypeProvider<ZodTypeProvider>();
 
   routes.post('/accounts', { schema: { body: accountSchema } }, ({ body }) => {
@@ -22,9 +22,15 @@ export function registerMoneyOutRoutes(simulator: FastifyInstance, { gateway, bi
   });
 
   routes.get('/undecided', () => ({
+    codes: gateway.stalledCodes.undecided(),
     payouts: gateway.banks.payouts('pending'),
     topups: biller.books.purchases('pending'),
   }));
+
+  routes.post('/codes/settle', { schema: { body: verdictSchema } }, ({ body }) => {
+    gateway.stalledCodes.settle(body.reference, body.succeeds ? 'allowed' : 'refused', body.message);
+    return body;
+  });
 
   routes.post('/payouts/settle', { schema: { body: verdictSchema } }, ({ body }) => {
     gateway.banks.settle(body.reference, body.succeeds ? 'completed' : 'failed', body.message);
