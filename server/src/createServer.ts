@@ -37,6 +37,8 @@ import { addHealthRoutes } from './http/health';
 import { addOpenApi } from './http/openApi';
 import { protect } from './http/protect';
 import { sendDueMail } from './mail/sendDueMail';
+import { addMetrics } from './monitoring/addMetrics';
+import { logRequests } from './monitoring/logRequests';
 import { addPayPage } from './pay-page/addPayPage';
 import type { Services } from './services';
 import { enforceAccess } from './sessions/access';
@@ -52,6 +54,8 @@ export function createServer(services: Services): Server {
   finishHandlersOnClose(http);
   acceptWebSockets(http);
   enforceAccess(http, services);
+  logRequests(http);
+  if (services.settings.metricsToken) addMetrics(http, services, services.settings.metricsToken);
   addNoticeWebhook(http, services);
   addReportWebhook(http, services);
   http.register((api: Api) => addAppApi(api, services, announcer));

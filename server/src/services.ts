@@ -26,5 +26,7 @@ export type Services = {
     secret: string;
     /** How many proxies stand in front of the server, and so may name the caller's address. */
     proxyCount: number;
+    /** What Prometheus must show to read /metrics. Without one, there is no such route. */
+    metricsToken?: string;
   };
 };

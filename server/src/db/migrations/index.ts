@@ -20,6 +20,7 @@ import { soundboxes } from './019-soundboxes';
 import { reports } from './020-reports';
 import { moneyOutReferences } from './021-money-out-references';
 import { reconciliations } from './022-reconciliations';
+import { whatsappDays } from './023-whatsapp-days';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -45,4 +46,5 @@ export const migrations: Record<string, string> = {
   '020-reports': reports,
   '021-money-out-references': moneyOutReferences,
   '022-reconciliations': reconciliations,
+  '023-whatsapp-days': whatsappDays,
 };

@@ -12,6 +12,7 @@ import type { DailyGoodsTable, SaleQueuesTable, SalesTable } from './sales';
 import type { SignInCodesTable } from './signInCodes';
 import type { SoundboxesTable } from './soundboxes';
 import type { BillsTable, DailyTopupProfitsTable, TopupsTable } from './topups';
+import type { WhatsappDaysTable } from './whatsappDays';
 import type { BankAccountsTable, WithdrawalsTable } from './withdrawals';
 
 /** Names are snake_case in SQL and camelCase here. */
@@ -22,6 +23,7 @@ export type Tables = {
   members: MembersTable;
   sessions: SessionsTable;
   signInCodes: SignInCodesTable;
+  whatsappDays: WhatsappDaysTable;
 
   transactions: TransactionsTable;
   transfers: TransfersTable;

@@ -1,0 +1,82 @@
+import { expect, onTestFinished } from 'vitest';
+import { startWhatsappServer } from '../../../../test/providers/startWhatsappServer';
+import { test } from '../../../../test/support/serverTest';
+import type { World } from '../../../../test/support/world';
+import { createWhatsappSender } from './createWhatsappSender';
+import { whatsappSettings } from './settings';
+
+const STRANGER = '+6281355550000';
+
+async function connect(world: World, env = {}) {
+  const whatsapp = await startWhatsappServer();
+  onTestFinished(whatsapp.stop);
+  const settings = whatsappSettings.parse({ ...whatsapp.env, WHATSAPP_DAILY_BUDGET: '4', ...env });
+  const log = world.services.log.child({}, { level: 'silent' });
+
+  /** Each call has a sender of its own, as another process would. */
+  async function send(phone = STRANGER) {
+    return (await createWhatsappSender(settings, { ...world.services, log }).send(phone, '024680')).kind;
+  }
+
+  async function acceptedOf(count: number, phone = STRANGER) {
+    const kinds = await Promise.all(Array.from({ length: count }, () => send(phone)));
+    return kinds.filter((kind) => kind === 'succeeded').length;
+  }
+  return { whatsapp, send, acceptedOf };
+}
+
+test('a code goes as an authentication template', async ({ world }) => {
+  const { whatsapp, send } = await connect(world);
+
+  expect(await send()).toBe('succeeded');
+  expect(whatsapp.lastCode(STRANGER)).toBe('024680');
+});
+
+test('a wrong token is a refusal', async ({ world }) => {
+  const { send } = await connect(world, { WHATSAPP_TOKEN: 'expired' });
+
+  expect(await send()).toBe('refused');
+});
+
+test("WhatsApp's own failure, or its silence, is unknown", async ({ world }) => {
+  const { whatsapp, send } = await connect(world);
+
+  whatsapp.failNext(500, 131000);
+  expect(await send()).toBe('unknown');
+
+  await whatsapp.stop();
+  expect(await send()).toBe('unknown');
+});
+
+test('numbers with no shop get half of the budget, however many ask at once, and members the rest', async ({
+  world,
+  shop,
+}) => {
+  const { acceptedOf } = await connect(world);
+
+  expect(await acceptedOf(10)).toBe(2);
+  expect(await acceptedOf(10, shop.owner.phone)).toBe(2);
+});
+
+test('members may use the whole budget', async ({ world, shop }) => {
+  const { acceptedOf } = await connect(world);
+
+  expect(await acceptedOf(10, shop.owner.phone)).toBe(4);
+});
+
+test("a refused message isn't counted", async ({ world }) => {
+  const { whatsapp, send, acceptedOf } = await connect(world);
+  whatsapp.failNext(400, 131026);
+  await send();
+
+  expect(await acceptedOf(10)).toBe(2);
+});
+
+test('the budget starts again at midnight in Jakarta', async ({ world }) => {
+  const { send, acceptedOf } = await connect(world);
+  await acceptedOf(10);
+
+  world.clock.setTo(new Date('2025-03-15T00:00:00+07:00'));
+
+  expect(await send()).toBe('succeeded');
+});
