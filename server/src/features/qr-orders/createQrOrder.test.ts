@@ -53,7 +53,7 @@ test("an acquirer's refusal is passed on word for word", async ({ world, shop })
 
 describe('when the acquirer times out', () => {
   test('the order is kept, with no code yet', async ({ world, shop }) => {
-    world.gateway.setNextOutcome('qr', 'succeed_then_timeout');
+    world.gateway.setNextOutcome('qr', 'timeout');
 
     expect(await shop.createOrder(25_000)).toMatchObject({ status: 'open', payload: null });
   });
