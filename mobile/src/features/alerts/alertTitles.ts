@@ -21,8 +21,10 @@ export function alertTitles(news: PaymentNews, wording: Wording): string[] {
 }
 
 /** What the phone says aloud. A sum is left unsaid, since it could be heard as one large payment. */
-export function alertWords(news: PaymentNews, now: number): string[] {
-  return splitNews(news, now).named.map((payment) => paymentWords(payment, !isFresh(payment, now)));
+export function alertWords({ payments }: PaymentNews, now: number): string[] {
+  // A customer who paid during a short gap may still be at the counter.
+  const { named } = splitNews({ payments, afterGap: false }, now);
+  return named.map((payment) => paymentWords(payment, !isFresh(payment, now)));
 }
 
 function splitNews({ payments, afterGap }: PaymentNews, now: number): Record<'summedUp' | 'named', StreamedPayment[]> {

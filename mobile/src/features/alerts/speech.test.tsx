@@ -42,6 +42,32 @@ test('a payment made over five minutes ago is said to be an earlier one', async 
   await eventually(() => expect(phone.spoken[1]).toMatch(/^Pembayaran sebelumnya/));
 });
 
+test('the words wait for the chime, which would drown their start', async () => {
+  await turnSpeechOn();
+  let saidBeforeChime: string[] | undefined;
+  phone.chime = async () => void (saidBeforeChime = phone.spoken.slice(1));
+
+  await shop.paySticker(50_000);
+
+  await eventually(() => expect(phone.spoken).toHaveLength(2));
+  expect(saidBeforeChime).toEqual([]);
+});
+
+test('after a short gap, each new payment is said and a run of old ones is not', async () => {
+  await turnSpeechOn();
+  phone.network.turnOff();
+  await world.gateway.sendNotice(shop.notice({ paidAt: '2025-03-14T09:00:00+07:00' }));
+  await world.gateway.sendNotice(shop.notice({ paidAt: '2025-03-14T09:10:00+07:00' }));
+  await shop.paySticker(2_000);
+  await shop.paySticker(3_000);
+
+  phone.network.turnOn();
+
+  await eventually(() =>
+    expect(phone.spoken.slice(1)).toEqual([expect.stringContaining('dua ribu'), expect.stringContaining('tiga ribu')]),
+  );
+});
+
 test('preferences that were saved before the phone could speak still open', async () => {
   await openApp();
   await phone.database.query(

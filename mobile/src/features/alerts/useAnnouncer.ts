@@ -6,6 +6,8 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { useAppSelector } from '../../store/store';
 import { alertTitles, alertWords, type PaymentNews } from './alertTitles';
 
+const CHIME_MILLISECONDS = 800;
+
 /** Tells the merchant of payments: by toast and chime while the app is in view, and otherwise by notification. */
 export function useAnnouncer(): (news: PaymentNews) => Promise<void> {
   const device = useDevice();
@@ -16,6 +18,10 @@ export function useAnnouncer(): (news: PaymentNews) => Promise<void> {
   // Without permission to notify, payments wait here until the app is back in view.
   const unseen = useRef<PaymentNews['payments']>([]);
 
+  function wordsFor(news: PaymentNews): string[] {
+    return sound && speakAmount ? alertWords(news, api.now()) : [];
+  }
+
   async function announce(news: PaymentNews): Promise<void> {
     const mayNotify = !device.foreground.get() && (await device.notifications.isPermitted());
     const titles = alertTitles(news, { t, language, now: api.now() });
@@ -25,7 +31,10 @@ export function useAnnouncer(): (news: PaymentNews) => Promise<void> {
         void device.chime();
       }
     } else if (mayNotify) {
-      titles.forEach((title) => void device.notifications.show({ title, body: t('alerts.openForDetails'), sound }));
+      const chimes = sound && wordsFor(news).length === 0;
+      titles.forEach(
+        (title) => void device.notifications.show({ title, body: t('alerts.openForDetails'), sound: chimes }),
+      );
     } else {
       unseen.current = unseen.current.concat(news.payments);
     }
@@ -39,7 +48,9 @@ export function useAnnouncer(): (news: PaymentNews) => Promise<void> {
   }, [device]);
 
   return (news) => {
-    if (sound && speakAmount) alertWords(news, api.now()).forEach((words) => device.speak(words));
+    const say = (): void => wordsFor(news).forEach((words) => device.speak(words));
+    if (!device.foreground.get()) say();
+    else if (wordsFor(news).length > 0) device.clock.after(CHIME_MILLISECONDS, say);
     return announce(news);
   };
 }
