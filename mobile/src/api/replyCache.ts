@@ -1,7 +1,13 @@
 import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Database } from '../device/Device';
 import { deleteSavedReplies, loadSavedReplies, saveReply } from '../offline/savedReplies';
+
+/** Each page at hand is fetched again at every refresh, so a list reopens short however far it was scrolled. */
+const PAGES_SAVED = 3;
+
+const firstPages = z.array(z.unknown()).transform((pages) => pages.slice(0, PAGES_SAVED));
+const shortListSchema = z.object({ pages: firstPages, pageParams: firstPages });
 
 /** Server data, in TanStack Query and in SQLite. Each reply has its own row, so saving one never rewrites the rest. */
 export type ReplyCache = {
@@ -25,9 +31,11 @@ export async function openReplyCache(database: Database): Promise<ReplyCache> {
   });
 
   queryClient.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success' && !event.query.meta?.syncsItself) {
-      const { queryHash, state } = event.query;
-      const reply = { key: queryHash, json: JSON.stringify(state.data), savedAt: state.dataUpdatedAt };
+    if (event.type === 'updated' && event.action.type === 'success') {
+      const { queryHash, state, meta } = event.query;
+      if (meta?.syncsItself || meta?.isSaved === false) return;
+      const data: unknown = shortListSchema.safeParse(state.data).data ?? state.data;
+      const reply = { key: queryHash, json: JSON.stringify(data), savedAt: state.dataUpdatedAt };
       saved.set(reply.key, reply);
       void saveReply(database, reply);
     }

@@ -11,18 +11,15 @@ import { useApi, useReplyCache } from './ApiContext';
 import type { ApiRequest, TypedRoute, UrlFields } from './request';
 import { queryKeyOf } from './useRouteQuery';
 
-/** Each page at hand is fetched again at every refresh, so a list reopens short however far it was scrolled. */
-const PAGES_RESTORED = 3;
-
 type Cursor = string | null;
 
 /** The items of a paged route, as far as they have been loaded. Its first pages are saved, like any reply. */
 export function usePagedList<Item, Params extends UrlFields = never, Query extends UrlFields = never>(
   route: TypedRoute<List<Item>, Params, Query, never>,
   request: NoInfer<ApiRequest<Params, Query, never>> = {},
-  { enabled = true } = {},
+  { enabled = true, isSaved = true } = {},
 ): UseInfiniteQueryResult<Item[]> {
-  return useInfiniteQuery({ ...usePagesOptions(route, request), select: itemsOf<Item>, enabled });
+  return useInfiniteQuery({ ...usePagesOptions(route, request), select: itemsOf<Item>, enabled, meta: { isSaved } });
 }
 
 /** For what a page holds beside its items. It shares its requests with `usePagedList`. */
@@ -48,10 +45,7 @@ function usePagesOptions<Page extends List<unknown>>(
 
   function restorePages(): InfiniteData<Page, Cursor> | undefined {
     const schema = z.object({ pages: z.array(route.schema.response[200]), pageParams: z.array(z.string().nullable()) });
-    const saved = replyCache.restore(queryKey, schema);
-    return (
-      saved && { pages: saved.pages.slice(0, PAGES_RESTORED), pageParams: saved.pageParams.slice(0, PAGES_RESTORED) }
-    );
+    return replyCache.restore(queryKey, schema);
   }
 
   return {

@@ -8,6 +8,7 @@ import { usePagedList } from '../../api/usePagedList';
 import { Banner } from '../../ui/Banner';
 import { useUncountedSales } from '../saleQueue/useUncountedSales';
 import { DayHeading } from './DayHeading';
+import { matches } from './matches';
 import { TransactionRow } from './TransactionRow';
 import { withLocalSales } from './withLocalSales';
 
@@ -17,9 +18,16 @@ export function TransactionList({ query, today, whenEmpty }: Props): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   // A tab stays mounted, and would otherwise fetch all its pages again at every sale.
-  const list = usePagedList(listTransactionsRoute, { query }, { enabled: useIsFocused() });
+  const list = usePagedList(
+    listTransactionsRoute,
+    { query },
+    { enabled: useIsFocused(), isSaved: query.search === undefined },
+  );
+  // Few filters have a saved page of their own, so offline they are applied to the saved whole list.
+  const wholeList = usePagedList(listTransactionsRoute, { query: {} }, { enabled: false });
+  const listed = list.data ?? wholeList.data?.filter((transaction) => matches(transaction, query)) ?? [];
   const localSales = useUncountedSales();
-  const items = withLocalSales({ listed: list.data ?? [], hasMore: list.hasNextPage, query }, localSales);
+  const items = withLocalSales({ listed, hasMore: list.hasNextPage, query }, localSales);
   const isOnlyLocal = list.isLoadingError && items.length > 0;
 
   function renderItem(transaction: Transaction, previous: Transaction | undefined): ReactElement {

@@ -38,11 +38,14 @@ export function TransactionScreen({ route }: NativeStackScreenProps<StackParams,
       <View>
         <View style={styles.kind}>
           <Text color="muted">{t(`transactions.type.${type}`)}</Text>
-          <Badge
-            tone={tones[status]}
-            label={t(status === 'success' ? 'history.completed' : `transactions.status.${status}`)}
-          />
-          {queued && <SyncBadge status={queued.status} />}
+          {queued && queued.status !== 'synced' ? (
+            <SyncBadge status={queued.status} />
+          ) : (
+            <Badge
+              tone={tones[status]}
+              label={t(status === 'success' ? 'history.completed' : `transactions.status.${status}`)}
+            />
+          )}
         </View>
         <Amount size="hero" value={INCOME_TYPES.includes(type) ? gross : -gross} />
       </View>

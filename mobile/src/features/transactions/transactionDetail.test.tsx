@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { makeInvoice, payByLink } from '../../../../test/support/invoices';
+import { asReseller } from '../../../../test/support/topups';
 import { openApp, shop, world } from '../../../test/app';
 import { cashSale } from '../../../test/queuedSales';
 import { press, see } from '../../../test/user';
@@ -8,7 +9,7 @@ async function openDetail(member = shop.owner) {
   await openApp(member);
   await press('Transactions');
   await press(/^Rp/);
-  await see('View receipt');
+  await see('Time');
 }
 
 test("a payment's detail gives its fee with the rate, its net and its RRN", async () => {
@@ -46,4 +47,26 @@ test('a cashier sees no fee, net or invoice', async () => {
   await openDetail(await shop.addCashier());
 
   expect(screen.queryByText(/^(Fee|Net|View invoice)/)).not.toBeOnTheScreen();
+});
+
+test('a payment after its code expired is explained', async () => {
+  const { payload } = await shop.createOrder(25_000);
+  await world.advanceMinutes(16);
+  await world.gateway.pay({ payload, late: true });
+
+  await openDetail();
+
+  expect(screen.getByText(/Paid after its code had expired/)).toBeVisible();
+});
+
+test("a top-up's transaction leads to the top-up", async () => {
+  await shop.paySticker(50_000);
+  await (await asReseller(shop)).buy();
+  await openApp();
+  await press('Transactions');
+
+  await press(/Rp10\.200/);
+  await press('View top-up');
+
+  expect(await see('Success')).toBeVisible();
 });

@@ -74,15 +74,19 @@ test('offline, the saved list shows an unsynced sale, which is still listed once
   await expectAmounts('Rp50.000', 'Rp40.000', 'Rp30.000', 'Rp20.000', 'Rp10.000');
 });
 
-test("offline, a filter with no saved page still lists this phone's own sales, and says that it is only those", async () => {
+test.each([
+  ['Dates', 'Today', ['Rp40.000', 'Rp30.000']],
+  ['Dates', 'Last month', ['Rp10.000']],
+  ['Method', 'QRIS', ['Rp20.000', 'Rp10.000']],
+])('offline, %s set to %s is applied to what the phone has saved', async (filter, choice, amounts) => {
   await restartOfflineWith([cashSale(40_000)]);
   await press('Transactions');
 
-  await press('Dates');
-  await press('Today', 'radio');
+  await press(filter);
+  await press(choice, 'radio');
 
-  await see(/Only this phone's recent cash sales/);
-  await expectAmounts('Rp40.000');
+  await see(/Only what is saved on this phone/);
+  await expectAmounts(...amounts);
 });
 
 test("on a hanging signal, the saved list doesn't pass for the latest", async () => {

@@ -7,7 +7,7 @@ const en = {
   noMatches: 'No transactions match',
   searchHelp: 'Type the whole amount, or at least the last {{length}} characters of a reference.',
   showAll: 'Show all',
-  onlyLocal: "Only this phone's recent cash sales are listed.",
+  onlyLocal: 'Only what is saved on this phone is listed.',
 
   detail: 'Transaction',
   completed: 'Completed',
@@ -38,7 +38,7 @@ const id: typeof en = {
   noMatches: 'Tidak ada transaksi yang cocok',
   searchHelp: 'Ketik nominal lengkap, atau minimal {{length}} karakter terakhir no. referensi.',
   showAll: 'Tampilkan semua',
-  onlyLocal: 'Hanya penjualan tunai terbaru dari HP ini yang tampil.',
+  onlyLocal: 'Hanya yang tersimpan di HP ini yang tampil.',
 
   detail: 'Rincian transaksi',
   completed: 'Berhasil',
