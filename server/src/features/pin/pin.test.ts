@@ -1,6 +1,7 @@
 import { verify } from '@node-rs/argon2';
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
+import { createClient } from '../../../../test/support/client';
 import { lockPin, offerPin, PIN, WRONG_PIN } from '../../../../test/support/pin';
 import { test } from '../../../../test/support/serverTest';
 
@@ -64,8 +65,12 @@ describe('with a PIN set', () => {
     expect(await offerPin(shop, PIN)).toMatchObject({ isSet: true, lockedUntil: null });
   });
 
-  test('twenty parallel wrong PINs get three tries', async ({ shop }) => {
-    const replies = await Promise.all(Array.from({ length: 20 }, () => offerPin(shop, WRONG_PIN)));
+  test('twenty parallel wrong PINs get three tries, across two servers', async ({ world, shop }) => {
+    const { url } = await world.startServer();
+    const shopElsewhere = { ...shop, owner: createClient(url, shop.owner.token) };
+    const guessAtBoth = () => [offerPin(shop, WRONG_PIN), offerPin(shopElsewhere, WRONG_PIN)];
+
+    const replies = await Promise.all(Array.from({ length: 10 }).flatMap(guessAtBoth));
 
     // The third try is the one that brings the lock.
     expect(replies.map((reply) => reply.code).sort()).toEqual([
