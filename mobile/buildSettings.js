@@ -4,6 +4,7 @@ const LOOPBACK_HOST = /^(localhost|.+\.localhost|127\.[\d.]+|0\.0\.0\.0|\[::1\])
 function readBuildSettings(environment, { isRelease }) {
   return {
     PUBLIC_URL: (isRelease ? releaseServerUrl(environment) : debugServerUrl(environment)).replace(/\/+$/, ''),
+    APP_SENTRY_DSN: environment.APP_SENTRY_DSN ?? '',
     // Expo would replace `fetch` with one that needs a ReadableStream, which only Expo's own Metro setup provides.
     EXPO_PUBLIC_USE_RN_FETCH: '1',
   };

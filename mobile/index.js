@@ -5,7 +5,7 @@ import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createPhoneDevice } from './src/native/createPhoneDevice';
 
-const device = createPhoneDevice({ serverUrl: process.env.PUBLIC_URL });
+const device = createPhoneDevice({ serverUrl: process.env.PUBLIC_URL, sentryDsn: process.env.APP_SENTRY_DSN });
 
 function Root() {
   return <App device={device} />;

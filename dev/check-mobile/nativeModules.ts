@@ -39,5 +39,6 @@ function hasNativeCode(packageName: string, platform: Platform): boolean {
   if (packageName === 'burnt' && platform === 'android') {
     return false;
   }
-  return NATIVE_FOLDERS[platform].some((folder) => existsSync(join(ROOT, 'node_modules', packageName, folder)));
+  const homes = ['node_modules', 'mobile/node_modules'].map((modules) => join(ROOT, modules, packageName));
+  return homes.some((home) => NATIVE_FOLDERS[platform].some((folder) => existsSync(join(home, folder))));
 }

@@ -15,6 +15,7 @@ export async function createBrowserDevice(): Promise<Device> {
     serverUrl: `${location.origin}/backend`,
     locale: navigator.language,
     newId: () => crypto.randomUUID(),
+    monitor: { setMerchant: () => {}, reportCrash: console.error, reportFailedCall: console.warn },
     clock: systemClock,
     keychain: {
       read: async (key) => sessionStorage.getItem(`keychain.${key}`),

@@ -7,6 +7,7 @@ import { ApiContext } from './api/ApiContext';
 import type { Device } from './device/Device';
 import { DeviceContext } from './device/DeviceContext';
 import { createI18n, languageOf } from './i18n/createI18n';
+import { CrashBoundary } from './monitoring/CrashBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { startApp, type AppServices } from './startApp';
 import { ErrorState } from './ui/ErrorState';
@@ -16,7 +17,14 @@ export function App({ device }: { device: Device }): ReactElement {
   const [i18n] = useState(() => createI18n(languageOf(device.locale)));
   const [services, setServices] = useState<AppServices>();
   const [hasFailed, setHasFailed] = useState(false);
-  const start = useCallback(() => startApp(device, i18n).then(setServices, () => setHasFailed(true)), [device, i18n]);
+  const start = useCallback(async () => {
+    try {
+      setServices(await startApp(device, i18n));
+    } catch (error) {
+      device.monitor.reportCrash(error);
+      setHasFailed(true);
+    }
+  }, [device, i18n]);
   useEffect(() => void start(), [start]);
 
   return (
@@ -37,7 +45,9 @@ function StartedApp({ services }: { services: AppServices }): ReactElement {
     <StoreProvider store={services.store}>
       <ApiContext value={services}>
         <QueryClientProvider client={queryClient}>
-          <RootNavigator />
+          <CrashBoundary>
+            <RootNavigator />
+          </CrashBoundary>
         </QueryClientProvider>
       </ApiContext>
     </StoreProvider>

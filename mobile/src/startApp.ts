@@ -2,7 +2,7 @@ import type { i18n as I18n } from 'i18next';
 import { restoreConnection } from './api/connection';
 import { createApi, type Api } from './api/createApi';
 import { openReplyCache, type ReplyCache } from './api/replyCache';
-import type { Device } from './device/Device';
+import type { Device, Monitor } from './device/Device';
 import { restoreSaleQueue } from './features/saleQueue/saleQueueThunks';
 import { migrate } from './offline/migrate';
 import { migrations } from './offline/migrations';
@@ -23,6 +23,7 @@ export async function startApp(device: Device, i18n: I18n): Promise<AppServices>
   ]);
 
   const store = createStore({ device, replyCache });
+  tagReportsWithMerchant(store, device.monitor);
   store.dispatch(preferencesSaved(preferences));
   await store.dispatch(restoreSaleQueue());
   await store.dispatch(restoreSession());
@@ -35,4 +36,13 @@ export async function startApp(device: Device, i18n: I18n): Promise<AppServices>
     onSessionEnded: () => void store.dispatch(endSession('expired')),
   });
   return { api, replyCache, store };
+}
+
+function tagReportsWithMerchant(store: AppStore, monitor: Monitor): void {
+  let tagged: string | null = null;
+  store.subscribe(() => {
+    const merchantId = store.getState().session.current?.member?.merchantId ?? null;
+    if (merchantId !== tagged) monitor.setMerchant(merchantId);
+    tagged = merchantId;
+  });
 }

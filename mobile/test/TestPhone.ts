@@ -5,6 +5,7 @@ import { openTestDatabase } from './openTestDatabase';
 import { PhoneClock } from './PhoneClock';
 import { PhoneNetwork } from './PhoneNetwork';
 import { TestDayPicker } from './TestDayPicker';
+import { TestMonitor } from './TestMonitor';
 
 /** A Device that keeps what its user would have seen and heard. */
 export class TestPhone implements Device {
@@ -25,6 +26,7 @@ export class TestPhone implements Device {
   private wasAskedToNotify = false;
   private awakeHolds = 0;
 
+  readonly monitor = new TestMonitor();
   readonly clock = new PhoneClock();
   readonly foreground = createFlag(true);
 

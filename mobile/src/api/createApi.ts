@@ -1,6 +1,8 @@
 import { refusalSchema } from '@qris/core/api/refusals';
 import { SERVER_TIME_HEADER } from '@qris/core/api/route';
+import type { z } from 'zod';
 import type { Device } from '../device/Device';
+import { createCallReporter, type CalledRoute } from '../monitoring/createCallReporter';
 import type { Connection } from './connection';
 import { NetworkError, Refusal } from './errors';
 import { pathOf, type ApiRequest, type TypedRoute, type UrlFields } from './request';
@@ -27,15 +29,28 @@ type HttpRequest = { method: string; headers: Record<string, string>; body: stri
 type HttpReply = { status: number; text: string; serverTime: string };
 
 export function createApi(device: Device, connection: Connection, credentials: Credentials): Api {
-  async function send(path: string, request: HttpRequest): Promise<HttpReply> {
+  const reportFailure = createCallReporter(device);
+
+  async function send(route: CalledRoute, path: string, request: HttpRequest): Promise<HttpReply> {
     const sentAt = device.clock.now();
     try {
       const reply = await fetchInTime(device, path, request);
       connection.noteReply(reply.serverTime, sentAt);
       return reply;
     } catch {
+      // Having no signal is no fault, and one report tells of a whole outage.
+      if (device.connected.get() && !connection.offline.get()) reportFailure(route, 'No reply came');
       connection.noteNoReply(sentAt);
       throw new NetworkError();
+    }
+  }
+
+  function read<Body>(route: CalledRoute, schema: z.ZodType<Body>, { text }: HttpReply): Body {
+    try {
+      return schema.parse(JSON.parse(text));
+    } catch (error) {
+      reportFailure(route, "The reply couldn't be read");
+      throw error;
     }
   }
 
@@ -44,15 +59,16 @@ export function createApi(device: Device, connection: Connection, credentials: C
     now: () => connection.toServerTime(device.clock.now()),
     async call(route, request = {}) {
       const token = credentials.token();
-      const reply = await send(pathOf(route.url, request), httpRequestOf(route.method, token, request.body));
+      const reply = await send(route, pathOf(route.url, request), httpRequestOf(route.method, token, request.body));
       if (reply.status === 200) {
-        return route.schema.response[200].parse(JSON.parse(reply.text));
+        return read(route, route.schema.response[200], reply);
       }
       if (reply.status >= 500) {
+        reportFailure(route, `The server answered ${reply.status}`);
         throw new Error(`${route.method} ${route.url} answered ${reply.status}`);
       }
 
-      const refusal = new Refusal(refusalSchema.parse(JSON.parse(reply.text)));
+      const refusal = new Refusal(read(route, refusalSchema, reply));
       // A slow refusal of an earlier session's token must not end the present session.
       if (refusal.code === 'signed_out' && token === credentials.token()) {
         credentials.onSessionEnded();

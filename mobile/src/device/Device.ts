@@ -9,6 +9,7 @@ export type Device = {
   locale: string;
   /** A random UUID. */
   newId: () => string;
+  monitor: Monitor;
   clock: Clock;
   keychain: Keychain;
   database: Database;
@@ -43,6 +44,13 @@ export type Download = {
   fileName: string;
   onProgress: (bytesSoFar: number) => void;
   signal: AbortSignal;
+};
+
+export type Monitor = {
+  /** Tags every later report. */
+  setMerchant: (merchantId: string | null) => void;
+  reportCrash: (error: unknown) => void;
+  reportFailedCall: (call: string, reason: string) => void;
 };
 
 /** Ends a subscription, a timer or a hold. */

@@ -14,11 +14,14 @@ import { keepAwake } from './keepAwake';
 import { keychain } from './keychain';
 import { createNotifications } from './notifications';
 import { speak } from './speak';
+import { startSentry } from './startSentry';
 import { toast } from './toast';
 
-export function createPhoneDevice({ serverUrl }: { serverUrl: string }): Device {
+export function createPhoneDevice({ serverUrl, sentryDsn }: { serverUrl: string; sentryDsn: string }): Device {
   const { locale } = Intl.DateTimeFormat().resolvedOptions();
   return {
+    // First, so that it hears of a failure in any of the rest.
+    monitor: startSentry(sentryDsn),
     serverUrl,
     locale,
     newId: randomUUID,

@@ -40,6 +40,7 @@ import { TransactionScreen } from '../features/transactions/TransactionScreen';
 import { WithdrawalScreen } from '../features/withdraw/WithdrawalScreen';
 import { WithdrawalsScreen } from '../features/withdraw/WithdrawalsScreen';
 import { WithdrawScreen } from '../features/withdraw/WithdrawScreen';
+import { guardScreen } from '../monitoring/CrashBoundary';
 import { useMember } from '../session/useMember';
 import { HistoryButton } from './HistoryButton';
 import { stackOptions } from './navigationLook';
@@ -54,7 +55,7 @@ export function ShopNavigator(): ReactElement {
   useSaleSync();
 
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator screenLayout={guardScreen} screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={ShopTabs} options={{ title: t('home.tab'), headerShown: false }} />
       <Stack.Screen name="DynamicQr" component={DynamicQrScreen} options={{ title: t('qr.dynamicTitle') }} />
       <Stack.Screen name="QrOrder" component={QrOrderScreen} options={{ title: t('qr.orderTitle') }} />

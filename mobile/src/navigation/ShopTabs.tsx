@@ -12,6 +12,7 @@ import { HomeScreen } from '../features/home/HomeScreen';
 import { PosScreen } from '../features/pos/PosScreen';
 import { StaticQrScreen } from '../features/qr/StaticQrScreen';
 import { TransactionsScreen } from '../features/transactions/TransactionsScreen';
+import { guardScreen } from '../monitoring/CrashBoundary';
 import { Icon } from '../ui/Icon';
 import { typeScale, useColors } from '../ui/theme';
 import type { TabParams } from './routes';
@@ -29,6 +30,7 @@ export function ShopTabs(): ReactElement {
 
   return (
     <Tabs.Navigator
+      screenLayout={guardScreen}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,

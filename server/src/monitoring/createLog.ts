@@ -1,7 +1,8 @@
+import { scrub } from '@qris/core/rules/scrub';
 import { multistream, pino, stdTimeFunctions, type DestinationStream, type Level, type Logger } from 'pino';
 import { z } from 'zod';
 import type { Monitor } from '../ports/Monitor';
-import { errorFacts, scrub } from './errorFacts';
+import { errorFacts } from './errorFacts';
 
 const tag = z.union([z.string(), z.number()]).optional().catch(undefined);
 

@@ -2,6 +2,7 @@ export { alerts } from './alerts';
 export { bankAccounts } from './bankAccounts';
 export { buyTopup } from './buyTopup';
 export { common } from './common';
+export { crash } from './crash';
 export { filters } from './filters';
 export { history } from './history';
 export { home } from './home';
