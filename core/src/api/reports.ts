@@ -41,9 +41,11 @@ const movementSchema = z.object({
 });
 export type Movement = z.infer<typeof movementSchema>;
 
-/** The two balances are the whole range's, on every page. */
+/** The balances and `changes` are the whole range's, on every page. */
 const statementSchema = z.object({
   openingBalance: z.int(),
+  /** These add up to the difference between the balances. Money out is negative, and `returns` is what failed of it. */
+  changes: z.object({ payments: z.int(), returns: z.int(), withdrawals: z.int(), fees: z.int(), topups: z.int() }),
   closingBalance: z.int(),
   items: z.array(movementSchema),
   nextCursor: z.string().nullable(),
@@ -77,7 +79,7 @@ export const getStatementRoute = {
   url: '/statement',
   config: { access: 'owner' },
   schema: {
-    summary: 'Each change of the balance, oldest first',
+    summary: 'Each change of the balance, newest first',
     querystring: statementQuerySchema,
     response: { 200: statementSchema },
   },

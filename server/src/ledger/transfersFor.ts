@@ -3,6 +3,7 @@ import type { LedgerAccount, TransactionRow } from '../db/tables/ledger';
 export type Transfer = {
   merchantId: string;
   transactionId: string;
+  transactionType: TransactionRow['type'];
   fromAccount: LedgerAccount;
   toAccount: LedgerAccount;
   amount: number;
@@ -12,7 +13,8 @@ export type Transfer = {
 export function transfersFor(transaction: TransactionRow): Transfer[] {
   function move(amount: number, fromAccount: LedgerAccount, toAccount: LedgerAccount): Transfer[] {
     if (amount === 0) return [];
-    return [{ merchantId: transaction.merchantId, transactionId: transaction.id, fromAccount, toAccount, amount }];
+    const { merchantId, id: transactionId, type: transactionType } = transaction;
+    return [{ merchantId, transactionId, transactionType, fromAccount, toAccount, amount }];
   }
 
   switch (transaction.type) {

@@ -1,3 +1,4 @@
+import { INCOME_TYPES } from '@qris/core/api/transactions';
 import { jakartaDay } from '@qris/core/rules/jakartaTime';
 import { sql } from 'kysely';
 import { rowsOf, type Write } from '../db/bulk';
@@ -43,7 +44,25 @@ export function moveMoney(transfers: Transfer[], now: Date): Write[] {
     set balance = balance + change, balance_changed_at = greatest(balance_changed_at, ${now})
     from unnest(${[...changes.keys()]}::uuid[], ${[...changes.values()]}::bigint[]) as changes (merchant_id, change)
     where id = merchant_id`;
-  return [insertTransfers, updateBalances];
+
+  const writes = [insertTransfers, updateBalances];
+  const moneyOut = transfers.filter(({ transactionType }) => !INCOME_TYPES.includes(transactionType));
+  return moneyOut.length > 0 ? [...writes, addToDailyMoneyOut(moneyOut, now)] : writes;
+}
+
+function addToDailyMoneyOut(transfers: Transfer[], now: Date): Write {
+  const rows = transfers.map((transfer) => ({ ...transfer, change: balanceChange(transfer) }));
+  return sql`
+    insert into daily_money_out as sums (merchant_id, day, type, taken, returned)
+    select
+      "merchantId",
+      (select greatest(balance_changed_at, ${now}) at time zone 'Asia/Jakarta' from merchants where id = "merchantId")::date,
+      "transactionType", sum(greatest(-change, 0)), sum(greatest(change, 0))
+    from ${rowsOf(rows)} as moved ("merchantId" uuid, "transactionType" text, change bigint)
+    group by "merchantId", "transactionType"
+    on conflict (merchant_id, day, type) do update set
+      taken = sums.taken + excluded.taken,
+      returned = sums.returned + excluded.returned`;
 }
 
 export function addToDailyTotals(transactions: TransactionRow[]): Write {

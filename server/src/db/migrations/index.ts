@@ -21,6 +21,7 @@ import { reports } from './020-reports';
 import { moneyOutReferences } from './021-money-out-references';
 import { reconciliations } from './022-reconciliations';
 import { whatsappDays } from './023-whatsapp-days';
+import { dailyMoneyOut } from './024-daily-money-out';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -47,4 +48,5 @@ export const migrations: Record<string, string> = {
   '021-money-out-references': moneyOutReferences,
   '022-reconciliations': reconciliations,
   '023-whatsapp-days': whatsappDays,
+  '024-daily-money-out': dailyMoneyOut,
 };

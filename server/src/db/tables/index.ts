@@ -1,6 +1,6 @@
 import type { InvitationRow } from './invitations';
 import type { InvoiceMailCountsTable, InvoicesTable } from './invoices';
-import type { DailyTotalsTable, EventsTable, TransactionsTable, TransfersTable } from './ledger';
+import type { DailyMoneyOutTable, DailyTotalsTable, EventsTable, TransactionsTable, TransfersTable } from './ledger';
 import type { AuditLogTable, OperatorAttemptsTable, OperatorRow, OperatorSessionsTable } from './operators';
 import type { OutgoingMailTable } from './mail';
 import type { CasesTable, PaymentsTable, QrOrdersTable } from './payments';
@@ -28,6 +28,7 @@ export type Tables = {
   transactions: TransactionsTable;
   transfers: TransfersTable;
   dailyTotals: DailyTotalsTable;
+  dailyMoneyOut: DailyMoneyOutTable;
   events: EventsTable;
 
   qrOrders: QrOrdersTable;

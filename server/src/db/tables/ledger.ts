@@ -53,5 +53,14 @@ export type DailyTotalsTable = {
   net: number;
 };
 
+/** What money out took from the balance, and gave back on failing, by the Jakarta day on which the balance changed. */
+export type DailyMoneyOutTable = {
+  merchantId: string;
+  day: string;
+  type: TransactionType;
+  taken: number;
+  returned: number;
+};
+
 /** `body` is the event as the owner sees it. A shop's numbers run from 1 without gaps. */
 export type EventsTable = { merchantId: string; number: number; body: ShopEvent };

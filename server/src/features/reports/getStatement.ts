@@ -1,4 +1,5 @@
 import type { Movement, Statement, StatementQuery } from '@qris/core/api/reports';
+import type { TransactionType } from '@qris/core/api/transactions';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../db/database';
 import { inSnapshot } from '../../db/inSnapshot';
@@ -9,22 +10,55 @@ import { toTransaction } from '../../ledger/transactionView';
 import { balanceChange } from '../../ledger/transfersFor';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
+import { isDayWithin } from './isDayWithin';
 
 type TransferRow = Selectable<TransfersTable>;
 
 export function getStatement({ db }: Services, { merchantId }: Member, query: StatementQuery): Promise<Statement> {
   const { after, before } = spanOfDays(query);
-  const pageSpan = { after: query.cursor ? fromCursor(query.cursor) : after, before };
+  const pageSpan = { after, before: query.cursor ? fromCursor(query.cursor) : before };
 
   return inSnapshot(db, async (snapshot) => {
     const { rows, nextCursor } = toPage(await findTransfers(snapshot, merchantId, pageSpan), toCursor);
+    const openingBalance = after ? await lastBalance(snapshot, merchantId, { before: after }) : 0;
+    const closingBalance = await lastBalance(snapshot, merchantId, { before });
     return {
-      openingBalance: after ? await lastBalance(snapshot, merchantId, { before: after }) : 0,
-      closingBalance: await lastBalance(snapshot, merchantId, { before }),
+      openingBalance,
+      changes: await explainChange(snapshot, merchantId, query, closingBalance - openingBalance),
+      closingBalance,
       items: await toMovements(snapshot, rows),
       nextCursor,
     };
   });
+}
+
+/** Whatever money out doesn't explain came from payments. Finding them so spares each payment another write. */
+async function explainChange(
+  db: Database,
+  merchantId: string,
+  range: StatementQuery,
+  change: number,
+): Promise<Statement['changes']> {
+  const { rows } = await sql<{ type: TransactionType; taken: number; returned: number }>`
+    select type, sum(taken) as taken, sum(returned) as returned
+    from daily_money_out
+    where merchant_id = ${merchantId} and ${isDayWithin(range)}
+    group by type`.execute(db);
+
+  function changeBy(type: TransactionType): number {
+    const sums = rows.find((row) => row.type === type);
+    return sums ? -sums.taken : 0;
+  }
+
+  const taken = rows.reduce((sum, row) => sum + row.taken, 0);
+  const returns = rows.reduce((sum, row) => sum + row.returned, 0);
+  return {
+    payments: change + taken - returns,
+    returns,
+    withdrawals: changeBy('withdrawal'),
+    fees: changeBy('fee'),
+    topups: changeBy('topup'),
+  };
 }
 
 function findTransfers(db: Database, merchantId: string, span: Span): Promise<TransferRow[]> {
@@ -34,8 +68,8 @@ function findTransfers(db: Database, merchantId: string, span: Span): Promise<Tr
     .where('merchantId', '=', merchantId)
     .where(isWithin(span))
     .where((row) => row('fromAccount', '=', 'merchant').or('toAccount', '=', 'merchant'))
-    .orderBy('createdAt')
-    .orderBy('sequence')
+    .orderBy('createdAt', 'desc')
+    .orderBy('sequence', 'desc')
     .limit(PAGE_LIMIT)
     .execute();
 }
