@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/useLanguage';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
+import { formatChange } from './formatChange';
 
 export function MovementRow({ movement }: { movement: Movement }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export function MovementRow({ movement }: { movement: Movement }): ReactElement 
       trailing={
         <>
           <Text variant="figure" color={amount > 0 ? 'paid' : 'ink'}>
-            {amount > 0 ? `+${formatRupiah(amount)}` : formatRupiah(amount)}
+            {formatChange(amount)}
           </Text>
           <Text variant="caption" color="muted">
             {t('history.balanceAfter', { balance: formatRupiah(balanceAfter) })}

@@ -21,6 +21,13 @@ const en = {
 
   statement: 'Balance statement',
   opening: 'Opening balance',
+  changes: {
+    payments: 'Payments, after fees',
+    withdrawals: 'Withdrawals',
+    fees: 'Withdrawal fees',
+    topups: 'Top-ups',
+    returns: 'Returned after failing',
+  },
   closing: 'Closing balance',
   balanceAfter: 'Balance {{balance}}',
   afterFee: 'fee {{fee}}',
@@ -52,6 +59,13 @@ const id: typeof en = {
 
   statement: 'Mutasi saldo',
   opening: 'Saldo awal',
+  changes: {
+    payments: 'Pembayaran, bersih',
+    withdrawals: 'Tarik Dana',
+    fees: 'Biaya tarik dana',
+    topups: 'Pulsa & PPOB',
+    returns: 'Kembali karena gagal',
+  },
   closing: 'Saldo akhir',
   balanceAfter: 'Saldo {{balance}}',
   afterFee: 'biaya {{fee}}',
