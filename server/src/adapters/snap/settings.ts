@@ -1,11 +1,9 @@
 import { createPrivateKey, createPublicKey, type KeyObject } from 'node:crypto';
 import { z } from 'zod';
+import { providerUrlSchema } from '../providerUrl';
 
 const MIN_KEY_BITS = 2048;
 
-const urlSchema = z
-  .url()
-  .regex(/^(https:|http:\/\/(127\.0\.0\.1|localhost)[:/])/, 'must be https, unless it is on this computer');
 const pathSchema = z.string().startsWith('/');
 const idSchema = z.string().regex(/^[!-~]+$/, 'must be text with no spaces');
 
@@ -17,7 +15,7 @@ const bankCodesSchema = z
 
 /** Described in docs/providers.md. */
 export const snapSettings = z.object({
-  SNAP_ACQUIRER_URL: urlSchema,
+  SNAP_ACQUIRER_URL: providerUrlSchema,
   SNAP_ACQUIRER_SIGNED_PREFIX: pathSchema.optional(),
   SNAP_ACQUIRER_PARTNER_ID: idSchema,
   SNAP_ACQUIRER_CHANNEL_ID: idSchema,
@@ -27,7 +25,7 @@ export const snapSettings = z.object({
   SNAP_ACQUIRER_PUBLIC_KEY: keySchema(createPublicKey),
   SNAP_ACQUIRER_MERCHANT_ID: idSchema.optional(),
 
-  SNAP_PAYOUT_URL: urlSchema,
+  SNAP_PAYOUT_URL: providerUrlSchema,
   SNAP_PAYOUT_SIGNED_PREFIX: pathSchema.optional(),
   SNAP_PAYOUT_PARTNER_ID: idSchema,
   SNAP_PAYOUT_CHANNEL_ID: idSchema,

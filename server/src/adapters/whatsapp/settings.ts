@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { providerUrlSchema } from '../providerUrl';
 
 export const whatsappSettings = z.object({
   /** The Graph API's address, with its version. */
-  WHATSAPP_URL: z.url({ protocol: /^https?$/, error: 'must be an address that ends in the API version' }),
+  WHATSAPP_URL: providerUrlSchema,
   WHATSAPP_PHONE_NUMBER_ID: z.string().regex(/^\d+$/, 'must be digits'),
   WHATSAPP_TOKEN: z.string().regex(/^\S+$/, 'must have no spaces'),
   WHATSAPP_TEMPLATE: z.string().default('sign_in_code'),
