@@ -22,6 +22,7 @@ import { moneyOutReferences } from './021-money-out-references';
 import { reconciliations } from './022-reconciliations';
 import { whatsappDays } from './023-whatsapp-days';
 import { dailyMoneyOut } from './024-daily-money-out';
+import { digiflazzPrices } from './025-digiflazz-prices';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -49,4 +50,5 @@ export const migrations: Record<string, string> = {
   '022-reconciliations': reconciliations,
   '023-whatsapp-days': whatsappDays,
   '024-daily-money-out': dailyMoneyOut,
+  '025-digiflazz-prices': digiflazzPrices,
 };

@@ -1,3 +1,4 @@
+import type { DigiflazzPricesTable } from './digiflazzPrices';
 import type { InvitationRow } from './invitations';
 import type { InvoiceMailCountsTable, InvoicesTable } from './invoices';
 import type { DailyMoneyOutTable, DailyTotalsTable, EventsTable, TransactionsTable, TransfersTable } from './ledger';
@@ -57,6 +58,7 @@ export type Tables = {
   pinVerifiers: PinVerifiersTable;
   products: ProductsTable;
   bills: BillsTable;
+  digiflazzPrices: DigiflazzPricesTable;
   topups: TopupsTable;
   dailyTopupProfits: DailyTopupProfitsTable;
   soundboxes: SoundboxesTable;
