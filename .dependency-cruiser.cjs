@@ -15,9 +15,9 @@ module.exports = {
     forbid('mobile-never-imports-server', { from: '^mobile/(src|index)', to: { path: '^server/' } }),
     forbid('core-stands-alone', { from: '^core/', to: { path: '^(server/|mobile/|node_modules/(@types/)?react)' } }),
     forbid('phones-have-no-node', { from: '^(core|mobile)/src/', to: { dependencyTypes: ['core'] } }),
-    forbid('only-main-imports-adapters', {
+    forbid('only-entry-points-import-adapters', {
       from: '^server/src/',
-      except: ['^server/src/(main\\.ts|adapters/)'],
+      except: ['^server/src/(main\\.ts|operator\\.ts|adapters/)'],
       to: { path: '^server/src/adapters/' },
     }),
     forbid('only-index-imports-native', {

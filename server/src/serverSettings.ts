@@ -14,5 +14,6 @@ export const serverSettings = z.object({
   PROXY_COUNT: z.string().regex(/^\d$/, 'must be a number from 0 to 9').transform(Number),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
+  METRICS_TOKEN: z.string().min(16, 'must be 16 characters or more').optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });

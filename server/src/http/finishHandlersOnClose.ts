@@ -19,5 +19,9 @@ export function finishHandlersOnClose(http: Api): void {
       return result;
     };
   });
+  // A connection that is busy when closing begins would otherwise be kept alive after its reply, and be waited for.
+  http.addHook('preClose', async () => {
+    http.server.keepAliveTimeout = 1;
+  });
   http.addHook('onClose', () => Promise.allSettled(running));
 }
