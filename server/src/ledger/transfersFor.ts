@@ -33,7 +33,7 @@ export function transfersFor(transaction: TransactionRow): Transfer[] {
 }
 
 /** What a transfer does to the merchant's balance. */
-export function balanceChange(transfer: Transfer): number {
+export function balanceChange(transfer: Pick<Transfer, 'fromAccount' | 'toAccount' | 'amount'>): number {
   if (transfer.toAccount === 'merchant') return transfer.amount;
   if (transfer.fromAccount === 'merchant') return -transfer.amount;
   return 0;
