@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createDigiflazzBiller } from './adapters/digiflazz/createDigiflazzBiller';
 import { digiflazzSettings } from './adapters/digiflazz/settings';
 import { createSentryMonitor } from './adapters/sentry/createSentryMonitor';
@@ -42,7 +41,8 @@ async function serve(): Promise<void> {
   await migrate(settings.DATABASE_URL);
   const services = createServices();
   const { http, dueWork } = createServer(services);
-  const stopRequested = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay, because a signal sent to npm's whole group arrives twice.
+  const stopRequested = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   await http.listen({ host: settings.HOST, port: settings.PORT });
   dueWork.start();
   log.info({ port: http.addresses()[0]?.port }, 'Ready');

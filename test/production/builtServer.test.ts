@@ -92,7 +92,7 @@ test('after PostgreSQL has dropped and refused every connection, a payment is st
   await expect.poll(stream.payments).toMatchObject([{ gross: 7_000 }]);
 });
 
-test('a process that is told to stop answers the request under way, and then exits cleanly', async () => {
+test('a process that is told to stop, even twice, answers the request under way, and then exits cleanly', async () => {
   const stopping = await deployment.start(env);
   const owner = createClient(stopping.url, shop.owner.token);
   await owner.post('/qr-orders', { id: randomUUID(), amount: 1_000 }); // Gets the acquirer's token out of the way.
@@ -105,6 +105,7 @@ test('a process that is told to stop answers the request under way, and then exi
 
   const exitCode = stopping.stop();
   await expect.poll(() => stopping.logLines.join()).toContain('Finishing the work under way');
+  void stopping.stop();
   acquirer.emit('answer');
 
   expect((await reply).body.message).toBe('Over the limit');

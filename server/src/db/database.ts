@@ -11,7 +11,7 @@ export type Commit = Transaction<Tables>;
 const POOL_SIZE = 10;
 /** Finds a database host that vanished while we waited for its answer. */
 const KEEP_ALIVE_MS = 10_000;
-const CONNECT_TIMEOUT_MS = 10_000;
+export const CONNECT_TIMEOUT_MS = 10_000;
 /** Locks are held for milliseconds. A longer wait is a fault, and must not stall everything behind it. */
 const LOCK_TIMEOUT_MS = 5_000;
 /** Frees the locks of a process that froze or lost its network in the middle of a commit. */

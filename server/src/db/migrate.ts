@@ -1,5 +1,6 @@
 import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
 import pg from 'pg';
+import { CONNECT_TIMEOUT_MS } from './database';
 import { migrations } from './migrations';
 
 /**
@@ -7,10 +8,13 @@ import { migrations } from './migrations';
  * together. The connection is its own, because waiting for that lock must not time out.
  */
 export async function migrate(url: string): Promise<void> {
-  const pool = new pg.Pool({ connectionString: url, max: 1 });
+  const pool = new pg.Pool({ connectionString: url, max: 1, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   const db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
   try {
     const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    if (error instanceof Error && error.message.includes('is missing')) {
+      throw new Error('A newer release has migrated this database. Run that release.');
+    }
     if (error) throw error;
   } finally {
     await db.destroy();
