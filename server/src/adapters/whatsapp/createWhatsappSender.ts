@@ -1,4 +1,3 @@
-import { jakartaDay } from '@qris/core/rules/jakartaTime';
 import { z } from 'zod';
 import type { OtpSender } from '../../ports/OtpSender';
 import { PROVIDER_TIMEOUT_SECONDS, type Outcome } from '../../ports/Outcome';
@@ -19,12 +18,15 @@ export function createWhatsappSender(
   settings: WhatsappSettings,
   { db, clock, log }: Pick<Services, 'db' | 'clock' | 'log'>,
 ): OtpSender {
-  async function send(phone: string, code: string): Promise<Outcome<null>> {
-    const spending = await spendOne(db, settings.WHATSAPP_DAILY_BUDGET, jakartaDay(clock.now()), phone);
-    if (spending === null) {
-      log.error("A sign-in code was held back by the day's WhatsApp budget");
-      return { kind: 'refused', message: 'Over the daily budget' };
+  async function send(phone: string, code: string, callerAddress: string): Promise<Outcome<null>> {
+    const spending = await spendOne(db, settings.WHATSAPP_DAILY_BUDGET, { phone, callerAddress, now: clock.now() });
+    if (spending.kind === 'over_budget') return { kind: 'refused', message: 'Over the daily budget' };
+    if (spending.kind === 'over_share') {
+      log.warn('A sign-in code for a number with no shop was held back');
+      // Members aren't held back, so a refusal would show which numbers belong to a shop.
+      return { kind: 'unknown' };
     }
+    if (spending.wasTheLast) log.error("The day's WhatsApp budget, or its share for new numbers, is used up");
 
     const outcome = await post(phone, code);
     if (outcome.kind === 'refused') await giveBack(db, spending);

@@ -23,6 +23,7 @@ import { reconciliations } from './022-reconciliations';
 import { whatsappDays } from './023-whatsapp-days';
 import { dailyMoneyOut } from './024-daily-money-out';
 import { digiflazzPrices } from './025-digiflazz-prices';
+import { whatsappCallers } from './026-whatsapp-callers';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -51,4 +52,5 @@ export const migrations: Record<string, string> = {
   '023-whatsapp-days': whatsappDays,
   '024-daily-money-out': dailyMoneyOut,
   '025-digiflazz-prices': digiflazzPrices,
+  '026-whatsapp-callers': whatsappCallers,
 };

@@ -13,7 +13,7 @@ import type { DailyGoodsTable, SaleQueuesTable, SalesTable } from './sales';
 import type { SignInCodesTable } from './signInCodes';
 import type { SoundboxesTable } from './soundboxes';
 import type { BillsTable, DailyTopupProfitsTable, TopupsTable } from './topups';
-import type { WhatsappDaysTable } from './whatsappDays';
+import type { WhatsappCallersTable, WhatsappDaysTable } from './whatsappDays';
 import type { BankAccountsTable, WithdrawalsTable } from './withdrawals';
 
 /** Names are snake_case in SQL and camelCase here. */
@@ -25,6 +25,7 @@ export type Tables = {
   sessions: SessionsTable;
   signInCodes: SignInCodesTable;
   whatsappDays: WhatsappDaysTable;
+  whatsappCallers: WhatsappCallersTable;
 
   transactions: TransactionsTable;
   transfers: TransfersTable;

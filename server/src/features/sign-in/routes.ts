@@ -20,7 +20,7 @@ export function addSignInRoutes(api: Api, services: Services): void {
   api.route({
     ...requestCodeRoute,
     config: { ...requestCodeRoute.config, rateLimit: { max: MAX_CODE_REQUESTS_A_MINUTE } },
-    handler: ({ body }) => sendCode(services, body.phone),
+    handler: ({ body, ip }) => sendCode(services, body.phone, ip),
   });
   api.route({ ...verifyCodeRoute, handler: ({ body }) => signIn(services, body.phone, body.code) });
   api.route({ ...getAccountRoute, handler: (request) => toAccount(sessionOf(request)) });

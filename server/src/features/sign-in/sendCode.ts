@@ -13,14 +13,18 @@ const RESEND_WAIT_SECONDS = 60;
 const MAX_UNUSED_CODES_A_DAY = 10;
 
 /** Never looks at accounts, so the reply can't reveal whether a number has one. */
-export async function sendCode({ db, clock, otpSender, settings, log }: Services, phone: string): Promise<CodeSent> {
+export async function sendCode(
+  { db, clock, otpSender, settings, log }: Services,
+  phone: string,
+  callerAddress: string,
+): Promise<CodeSent> {
   const now = clock.now();
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const codeHash = hashCode(settings.secret, phone, code);
 
   const previous = await storeCode(db, phone, codeHash, now);
   // After a time-out the message may still arrive, so only a refusal takes the code back.
-  const outcome = await otpSender.send(phone, code);
+  const outcome = await otpSender.send(phone, code, callerAddress);
   if (outcome.kind === 'refused') {
     log.warn({ reason: outcome.message }, "A sign-in code couldn't be sent");
     await takeCodeBack(db, codeHash, previous);
