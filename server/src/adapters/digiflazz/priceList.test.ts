@@ -50,6 +50,14 @@ test('a refused reading leaves the last list', async ({ world, digiflazz, biller
   expect(answerOf(await biller.listProducts())).toHaveLength(2);
 });
 
+test('a first reading that fails is tried again before bills get their turn', async ({ world, digiflazz, biller }) => {
+  digiflazz.answerNext({ rc: '83', message: 'Limitasi' });
+  await biller.listProducts();
+  world.clock.advanceMinutes(6);
+
+  expect(answerOf(await biller.listProducts())).toMatchObject([{ code: 'DATA10' }]);
+});
+
 test('a price and a stock may come as text', () => {
   const product = readPrepaidRow({ ...DATA10_ROW, price: '10200', unlimited_stock: false, stock: '0' });
 

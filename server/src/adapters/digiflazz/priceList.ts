@@ -1,9 +1,11 @@
 import type { TopupProduct } from '@qris/core/api/topups';
 import dayjs from 'dayjs';
 import { z } from 'zod';
+import type { ListedProduct } from '../../db/tables/digiflazzPrices';
 import type { Outcome } from '../../ports/Outcome';
 import { post, type Connection } from './post';
 import { productsAt, readBillRow, readPrepaidRow } from './products';
+import { verdictSchema } from './responseCodes';
 
 /** Digiflazz allows one reading in five minutes. The rest is for a request that is slow to arrive. */
 const SECONDS_BETWEEN_READINGS = 310;
@@ -33,21 +35,32 @@ async function readIfDue(connection: Connection): Promise<void> {
     .insertInto('digiflazzPrices')
     .values({ isOnlyRow: true, bills: '[]', readings: 1, nextReadingAt })
     .onConflict((conflict) =>
-      conflict
-        .column('isOnlyRow')
-        .doUpdateSet((row) => ({ nextReadingAt, readings: row('digiflazzPrices.readings', '+', 1) }))
-        .where('digiflazzPrices.nextReadingAt', '<=', now),
+      conflict.column('isOnlyRow').doUpdateSet({ nextReadingAt }).where('digiflazzPrices.nextReadingAt', '<=', now),
     )
     .returning('readings')
     .executeTakeFirst();
-  if (claimed) await read(connection, claimed.readings % READINGS_IN_A_ROUND === BILLS_TURN ? 'bills' : 'prepaid');
+  if (!claimed) return;
+
+  const list = claimed.readings % READINGS_IN_A_ROUND === BILLS_TURN ? 'bills' : 'prepaid';
+  const products = await read(connection, list);
+  const update = db.updateTable('digiflazzPrices');
+  if (products !== null) {
+    await update
+      .set(list, JSON.stringify(products))
+      .set('readings', claimed.readings + 1)
+      .execute();
+  } else if (list === 'bills') {
+    // Prices get a turn before bills are tried again, so that they can't go stale.
+    await update.set('readings', claimed.readings - 1).execute();
+  }
 }
 
-async function read(connection: Connection, list: 'prepaid' | 'bills'): Promise<void> {
+async function read(connection: Connection, list: 'prepaid' | 'bills'): Promise<ListedProduct[] | null> {
   const call = { path: '/price-list', signed: 'pricelist', fields: { cmd: list === 'bills' ? 'pasca' : 'prepaid' } };
-  const rows = await post(connection, call, z.array(z.unknown()));
-  if (rows === null) return;
-
-  const products = rows.map(list === 'bills' ? readBillRow : readPrepaidRow).filter((product) => product !== null);
-  await connection.db.updateTable('digiflazzPrices').set(list, JSON.stringify(products)).execute();
+  const reply = await post(connection, call, z.array(z.unknown()).or(verdictSchema));
+  if (!Array.isArray(reply)) {
+    connection.log.error({ list, responseCode: reply?.rc }, "Digiflazz's price list couldn't be read");
+    return null;
+  }
+  return reply.map(list === 'bills' ? readBillRow : readPrepaidRow).filter((product) => product !== null);
 }

@@ -90,6 +90,18 @@ describe('a report', () => {
     expect(report).toEqual({ kind: 'status', reference: '1001', status: DELIVERED });
   });
 
+  test("of a prepaid success counts although its serial number hasn't come yet", ({ digiflazz, biller }) => {
+    const { headers, body } = digiflazz.signReport({ data: { ...success, sn: '' } });
+
+    const report = biller.readReport({
+      path: REPORT_PATH,
+      headers: { ...headers, 'user-agent': 'Digiflazz-Hookshot' },
+      body,
+    });
+
+    expect(report).toMatchObject({ status: { state: 'success', serialOrToken: null } });
+  });
+
   test('is refused once altered', ({ digiflazz, biller }) => {
     const { headers } = digiflazz.signReport({ data: success });
     const body = Buffer.from(JSON.stringify({ data: { ...success, status: 'Gagal', rc: '02' } }));

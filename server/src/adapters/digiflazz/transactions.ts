@@ -1,5 +1,6 @@
 import type { Meter } from '@qris/core/api/topups';
 import { z } from 'zod';
+import { readMessage } from '../../http/readMessage';
 import type { BillDetails, BillInquiry, Purchase, PurchaseStatus, Report } from '../../ports/BillerCatalog';
 import type { Outcome } from '../../ports/Outcome';
 import type { IncomingCall } from '../../ports/Webhook';
@@ -54,17 +55,17 @@ export async function checkPurchase(
   if (!order.isBill) return purchase(connection, order);
 
   const reply = await transact(connection, order, { commands: 'status-pasca' }, purchaseSchema);
-  if (reply?.rc === NOT_FOUND) return { kind: 'succeeded', value: { state: 'not_found' } };
-  if (reply && mayBeLookUp(reply))
-    return { kind: 'succeeded', value: { state: reply.sn === '' ? 'pending' : 'not_found' } };
+  const mayBeUnpaid = reply !== null && (reply.rc === NOT_FOUND || mayBeLookUp(reply));
+  if (mayBeUnpaid) return { kind: 'succeeded', value: { state: 'not_found' } };
   return outcomeOf(connection, reply);
 }
 
 export function readReport({ settings }: Connection, call: IncomingCall): Report {
   if (!hasValidReportSignature(settings.DIGIFLAZZ_WEBHOOK_SECRET, call)) return { kind: 'bad_signature' };
 
-  const reply = reportSchema.safeParse(JSON.parse(call.body.toString())).data?.data;
-  if (!reply || mayBeLookUp(reply)) return { kind: 'no_status' };
+  const reply = readMessage(reportSchema, call.body.toString())?.data;
+  const isPrepaid = call.headers['user-agent'] === 'Digiflazz-Hookshot';
+  if (!reply || (!isPrepaid && mayBeLookUp(reply))) return { kind: 'no_status' };
   const status = statusOf(reply);
   return status ? { kind: 'status', reference: reply.ref_id, status } : { kind: 'no_status' };
 }

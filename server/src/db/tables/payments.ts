@@ -49,6 +49,7 @@ export type CaseKind =
   | 'payout_completed_after_refund'
   | 'payout_failed_after_completion'
   | 'account_name_mismatch'
+  | 'bill_unconfirmed'
   | 'topup_succeeded_after_refund'
   | 'topup_failed_after_success';
 

@@ -205,3 +205,16 @@ describe('Check now', () => {
     expect((await reseller.owner.post(`/topups/${id}/check`)).body.code).toBe('check_too_soon');
   });
 });
+
+test('a top-up that is months old is refunded without asking, since asking could buy it anew', async ({
+  world,
+  reseller,
+}) => {
+  world.biller.setNextOutcome('topup', 'succeed_then_timeout');
+  const { id } = await reseller.buy();
+
+  await world.advanceMinutes(90 * 24 * 60);
+
+  const topup = await world.db.selectFrom('topups').select('status').where('id', '=', id).executeTakeFirst();
+  expect(topup).toEqual({ status: 'failed' });
+});

@@ -1,12 +1,17 @@
+import dayjs from 'dayjs';
 import type { TopupRow } from '../../db/tables/topups';
 import { withMerchantLock } from '../../db/withMerchantLock';
 import { followUpDue } from '../../due-work/claims';
 import type { PurchaseStatus } from '../../ports/BillerCatalog';
 import type { Services } from '../../services';
+import { openCase } from '../cases/openCase';
 import { endTopup } from './endTopup';
 import { recordStatus } from './recordStatus';
 import { nextCallAllowedAt, refundAt, releaseTopup } from './schedule';
 import { readTopup, toPurchase } from './topups';
+
+/** A biller that has forgotten a reference may take a question about it for a new purchase, as from an old backup. */
+const DAYS_REFERENCE_IS_REMEMBERED = 60;
 
 export function followUpDueTopups(services: Services): Promise<boolean> {
   return followUpDue(services, 'topups', (id) => followUpTopup(services, id));
@@ -22,7 +27,8 @@ export async function followUpTopup(services: Services, id: string): Promise<'an
   }
 
   const isLastPoll = clock.now() >= refundAt(topup);
-  const status = topup.status === 'pending' ? await poll(services, topup, isLastPoll) : null;
+  const isRemembered = dayjs(clock.now()).diff(topup.createdAt, 'days') < DAYS_REFERENCE_IS_REMEMBERED;
+  const status = topup.status === 'pending' && isRemembered ? await poll(services, topup, isLastPoll) : null;
   if (status) await recordStatus(services, topup, status);
   if (isLastPoll) await refundIfPending(services, topup);
   await releaseTopup(services, id);
@@ -37,6 +43,8 @@ async function poll({ db, clock, biller }: Services, topup: TopupRow, isLast: bo
 
   const outcome = resend ? await biller.purchase(toPurchase(topup)) : await biller.checkPurchase(toPurchase(topup));
   if (outcome.kind !== 'succeeded') return null;
+  // Paying a bill again can fail because the first payment has settled it.
+  if (resend && topup.billId !== null && outcome.value.state === 'failed') return null;
   if (outcome.value.state !== 'not_found') return outcome.value;
 
   await update.set({ needsResending: true }).execute();
@@ -46,6 +54,11 @@ async function poll({ db, clock, biller }: Services, topup: TopupRow, isLast: bo
 function refundIfPending({ db, clock }: Services, topup: TopupRow): Promise<void> {
   return withMerchantLock(db, topup.merchantId, async (commit) => {
     const current = await readTopup(commit, topup.id);
-    if (current.status === 'pending') await endTopup(commit, current, { status: 'failed' }, clock.now());
+    if (current.status !== 'pending') return;
+    await endTopup(commit, current, { status: 'failed' }, clock.now());
+    if (topup.billId === null) return;
+
+    const about = { subject: topup.id, merchantId: topup.merchantId, details: { topupId: topup.id } };
+    await openCase(commit, { kind: 'bill_unconfirmed', ...about }, clock.now());
   });
 }

@@ -58,3 +58,29 @@ test('a bill whose payment failed needs a new look-up', async ({ world, reseller
 
   expect(await reseller.buy(fields)).toMatchObject({ code: 'bill_not_looked_up' });
 });
+
+test("a bill isn't refunded because paying it a second time failed", async ({ world, reseller }) => {
+  const bill = await lookUp(reseller);
+  world.biller.purchase = async () => ({ kind: 'unknown' });
+  const { id } = await reseller.buy(bill);
+  world.biller.secondsBetweenCalls = 60;
+  world.biller.purchase = async () => ({
+    kind: 'succeeded',
+    value: { state: 'failed', message: 'Tagihan Sudah Lunas' },
+  });
+
+  await world.advanceMinutes(10);
+  await world.advanceMinutes(1);
+
+  expect(await reseller.topup(id)).toMatchObject({ status: 'pending' });
+});
+
+test('a bill that is refunded with no answer goes to the operator', async ({ world, reseller }) => {
+  const bill = await lookUp(reseller);
+  world.biller.setNextOutcome('topup', 'timeout');
+  await reseller.buy(bill);
+
+  await world.advanceMinutes(24 * 60);
+
+  expect(await world.cases()).toMatchObject([{ kind: 'bill_unconfirmed' }]);
+});

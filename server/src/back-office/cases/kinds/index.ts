@@ -5,7 +5,7 @@ import { otherMerchantsOrder, unknownMerchant } from './heldPayment';
 import { paymentNotInHistory } from './paymentNotInHistory';
 import { payoutCompletedAfterRefund, payoutFailedAfterCompletion, payoutUnknown } from './payouts';
 import { referenceReused } from './referenceReused';
-import { topupFailedAfterSuccess, topupSucceededAfterRefund } from './topupChanged';
+import { billUnconfirmed, topupFailedAfterSuccess, topupSucceededAfterRefund } from './topupChanged';
 import { unreadableNotice } from './unreadableNotice';
 
 export const caseGuides: Record<CaseKind, CaseGuide> = {
@@ -18,6 +18,7 @@ export const caseGuides: Record<CaseKind, CaseGuide> = {
   payout_completed_after_refund: payoutCompletedAfterRefund,
   payout_failed_after_completion: payoutFailedAfterCompletion,
   account_name_mismatch: accountNameMismatch,
+  bill_unconfirmed: billUnconfirmed,
   topup_succeeded_after_refund: topupSucceededAfterRefund,
   topup_failed_after_success: topupFailedAfterSuccess,
 };

@@ -40,6 +40,14 @@ export const topupFailedAfterSuccess: CaseGuide = {
   remedy: refund,
 };
 
+export const billUnconfirmed: CaseGuide = {
+  title: 'Bill refunded without an answer',
+  advice: "The merchant's refund stands. Ask the biller whether it was paid, and say so when you close the case.",
+  summary,
+  evidence,
+  remedy: null,
+};
+
 function summary({ details }: CaseRow): string {
   const { serialOrToken, message } = detailsSchema.parse(details);
   if (serialOrToken) return `Serial or token ending ${serialOrToken.slice(-4)}`;
