@@ -4,6 +4,7 @@ import { createFlag } from '../../mobile/src/device/createFlag';
 import type { Device, Download, Flag } from '../../mobile/src/device/Device';
 import { systemClock } from '../../mobile/src/device/systemClock';
 import { BrowserDayPicker } from './BrowserDayPicker';
+import { BrowserScanner } from './BrowserScanner';
 import { openTabDatabase } from './openTabDatabase';
 
 /** As long as Android shows a long toast. */
@@ -44,6 +45,7 @@ export async function createBrowserDevice(): Promise<Device> {
       requestPermission: async () => true,
       save: async (uri) => download('saved.png', uri),
     },
+    camera: { requestPermission: async () => true, openSettings: async () => {}, Scanner: BrowserScanner },
     DayPicker: BrowserDayPicker,
     connected: browserFlag(() => navigator.onLine, ['online', 'offline']),
     foreground: browserFlag(() => !document.hidden, ['visibilitychange']),

@@ -59,3 +59,16 @@ input[type='date'] {
     16px system-ui,
     sans-serif;
 }
+
+.scanner {
+  margin: auto 24px;
+  color: white;
+  font:
+    15px system-ui,
+    sans-serif;
+}
+
+.scanner input {
+  width: 100%;
+  margin: 8px 0 24px;
+}

@@ -6,12 +6,13 @@ import { PhoneClock } from './PhoneClock';
 import { PhoneNetwork } from './PhoneNetwork';
 import { TestDayPicker } from './TestDayPicker';
 import { TestMonitor } from './TestMonitor';
+import { TestScanner } from './TestScanner';
 
 /** A Device that keeps what its user would have seen and heard. */
 export class TestPhone implements Device {
   locale = 'en-ID';
   /** How the user answers when asked. */
-  readonly permissions = { notifications: true, gallery: true };
+  readonly permissions = { notifications: true, gallery: true, camera: true };
 
   readonly toasts: string[] = [];
   chimes = 0;
@@ -83,6 +84,12 @@ export class TestPhone implements Device {
     requestPermission: async () => void (this.wasAskedToNotify = true),
     isPermitted: async () => this.wasAskedToNotify && this.permissions.notifications,
     show: async (notification) => void this.shownNotifications.push(notification),
+  };
+
+  camera: Device['camera'] = {
+    requestPermission: async () => this.permissions.camera,
+    openSettings: async () => undefined,
+    Scanner: TestScanner,
   };
 
   gallery: Device['gallery'] = {

@@ -39,6 +39,7 @@ type Fields = Map<string, string>;
 export const qrisTags = {
   version: '00',
   initiation: '01',
+  firstAccount: '02',
   firstAcquirer: '26',
   transferAccount: '40',
   lastAcquirer: '45',
@@ -84,6 +85,19 @@ export function parseQris(text: string): QrisReading {
   if (fields.get(qrisTags.checksum)?.toUpperCase() !== checksum) return refuse('bad_checksum');
 
   return readCode(fields);
+}
+
+/** One text for each field by which a payer's app could route the money, even a field that can't be read. */
+export function accountIdentifiers(payload: string): string[] {
+  const fields = [...(readFields(payload.trim()) ?? [])];
+  return fields
+    .filter(([tag]) => tag >= qrisTags.firstAccount && tag <= qrisTags.national)
+    .map(([, value]) => {
+      const parts = readFields(value);
+      // This part gives only the size of the business.
+      parts?.delete(accountTags.criteria);
+      return parts ? JSON.stringify([...parts].sort()) : value;
+    });
 }
 
 /** The four characters that end a payload, given all that comes before them. */

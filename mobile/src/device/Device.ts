@@ -28,6 +28,7 @@ export type Device = {
   shareImage: (uri: string) => Promise<void>;
   shareCsv: (uri: string) => Promise<void>;
   gallery: Gallery;
+  camera: Camera;
   /** The phone's own calendar, which is open for as long as it is mounted. */
   DayPicker: ComponentType<DayPickerProps>;
   /** Whether the phone believes that it has a connection. Only a hint: requests decide what is offline. */
@@ -107,3 +108,13 @@ export type DayPickerProps = {
   onPick: (day: string) => void;
   onDismiss: () => void;
 };
+
+type Camera = {
+  /** Asks the user if the system still allows that, and says whether the camera may be used. */
+  requestPermission: () => Promise<boolean>;
+  openSettings: () => Promise<void>;
+  /** Fills its parent with what the camera sees, and reads QR codes for as long as it is mounted. */
+  Scanner: ComponentType<ScannerProps>;
+};
+
+export type ScannerProps = { onScan: (text: string) => void; onError: () => void };

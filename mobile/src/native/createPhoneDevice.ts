@@ -4,6 +4,7 @@ import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { Device } from '../device/Device';
 import { systemClock } from '../device/systemClock';
+import { camera } from './camera';
 import { loadChime } from './chime';
 import { openDatabase } from './database';
 import { DayPicker } from './DayPicker';
@@ -41,6 +42,7 @@ export function createPhoneDevice({ serverUrl, sentryDsn }: { serverUrl: string;
     shareCsv: (uri) => shareAsync(uri, { mimeType: 'text/csv' }),
     downloadFile,
     gallery,
+    camera,
     DayPicker,
     connected: watchConnection(),
     foreground: watchForeground(),

@@ -34,6 +34,7 @@ import { SoundboxScreen } from '../features/soundbox/SoundboxScreen';
 import { InviteCashierScreen } from '../features/staff/InviteCashierScreen';
 import { StaffScreen } from '../features/staff/StaffScreen';
 import { StatementScreen } from '../features/statement/StatementScreen';
+import { StickerCheckScreen } from '../features/stickerCheck/StickerCheckScreen';
 import { TopupHistoryScreen } from '../features/topupStatus/TopupHistoryScreen';
 import { TopupStatusScreen } from '../features/topupStatus/TopupStatusScreen';
 import { TransactionScreen } from '../features/transactions/TransactionScreen';
@@ -63,6 +64,7 @@ export function ShopNavigator(): ReactElement {
       <Stack.Screen name="Cash" component={CashScreen} options={{ title: t('pos.cash') }} />
       <Stack.Screen name="SaleQr" component={SaleQrScreen} options={{ title: t('pos.qris') }} />
       <Stack.Screen name="Transaction" component={TransactionScreen} options={{ title: t('history.detail') }} />
+      <Stack.Screen name="StickerCheck" component={StickerCheckScreen} options={{ title: t('stickerCheck.title') }} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} options={{ title: t('receipt.title') }} />
       <Stack.Screen name="UnsyncedSales" component={UnsyncedSalesScreen} options={{ title: t('saleQueue.title') }} />
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />

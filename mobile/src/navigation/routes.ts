@@ -5,6 +5,7 @@ import type { Transaction } from '@qris/core/api/transactions';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { FilterChoice } from '../features/filters/useFilter';
+import type { Payee } from '../features/qr/payeeOf';
 import type { Cart } from '../store/cartsSlice';
 
 export type TabParams = {
@@ -21,6 +22,7 @@ export type StackParams = {
   Correction: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   DynamicQr: { amount: number; note: string } | undefined;
+  StickerCheck: { payload: string; payee: Payee };
   QrOrder: { orderId: string };
   Receipt: { transactionId: string; closesSale?: boolean };
   Charge: { cart: Cart };

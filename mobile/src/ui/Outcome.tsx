@@ -13,7 +13,7 @@ export type OutcomeTone = Exclude<Tone, 'neutral'>;
 
 const icons: Record<OutcomeTone, LucideIcon> = { paid: CircleCheck, waiting: Hourglass, failed: CircleX };
 
-type Props = { tone: OutcomeTone; title: string; amount: number; message?: string };
+type Props = { tone: OutcomeTone; title: string; amount?: number; message?: string };
 
 /** Where some money stands, in the middle of the room that is left. */
 export function Outcome({ tone, title, amount, message }: Props): ReactElement {
@@ -23,7 +23,7 @@ export function Outcome({ tone, title, amount, message }: Props): ReactElement {
       <Text variant="title" color={tone} role="heading" centered>
         {title}
       </Text>
-      <Amount value={amount} color={tone === 'failed' ? 'muted' : 'ink'} />
+      {amount !== undefined && <Amount value={amount} color={tone === 'failed' ? 'muted' : 'ink'} />}
       {message !== undefined && <Text centered>{message}</Text>}
     </View>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../api/useAttempt';
@@ -43,6 +44,12 @@ export function StaticCode({ payload, payee }: { payload: string; payee: Payee }
           <Button variant="secondary" label={t('common.shareImage')} onPress={() => attempt(sharePicture)} />
         </ButtonRow>
         <LatestPayments />
+        <Button
+          variant="plain"
+          icon={ScanLine}
+          label={t('stickerCheck.title')}
+          onPress={() => navigation.navigate('StickerCheck', { payload, payee })}
+        />
       </Screen>
       <Poster ref={subjectRef} payload={payload} payee={payee} />
     </>

@@ -24,6 +24,7 @@ export { settings } from './settings';
 export { signIn } from './signIn';
 export { soundbox } from './soundbox';
 export { staff } from './staff';
+export { stickerCheck } from './stickerCheck';
 export { topupStatus } from './topupStatus';
 export { transactions } from './transactions';
 export { withdraw } from './withdraw';
