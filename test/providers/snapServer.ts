@@ -25,6 +25,7 @@ export async function startSnapServer(clock = new FakeClock()) {
   const fake = new FakeGateway({ clock });
   const http = fastify({ forceCloseConnections: true });
   const tokens = new Set<string>();
+  const externalIds = new Set<string>();
   const calls: { path: string; headers: object; body: object }[] = [];
   const nextAnswers: unknown[] = [];
   let serverUrl: string | null = null;
@@ -48,6 +49,9 @@ export async function startSnapServer(clock = new FakeClock()) {
       if (token && !tokens.has(token)) return answer(reply, `401${service}01`);
       if (!isSigned(path, headers, body, token)) return answer(reply, `401${service}00`);
       if (!hasHeaders(headers) || mandatory.some((field) => !body[field])) return answer(reply, `400${service}02`);
+
+      if (externalIds.has(headers['x-external-id'])) return answer(reply, `409${service}00`);
+      externalIds.add(headers['x-external-id']);
 
       const outcome = await ask(body);
       if (outcome.kind === 'unknown') return answer(reply, `504${service}00`);

@@ -37,7 +37,12 @@ export type QrRequest = {
 export type QrCode = { payload: string; acquirerReference: string | null };
 
 /** Names an order to the acquirer. Its own reference is null if its reply to `createQr` never came. */
-export type AcquirerOrder = { orderReference: string; acquirerMerchantId: string; acquirerReference: string | null };
+export type AcquirerOrder = {
+  orderReference: string;
+  amount: number;
+  acquirerMerchantId: string;
+  acquirerReference: string | null;
+};
 
 export type QrStatus = { state: 'paid'; payment: Payment } | { state: 'unpaid' };
 

@@ -5,7 +5,7 @@ import { newReference } from '../../newReference';
 import { PROVIDER_TIMEOUT_SECONDS, type Outcome } from '../../ports/Outcome';
 import type { Services } from '../../services';
 import { snapTime } from './fields';
-import { OUR_FAULT, outcomeOf, STALE_TOKEN, statusAndCase } from './responseCodes';
+import { EXTERNAL_ID_REUSED, isOneOf, OUR_FAULT, outcomeOf, STALE_TOKEN, statusAndCase } from './responseCodes';
 import { signTokenRequest, signWithRsa, signWithSecret } from './signature';
 
 type Account = {
@@ -51,12 +51,20 @@ export class SnapConnection {
 
   async call<Value>(call: Call, replySchema: z.ZodType<Value>): Promise<Answer<Value>> {
     const deadline = AbortSignal.timeout(PROVIDER_TIMEOUT_SECONDS * 1_000);
-    const answer = await this.attempt(call, replySchema, deadline);
-    if (answer.code === null || !STALE_TOKEN.includes(answer.code)) return answer;
+    let answer = await this.attempt(call, replySchema, deadline);
 
-    // The provider didn't look at the call, so it is safe to make it again.
-    this.token = null;
-    return this.attempt(call, replySchema, deadline);
+    // In both of these cases the provider didn't act on the call, so it is safe to make it again.
+    if (isOneOf(STALE_TOKEN, answer.code)) {
+      this.token = null;
+      answer = await this.attempt(call, replySchema, deadline);
+    }
+    if (answer.code === EXTERNAL_ID_REUSED && call.externalId !== undefined) {
+      answer = await this.attempt({ ...call, externalId: undefined }, replySchema, deadline);
+    }
+
+    if (isOneOf(STALE_TOKEN, answer.code))
+      this.services.log.error({ path: call.path }, 'A SNAP provider refused its own token');
+    return answer;
   }
 
   private async attempt<Value>(call: Call, replySchema: z.ZodType<Value>, signal: AbortSignal): Promise<Answer<Value>> {
@@ -139,7 +147,7 @@ export class SnapConnection {
       });
       const answer = readAnswer(await response.json(), replySchema);
       const { code } = answer;
-      if (code !== null && OUR_FAULT.includes(code)) log.error({ path, code }, 'A SNAP provider turned us away');
+      if (isOneOf(OUR_FAULT, code)) log.error({ path, code }, 'A SNAP provider turned us away');
       else if (answer.outcome.kind === 'unknown') log.warn({ path, code }, 'A SNAP call has no known outcome');
       return answer;
     } catch (error) {

@@ -7,8 +7,13 @@ const THIS_WEEK = { from: new Date('2025-03-08'), to: new Date('2025-03-15'), pa
 
 async function openOrder(provider, gateway) {
   const { acquirerMerchantId } = provider.fake.enrol({ name: 'Kopi', city: 'Depok', postalCode: '16411', mcc: '5812' });
-  const request = { orderReference: '1'.repeat(24), acquirerMerchantId, amount: 25_000 };
-  const { value } = await gateway.createQr({ ...request, expiresAt: new Date('2025-03-14T10:15:00+07:00') });
+  const request = {
+    orderReference: '1'.repeat(24),
+    acquirerMerchantId,
+    amount: 25_000,
+    expiresAt: new Date('2025-03-14T10:15:00+07:00'),
+  };
+  const { value } = await gateway.createQr(request);
   return { ...request, ...value };
 }
 
@@ -17,6 +22,27 @@ describe('an order', () => {
     const { payload } = await openOrder(provider, provider.connect({ SNAP_ACQUIRER_MERCHANT_ID: 'PLATFORM' }));
 
     expect(parseQris(payload).code).toMatchObject({ name: 'Kopi', amount: 25_000 });
+  });
+
+  test('gets its code when it is asked for again after a time-out', async ({ provider, gateway }) => {
+    provider.fake.setNextOutcome('qr', 'succeed_then_timeout');
+    const request = await openOrder(provider, gateway);
+
+    expect((await gateway.createQr(request)).kind).toBe('succeeded');
+  });
+
+  test("is refused if the acquirer has made its code and won't give it again", async ({ provider, gateway }) => {
+    const request = await openOrder(provider, gateway);
+    provider.answerNext({ responseCode: '4094701' });
+
+    expect((await gateway.createQr(request)).kind).toBe('refused');
+  });
+
+  test("is paid its own amount, when the acquirer's answer has none", async ({ provider, gateway }) => {
+    const order = await openOrder(provider, gateway);
+    provider.answerNext({ responseCode: '2005100', latestTransactionStatus: '00', originalReferenceNo: 'A1' });
+
+    expect(await gateway.queryQr(order)).toMatchObject({ value: { payment: { amount: 25_000 } } });
   });
 
   test('is unpaid until it is paid', async ({ provider, gateway }) => {
@@ -47,12 +73,12 @@ describe('an order', () => {
 });
 
 describe('the history', () => {
-  test('gives a payment the reference that a query gives it', async ({ provider, gateway }) => {
+  test('gives a payment the reference and the time that a query gives it', async ({ provider, gateway }) => {
     const order = await openOrder(provider, gateway);
     await provider.fake.pay({ payload: order.payload, notify: false });
     const { payment } = (await gateway.queryQr(order)).value;
 
-    expect((await gateway.listPayments(THIS_WEEK)).value.payments).toEqual([{ ...payment, paidAt: null }]);
+    expect((await gateway.listPayments(THIS_WEEK)).value.payments).toEqual([payment]);
   });
 
   test('holds only money that arrived, and counts the payments that it cannot read', async ({ provider, gateway }) => {
@@ -68,6 +94,12 @@ describe('the history', () => {
       unreadableCount: 1,
       isLast: false,
     });
+  });
+
+  test('is unknown, and not empty, if its first page has no list of rows', async ({ provider, gateway }) => {
+    provider.answerNext({ responseCode: '2001200' });
+
+    expect(await gateway.listPayments(THIS_WEEK)).toEqual({ kind: 'unknown' });
   });
 
   test('ends on an empty page', async ({ gateway }) => {

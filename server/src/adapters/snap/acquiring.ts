@@ -2,13 +2,14 @@ import { parseQris } from '@qris/core/rules/qris';
 import { z } from 'zod';
 import type { Outcome } from '../../ports/Outcome';
 import type { AcquirerOrder, QrCode, QrRequest, QrStatus } from '../../ports/PaymentGateway';
+import type { Services } from '../../services';
 import { detailSchema, snapAmount, snapTime, statusSchema } from './fields';
 import { readPayment } from './payments';
-import { NOT_FOUND } from './responseCodes';
+import { DUPLICATE, isOneOf, NOT_FOUND } from './responseCodes';
 import type { SnapConnection } from './SnapConnection';
 
 /** With a `platformId`, shops are its sub-merchants. */
-export type Acquirer = { connection: SnapConnection; platformId: string | undefined };
+export type Acquirer = { connection: SnapConnection; platformId: string | undefined; log: Services['log'] };
 
 const GENERATE_SERVICE = '47';
 const UNPAID: Outcome<QrStatus> = { kind: 'succeeded', value: { state: 'unpaid' } };
@@ -27,7 +28,9 @@ export async function createQr(acquirer: Acquirer, request: QrRequest): Promise<
   };
   // Midtrans requires the external id to be the reference here.
   const call = { path: '/v1.0/qr/qr-mpm-generate', body, externalId: request.orderReference };
-  return (await acquirer.connection.call(call, codeSchema)).outcome;
+  const { outcome, code } = await acquirer.connection.call(call, codeSchema);
+  // An earlier attempt made the code, and no call can fetch it. Nobody has seen it, so the order can safely end.
+  return isOneOf(DUPLICATE, code) ? { kind: 'refused', message: 'Kode gagal dibuat. Buat kode baru.' } : outcome;
 }
 
 export async function queryQr(acquirer: Acquirer, order: AcquirerOrder): Promise<Outcome<QrStatus>> {
@@ -40,12 +43,13 @@ export async function queryQr(acquirer: Acquirer, order: AcquirerOrder): Promise
   if (status === 'paying' || status === 'refunded') return { kind: 'unknown' };
   if (status !== 'success') return UNPAID;
 
+  const known = { originalPartnerReferenceNo: order.orderReference, amount: snapAmount(order.amount) };
+  const payment = readPayment({ ...known, ...outcome.value }, acquirer.platformId);
+  if (payment) return { kind: 'succeeded', value: { state: 'paid', payment } };
+
   // Without the reference that its notice will carry, recording the payment now would count it twice.
-  const payment = readPayment(
-    { originalPartnerReferenceNo: order.orderReference, ...outcome.value },
-    acquirer.platformId,
-  );
-  return payment ? { kind: 'succeeded', value: { state: 'paid', payment } } : { kind: 'unknown' };
+  acquirer.log.error("An order is paid, but the acquirer's answer has no usable reference or amount");
+  return { kind: 'unknown' };
 }
 
 export async function cancelQr(acquirer: Acquirer, order: AcquirerOrder): Promise<Outcome<null>> {

@@ -38,7 +38,11 @@ function connectAcquirer(settings: SnapSettings, surroundings: Surroundings): Ac
     clientId: settings.SNAP_ACQUIRER_CLIENT_ID,
     clientSecret: settings.SNAP_ACQUIRER_CLIENT_SECRET,
   };
-  return { connection: new SnapConnection(account, surroundings), platformId: settings.SNAP_ACQUIRER_MERCHANT_ID };
+  return {
+    connection: new SnapConnection(account, surroundings),
+    platformId: settings.SNAP_ACQUIRER_MERCHANT_ID,
+    log: surroundings.log,
+  };
 }
 
 function connectPayoutProvider(settings: SnapSettings, surroundings: Surroundings): PayoutProvider {

@@ -7,7 +7,6 @@ import { readPayment } from './payments';
 
 /** The most that Midtrans gives. */
 const PAGE_SIZE = 50;
-const OUR_REFERENCE = /^\d{24}$/;
 
 /** The standard's rows have no reference. Providers put both in `additionalInfo`. */
 const referencesSchema = z.looseObject({ referenceNo: detailSchema, partnerReferenceNo: detailSchema });
@@ -25,6 +24,8 @@ export async function listPayments(
   const body = { fromDateTime: snapTime(from), toDateTime: snapTime(to), pageSize: PAGE_SIZE, pageNumber: page };
   const { outcome } = await acquirer.connection.call({ path: '/v1.0/transaction-history-list', body }, historySchema);
   if (outcome.kind !== 'succeeded') return outcome;
+  // Taking a reply of another shape for an empty history would make a case of every payment that we have.
+  if (page === 0 && !outcome.value.detailData) return { kind: 'unknown' };
 
   const rows = outcome.value.detailData ?? [];
   const paidRows = rows.filter(({ type, status }) => type === 'PAYMENT' && status === 'SUCCESS');
@@ -36,10 +37,13 @@ export async function listPayments(
 
 function paymentOf(row: z.infer<typeof rowSchema>, { platformId }: Acquirer): Payment | null {
   const { referenceNo, partnerReferenceNo } = row.additionalInfo;
-  // An order's row may be dated when its code was made, which can be the day before it was paid.
-  const paidTime = OUR_REFERENCE.test(partnerReferenceNo ?? '') ? null : row.dateTime;
   return readPayment(
-    { ...row, originalReferenceNo: referenceNo, originalPartnerReferenceNo: partnerReferenceNo, paidTime },
+    {
+      ...row,
+      originalReferenceNo: referenceNo,
+      originalPartnerReferenceNo: partnerReferenceNo,
+      paidTime: row.dateTime,
+    },
     platformId,
   );
 }

@@ -5,9 +5,11 @@ export function statusAndCase(responseCode: string): string {
 
 export const IN_PROGRESS = '202 00';
 export const NOT_FOUND = '404 01';
+export const EXTERNAL_ID_REUSED = '409 00';
+export const DUPLICATE = [EXTERNAL_ID_REUSED, '409 01', '404 18'];
 export const STALE_TOKEN = ['401 01', '401 03'];
 /** Our requests, credentials or deposit are at fault, which only an operator can put right. */
-export const OUR_FAULT = ['400 00', '400 01', '400 02', '401 00', '403 14', '404 16'];
+export const OUR_FAULT = ['400 00', '400 01', '400 02', '401 00', '403 14', '404 16', '404 18'];
 
 /**
  * Any code that isn't here is unknown. That includes those that only look like failures: 403 16 (suspended), 404 18
@@ -48,4 +50,8 @@ const OUTCOMES: Record<string, 'succeeded' | 'refused'> = {
 
 export function outcomeOf(code: string): 'succeeded' | 'refused' | 'unknown' {
   return OUTCOMES[code] ?? 'unknown';
+}
+
+export function isOneOf(codes: string[], code: string | null): boolean {
+  return code !== null && codes.includes(code);
 }

@@ -75,6 +75,6 @@ async function confirmUnpaid(services: Services, order: QrOrderRow): Promise<voi
   if (!order.confirmedUnpaid) await changeOrderIf(services, order, ['expired', 'cancelled'], { confirmedUnpaid: true });
 }
 
-function toAcquirerOrder({ reference, acquirerMerchantId, acquirerReference }: QrOrderRow): AcquirerOrder {
-  return { orderReference: reference, acquirerMerchantId, acquirerReference };
+function toAcquirerOrder({ reference, amount, acquirerMerchantId, acquirerReference }: QrOrderRow): AcquirerOrder {
+  return { orderReference: reference, amount, acquirerMerchantId, acquirerReference };
 }

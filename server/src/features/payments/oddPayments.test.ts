@@ -178,3 +178,11 @@ describe('a known reference', () => {
     expect(await world.cases()).toEqual([]);
   });
 });
+
+test("an order's payment that a statement dates the evening before is the same payment", async ({ world, shop }) => {
+  const notice = await world.gateway.pay(await shop.createOrder(25_000));
+
+  await world.gateway.sendNotice({ ...notice, paidAt: '2025-03-13T23:59:00+07:00' });
+
+  expect(await world.cases()).toEqual([]);
+});

@@ -101,10 +101,13 @@ function toRow({ payment, payee, orderId, transactionId }: Entry): PaymentRow {
 
 function isSamePayment(first: PaymentRow, repeat: PaymentRow): boolean {
   if (first.reference !== repeat.reference || first.amount !== repeat.amount) return false;
-  if (!agree(dayPaid(first), dayPaid(repeat)) || !agree(first.qrOrderId, repeat.qrOrderId)) return false;
+  if (!agree(first.qrOrderId, repeat.qrOrderId)) return false;
+  // A statement may date an order's payment when its code was made, which can be the day before.
+  const isSameOrder = first.qrOrderId !== null && first.qrOrderId === repeat.qrOrderId;
+  if (!isSameOrder && !agree(dayPaid(first), dayPaid(repeat))) return false;
   // A notice that named the wrong merchant is a case already. Polling its order finds the same money again.
   const becameCase = first.transactionId === null || first.caseId !== null;
-  if (becameCase && first.qrOrderId !== null && first.qrOrderId === repeat.qrOrderId) return true;
+  if (becameCase && isSameOrder) return true;
   return agree(first.nmid, repeat.nmid) && agree(first.acquirerMerchantId, repeat.acquirerMerchantId);
 }
 
