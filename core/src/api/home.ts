@@ -6,8 +6,8 @@ import { transactionSchema } from './transactions';
 const homeSchema = z.object({
   /** Absent for a cashier. */
   balance: z.int().optional(),
-  /** Income on the Jakarta day named, so that a cached copy can't pass for a later day's. */
-  today: z.object({ day: daySchema, total: z.int(), count: z.int() }),
+  /** Income less what was `refunded` on the Jakarta day named, so that a cached copy can't pass for a later day's. */
+  today: z.object({ day: daySchema, total: z.int(), refunded: z.int(), count: z.int() }),
   /** The five latest transactions that the caller may see, newest first. */
   latest: z.array(transactionSchema),
   /** The three latest QRIS payments, newest first, to keep in view under the static code. */

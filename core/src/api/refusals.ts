@@ -61,6 +61,9 @@ export const refusals = {
   account_not_verified: { status: 422, message: 'This bank account is not verified' },
   fee_changed: { status: 409, message: 'The withdrawal fee has changed' },
 
+  already_refunded: { status: 409, message: 'This has been refunded, or is being refunded' },
+  not_refundable: { status: 422, message: "This transaction can't be refunded" },
+
   pin_not_set: { status: 409, message: 'Set a PIN first' },
   pin_already_set: { status: 409, message: 'This shop already has a PIN' },
   /** Comes with `triesLeft`. */

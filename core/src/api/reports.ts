@@ -13,8 +13,11 @@ export type ReportQuery = z.infer<typeof reportQuerySchema>;
 const reportSchema = z.object({
   income: totalsSchema,
   incomeByMethod: z.object({ qris: totalsSchema, cash: totalsSchema }),
-  /** Income by day (the default) or month, oldest first. `start` is the first day. One with no income is left out. */
-  buckets: z.array(totalsSchema.extend({ start: z.string() })),
+  /** Refunds and voids belong to the day on which they were made. */
+  refunds: totalsSchema,
+  incomeAfterRefunds: z.object({ gross: z.int(), net: z.int() }),
+  /** Income by day (the default) or month, oldest first. `start` is the first day. An empty one is left out. */
+  buckets: z.array(totalsSchema.extend({ start: z.string(), refunded: z.int() })),
   /** `gross` is what left the balance. `fees` are those of withdrawals. */
   moneyOut: z.object({ withdrawals: totalsSchema, fees: totalsSchema, topups: totalsSchema }),
   topupProfit: z.int(),
@@ -45,7 +48,14 @@ export type Movement = z.infer<typeof movementSchema>;
 const statementSchema = z.object({
   openingBalance: z.int(),
   /** These add up to the difference between the balances. Money out is negative, and `returns` is what failed of it. */
-  changes: z.object({ payments: z.int(), returns: z.int(), withdrawals: z.int(), fees: z.int(), topups: z.int() }),
+  changes: z.object({
+    payments: z.int(),
+    returns: z.int(),
+    withdrawals: z.int(),
+    fees: z.int(),
+    topups: z.int(),
+    refunds: z.int(),
+  }),
   closingBalance: z.int(),
   items: z.array(movementSchema),
   nextCursor: z.string().nullable(),

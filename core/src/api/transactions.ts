@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { daySchema, idParamsSchema, idSchema, languageSchema, listOf, problem, textSchema, timeSchema } from './fields';
 import type { Route } from './route';
 
-export const TRANSACTION_TYPES = ['qris_in', 'invoice_in', 'cash_in', 'topup', 'withdrawal', 'fee'] as const;
+export const TRANSACTION_TYPES = ['qris_in', 'invoice_in', 'cash_in', 'topup', 'withdrawal', 'fee', 'refund'] as const;
 const transactionTypeSchema = z.enum(TRANSACTION_TYPES);
 export type TransactionType = z.infer<typeof transactionTypeSchema>;
 
 /** Money that came by QRIS. */
 export const QRIS_TYPES: readonly TransactionType[] = ['qris_in', 'invoice_in'];
 
-/** The types that count as income. They are also the only ones that a cashier sees. */
+/** The types that count as income. */
 export const INCOME_TYPES: readonly TransactionType[] = [...QRIS_TYPES, 'cash_in'];
 
 /** What is odd about a payment. The money is credited all the same. */
@@ -33,6 +33,10 @@ export const transactionSchema = z.object({
   sourceId: idSchema.nullable(),
   /** Present when the money was for a POS sale, which lists the items. */
   saleId: idSchema.optional(),
+  /** Present on a sale or payment whose refund is under way or done. */
+  refund: z.object({ id: idSchema, status: z.enum(['pending', 'success']) }).optional(),
+  /** Present on a `refund` row. Cash is a void. */
+  refundMethod: z.enum(['qris', 'cash']).optional(),
   note: z.string().nullable(),
   oddities: z.array(odditySchema),
   status: z.enum(['pending', 'success', 'failed']),
@@ -60,7 +64,7 @@ export const dateRangeSchema = z
 /** For a list that is paged by time. */
 export const timeCursorSchema = z.string().regex(/^-?\d{1,14}_\d{1,15}$/);
 
-/** `qris` takes in invoices' payments. Money out has no method, so either method leaves it out. */
+/** `qris` takes in invoices' payments. A refund has its payment's method, and other money out has none. */
 export const transactionFilterSchema = dateRangeSchema.safeExtend({
   method: z.enum(['qris', 'cash']).optional(),
   type: transactionTypeSchema.optional(),

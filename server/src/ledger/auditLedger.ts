@@ -36,7 +36,7 @@ const checks: Record<string, RawBuilder<unknown>> = {
       from transfers group by 1
     ) as sums on transaction_id = id
     where coalesce(to_merchant, 0) <> case
-        when status = 'failed' or type = 'cash_in' then 0
+        when status = 'failed' or type in ('cash_in', 'void') then 0
         when type in ('qris_in', 'invoice_in') then net
         else -gross
       end
@@ -63,6 +63,14 @@ const checks: Record<string, RawBuilder<unknown>> = {
     from (select * from transactions where type = 'cash_in') as cash
     full join (select * from sales where method = 'cash') as sold on sold.transaction_id = cash.id
     where cash.gross is distinct from sold.total`,
+
+  "Refunds and what they refund don't pair up": sql`
+    select coalesce(standing.merchant_id, original.merchant_id, booked.merchant_id) as merchant_id
+    from (select * from refunds where status <> 'failed') as standing
+    full join (select * from transactions where refund_id is not null) as original on original.refund_id = standing.id
+    full join (select * from transactions where type in ('refund', 'void') and status <> 'failed') as booked
+      on booked.id = standing.refund_transaction_id
+    where original.id is null or (booked.gross, booked.status) is distinct from (original.gross, original.refund_status)`,
 
   "Debits and the top-ups and withdrawals behind them don't pair up": sql`
     select merchant_id

@@ -1,13 +1,13 @@
-import { MIN_REFERENCE_ENDING, type TransactionType } from '@qris/core/api/transactions';
+import { MIN_REFERENCE_ENDING } from '@qris/core/api/transactions';
 import { parseRupiah } from '@qris/core/rules/rupiah';
 import { withoutSeparators } from '@qris/core/rules/identity';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../db/database';
-import type { TransactionsTable } from '../db/tables/ledger';
+import type { StoredType, TransactionsTable } from '../db/tables/ledger';
 import { isWithin, type Span } from '../db/timeSpan';
 
 type FoundTransaction = Selectable<TransactionsTable>;
-type Scope = Span & { merchantId: string; types: readonly TransactionType[] };
+type Scope = Span & { merchantId: string; types: readonly StoredType[] };
 
 /** As the index of endings spells it. */
 const REFERENCE = sql`reference_of(coalesce(rrn, reference), sale_id)`;

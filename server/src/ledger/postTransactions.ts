@@ -3,7 +3,7 @@ import { writeTogether } from '../db/bulk';
 import type { Commit } from '../db/database';
 import type { TransactionRow } from '../db/tables/ledger';
 import { insertEvents, type NewEvent } from '../events/appendEvents';
-import { toTransaction } from './transactionView';
+import { shownType, toTransaction } from './transactionView';
 import { transfersFor } from './transfersFor';
 import { addToDailyTotals, insertTransactions, moveMoney } from './writes';
 
@@ -22,6 +22,6 @@ export async function postTransactions(commit: Commit, transactions: Transaction
 }
 
 export function eventFor(row: TransactionRow): NewEvent {
-  const type = QRIS_TYPES.includes(row.type) ? 'payment' : 'transaction';
+  const type = QRIS_TYPES.includes(shownType(row.type)) ? 'payment' : 'transaction';
   return { merchantId: row.merchantId, body: { type, transaction: toTransaction(row, 'owner') } };
 }

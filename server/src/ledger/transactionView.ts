@@ -1,16 +1,26 @@
 import type { Role } from '@qris/core/api/auth';
 import { INCOME_TYPES, TRANSACTION_TYPES, type Transaction, type TransactionType } from '@qris/core/api/transactions';
-import type { TransactionRow } from '../db/tables/ledger';
+import type { StoredType, TransactionRow } from '../db/tables/ledger';
 
-export function typesSeenBy(role: Role): readonly TransactionType[] {
-  return role === 'owner' ? TRANSACTION_TYPES : INCOME_TYPES;
+export const REFUND_TYPES: readonly StoredType[] = ['refund', 'void'];
+
+export function typesSeenBy(role: Role): readonly StoredType[] {
+  return role === 'owner' ? [...TRANSACTION_TYPES, 'void'] : [...INCOME_TYPES, ...REFUND_TYPES];
+}
+
+export function shownType(type: StoredType): TransactionType {
+  return type === 'void' ? 'refund' : type;
+}
+
+export function isIncome(type: StoredType): boolean {
+  return INCOME_TYPES.includes(shownType(type));
 }
 
 export function toTransaction(row: TransactionRow, role: Role): Transaction {
-  const transaction = {
+  const transaction: Transaction = {
     id: row.id,
     merchantId: row.merchantId,
-    type: row.type,
+    type: shownType(row.type),
     gross: row.gross,
     fee: row.fee,
     net: row.net,
@@ -25,6 +35,8 @@ export function toTransaction(row: TransactionRow, role: Role): Transaction {
     status: row.status,
     createdAt: row.createdAt.toISOString(),
   };
+  if (row.refundId && row.refundStatus) transaction.refund = { id: row.refundId, status: row.refundStatus };
+  if (transaction.type === 'refund') transaction.refundMethod = row.type === 'void' ? 'cash' : 'qris';
   return asSeenBy(role, transaction);
 }
 

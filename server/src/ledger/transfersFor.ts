@@ -22,7 +22,10 @@ export function transfersFor(transaction: TransactionRow): Transfer[] {
     case 'invoice_in':
       return [...move(transaction.net, 'acquirer', 'merchant'), ...move(transaction.fee, 'acquirer', 'fees')];
     case 'cash_in':
+    case 'void':
       return [];
+    case 'refund':
+      return move(transaction.gross, 'merchant', 'acquirer');
     case 'topup':
       return move(transaction.gross, 'merchant', 'biller');
     case 'withdrawal':

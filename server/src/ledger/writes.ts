@@ -1,8 +1,8 @@
-import { INCOME_TYPES } from '@qris/core/api/transactions';
 import { jakartaDay } from '@qris/core/rules/jakartaTime';
 import { sql } from 'kysely';
 import { rowsOf, type Write } from '../db/bulk';
 import type { TransactionRow } from '../db/tables/ledger';
+import { isIncome } from './transactionView';
 import { balanceChange, type Transfer } from './transfersFor';
 
 export function insertTransactions(transactions: TransactionRow[]): Write {
@@ -10,13 +10,13 @@ export function insertTransactions(transactions: TransactionRow[]): Write {
     insert into transactions (
       id, merchant_id, type, status, created_at,
       gross, fee, net, rate_basis_points,
-      rrn, reference, payer_issuer, note, oddities,
+      rrn, reference, payment_reference, payer_issuer, note, oddities,
       source_id, qr_order_id, sale_id, cashier_uid
     )
     select * from ${rowsOf(transactions)} as added (
       id uuid, "merchantId" uuid, type text, status text, "createdAt" timestamptz,
       gross bigint, fee bigint, net bigint, "rateBasisPoints" integer,
-      rrn text, reference text, "payerIssuer" text, note text, oddities text[],
+      rrn text, reference text, "paymentReference" text, "payerIssuer" text, note text, oddities text[],
       "sourceId" uuid, "qrOrderId" uuid, "saleId" uuid, "cashierUid" uuid
     )`;
 }
@@ -46,7 +46,7 @@ export function moveMoney(transfers: Transfer[], now: Date): Write[] {
     where id = merchant_id`;
 
   const writes = [insertTransfers, updateBalances];
-  const moneyOut = transfers.filter(({ transactionType }) => !INCOME_TYPES.includes(transactionType));
+  const moneyOut = transfers.filter(({ transactionType }) => !isIncome(transactionType));
   return moneyOut.length > 0 ? [...writes, addToDailyMoneyOut(moneyOut, now)] : writes;
 }
 

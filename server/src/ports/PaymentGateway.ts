@@ -57,6 +57,18 @@ export type HistoryPage = {
   isLast: boolean;
 };
 
+/** The return of one whole payment to its payer. It is the same on every attempt. */
+export type PaymentRefund = {
+  /** Ours: 24 digits. The acquirer refunds once for a reference. */
+  reference: string;
+  acquirerMerchantId: string;
+  paymentReference: string;
+  /** Null for a payment to the sticker. */
+  orderReference: string | null;
+  amount: number;
+  reason: string;
+};
+
 /** The bank transfer that carries out a withdrawal. It is the same on every attempt. */
 export type Payout = BankDetails & {
   /** Ours: 24 digits. The provider pays once for a reference. */
@@ -76,6 +88,9 @@ export interface PaymentGateway {
   cancelQr(order: AcquirerOrder): Promise<Outcome<null>>;
   /** The acquirer's history, for all of our merchants. */
   listPayments(query: HistoryQuery): Promise<Outcome<HistoryPage>>;
+  refundPayment(refund: PaymentRefund): Promise<Outcome<{ state: 'completed' | 'pending' }>>;
+  /** Asks how the payment stands. `still_paid` is no failure: the refund may be under way, or never have arrived. */
+  queryRefund(refund: PaymentRefund): Promise<Outcome<{ state: 'refunded' | 'still_paid' }>>;
   /** Verifies the signature on the raw bytes before it reads them. */
   readNotice(call: IncomingCall): Notice;
   /** What the acquirer expects to hear. For a payment, it is sent only after the commit. */

@@ -58,6 +58,9 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   account_not_verified: 'This bank account is not verified. Choose another.',
   fee_changed: 'The withdrawal fee has changed. Check it, and try again.',
 
+  already_refunded: 'This has been refunded, or is being refunded.',
+  not_refundable: "This transaction can't be refunded.",
+
   pin_not_set: 'Set a PIN first.',
   pin_already_set: 'This shop already has a PIN.',
   wrong_pin: 'Wrong PIN.',
@@ -132,6 +135,9 @@ const id: typeof en = {
   account_in_use: 'Penarikan ke rekening ini masih diproses. Hapus setelah selesai.',
   account_not_verified: 'Rekening ini belum terverifikasi. Pilih rekening lain.',
   fee_changed: 'Biaya penarikan berubah. Periksa, lalu coba lagi.',
+
+  already_refunded: 'Dana transaksi ini sudah atau sedang dikembalikan.',
+  not_refundable: 'Dana transaksi ini tidak bisa dikembalikan.',
 
   pin_not_set: 'Buat PIN dulu.',
   pin_already_set: 'Usaha ini sudah punya PIN.',

@@ -1,7 +1,7 @@
-import type { TransactionType } from '@qris/core/api/transactions';
 import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { ReactElement } from 'react';
+import type { StoredType } from '../../db/tables/ledger';
 import type { MerchantRow } from '../../db/tables/people';
 import { Table, type Column } from '../../web/parts';
 import { Layout } from '../Layout';
@@ -10,10 +10,12 @@ import { NextPage } from '../paging';
 import { merchantPath } from '../paths';
 import type { LedgerLine } from './readLedger';
 
-const typeLabels: Record<TransactionType, string> = {
+const typeLabels: Record<StoredType, string> = {
   qris_in: 'QRIS payment',
   invoice_in: 'Invoice payment',
   cash_in: 'Cash sale',
+  refund: 'Refund',
+  void: 'Void',
   topup: 'Top-up',
   withdrawal: 'Withdrawal',
   fee: 'Withdrawal fee',

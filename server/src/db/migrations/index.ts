@@ -24,6 +24,7 @@ import { whatsappDays } from './023-whatsapp-days';
 import { dailyMoneyOut } from './024-daily-money-out';
 import { digiflazzPrices } from './025-digiflazz-prices';
 import { whatsappCallers } from './026-whatsapp-callers';
+import { refunds } from './027-refunds';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -53,4 +54,5 @@ export const migrations: Record<string, string> = {
   '024-daily-money-out': dailyMoneyOut,
   '025-digiflazz-prices': digiflazzPrices,
   '026-whatsapp-callers': whatsappCallers,
+  '027-refunds': refunds,
 };

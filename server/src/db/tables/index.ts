@@ -9,6 +9,7 @@ import type { MembersTable, MerchantsTable, PartnerProgramsTable, SessionsTable,
 import type { PinsTable, PinVerifiersTable } from './pins';
 import type { ProductsTable } from './products';
 import type { HistoryReferencesTable, ReconciliationsTable } from './reconciliations';
+import type { RefundRow } from './refunds';
 import type { DailyGoodsTable, SaleQueuesTable, SalesTable } from './sales';
 import type { SignInCodesTable } from './signInCodes';
 import type { SoundboxesTable } from './soundboxes';
@@ -35,6 +36,7 @@ export type Tables = {
 
   qrOrders: QrOrdersTable;
   payments: PaymentsTable;
+  refunds: RefundRow;
   cases: CasesTable;
   reconciliations: ReconciliationsTable;
   historyReferences: HistoryReferencesTable;

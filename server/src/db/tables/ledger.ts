@@ -2,10 +2,13 @@ import type { ShopEvent } from '@qris/core/api/stream';
 import type { Oddity, Transaction, TransactionType } from '@qris/core/api/transactions';
 import type { Generated } from 'kysely';
 
+/** A cash refund is stored as a `void`, so that indexes and totals by type also go by method. */
+export type StoredType = TransactionType | 'void';
+
 export type TransactionRow = {
   id: string;
   merchantId: string;
-  type: TransactionType;
+  type: StoredType;
   gross: number;
   fee: number;
   net: number;
@@ -21,6 +24,11 @@ export type TransactionRow = {
   note: string | null;
   oddities: Oddity[];
   status: Transaction['status'];
+  /** The acquirer's, on a payment. */
+  paymentReference?: string | null;
+  /** These two are set later, while a refund of it is under way or done. */
+  refundId?: string | null;
+  refundStatus?: 'pending' | 'success' | null;
   createdAt: Date;
 };
 
@@ -46,7 +54,7 @@ export type TransfersTable = {
 export type DailyTotalsTable = {
   merchantId: string;
   day: string;
-  type: TransactionType;
+  type: StoredType;
   count: number;
   gross: number;
   fee: number;
@@ -57,7 +65,7 @@ export type DailyTotalsTable = {
 export type DailyMoneyOutTable = {
   merchantId: string;
   day: string;
-  type: TransactionType;
+  type: StoredType;
   taken: number;
   returned: number;
 };

@@ -1,10 +1,10 @@
 import type { Home } from '@qris/core/api/home';
-import { INCOME_TYPES, QRIS_TYPES } from '@qris/core/api/transactions';
+import { QRIS_TYPES } from '@qris/core/api/transactions';
 import { jakartaDay } from '@qris/core/rules/jakartaTime';
 import type { Database } from '../../db/database';
 import { inSnapshot } from '../../db/inSnapshot';
 import { latestTransactions } from '../../ledger/findTransactions';
-import { toTransaction, typesSeenBy } from '../../ledger/transactionView';
+import { isIncome, REFUND_TYPES, toTransaction, typesSeenBy } from '../../ledger/transactionView';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
 import { readMerchant } from '../merchant/merchant';
@@ -32,14 +32,16 @@ export function getHome({ db, clock }: Services, { merchantId, role }: Member, q
 async function incomeOn(db: Database, merchantId: string, day: string): Promise<Home['today']> {
   const totals = await db
     .selectFrom('dailyTotals')
-    .select(['gross', 'count'])
+    .select(['type', 'gross', 'count'])
     .where('merchantId', '=', merchantId)
     .where('day', '=', day)
-    .where('type', 'in', INCOME_TYPES)
     .execute();
+  const income = totals.filter(({ type }) => isIncome(type));
+  const refunded = totals.filter(({ type }) => REFUND_TYPES.includes(type)).reduce((sum, { gross }) => sum + gross, 0);
   return {
     day,
-    total: totals.reduce((sum, { gross }) => sum + gross, 0),
-    count: totals.reduce((sum, { count }) => sum + count, 0),
+    total: income.reduce((sum, { gross }) => sum + gross, 0) - refunded,
+    refunded,
+    count: income.reduce((sum, { count }) => sum + count, 0),
   };
 }

@@ -17,6 +17,7 @@ export function creditFor(payment: Payment, payee: Payee, id: string, now: Date)
     rateBasisPoints: amount > payee.rateFreeUpTo ? payee.rateBasisPoints : 0,
     rrn: payment.rrn ?? payment.reference,
     reference: null,
+    paymentReference: payment.reference,
     payerIssuer: payment.issuer,
     sourceId: null,
     qrOrderId: null,

@@ -1,14 +1,16 @@
 import type { Report, ReportQuery, Totals } from '@qris/core/api/reports';
-import { INCOME_TYPES, QRIS_TYPES, type TransactionType } from '@qris/core/api/transactions';
+import { INCOME_TYPES, QRIS_TYPES } from '@qris/core/api/transactions';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
+import type { StoredType } from '../../db/tables/ledger';
+import { isIncome, REFUND_TYPES } from '../../ledger/transactionView';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
 import { typesMatching } from '../transactions/typesMatching';
 import { isDayWithin } from './isDayWithin';
 
 /** One type's totals for the day or month that begins on `start`. */
-type Line = Totals & { start: string; type: TransactionType };
+type Line = Totals & { start: string; type: StoredType };
 
 /** Reads only daily totals, so its cost follows the days in the range, and not the transactions in them. */
 export async function getReport({ db }: Services, { merchantId, role }: Member, query: ReportQuery): Promise<Report> {
@@ -21,15 +23,19 @@ export async function getReport({ db }: Services, { merchantId, role }: Member, 
     group by start, type
     order by start`.execute(db);
 
-  function totalOf(wanted: readonly TransactionType[]): Totals {
-    return sumOf(lines.filter((line) => wanted.includes(line.type)));
-  }
-
+  const income = sumOf(lines, INCOME_TYPES);
+  const refunds = sumOf(lines, REFUND_TYPES);
   return {
-    income: totalOf(INCOME_TYPES),
-    incomeByMethod: { qris: totalOf(QRIS_TYPES), cash: totalOf(['cash_in']) },
-    buckets: toBuckets(lines.filter((line) => INCOME_TYPES.includes(line.type))),
-    moneyOut: { withdrawals: totalOf(['withdrawal']), fees: totalOf(['fee']), topups: totalOf(['topup']) },
+    income,
+    incomeByMethod: { qris: sumOf(lines, QRIS_TYPES), cash: sumOf(lines, ['cash_in']) },
+    refunds,
+    incomeAfterRefunds: { gross: income.gross - refunds.gross, net: income.net - refunds.gross },
+    buckets: toBuckets(lines.filter(({ type }) => isIncome(type) || REFUND_TYPES.includes(type))),
+    moneyOut: {
+      withdrawals: sumOf(lines, ['withdrawal']),
+      fees: sumOf(lines, ['fee']),
+      topups: sumOf(lines, ['topup']),
+    },
     topupProfit: types.includes('topup') ? await readTopupProfit(db, merchantId, query) : 0,
   };
 }
@@ -47,12 +53,16 @@ async function readTopupProfit(db: Database, merchantId: string, query: ReportQu
 function toBuckets(lines: Line[]): Report['buckets'] {
   const linesByStart = new Map<string, Line[]>();
   for (const line of lines) linesByStart.set(line.start, [...(linesByStart.get(line.start) ?? []), line]);
-  return [...linesByStart].map(([start, ofPeriod]) => ({ start, ...sumOf(ofPeriod) }));
+  return [...linesByStart].map(([start, ofPeriod]) => ({
+    start,
+    ...sumOf(ofPeriod, INCOME_TYPES),
+    refunded: sumOf(ofPeriod, REFUND_TYPES).gross,
+  }));
 }
 
-function sumOf(lines: Totals[]): Totals {
+function sumOf(lines: Line[], types: readonly StoredType[]): Totals {
   const sum = { count: 0, gross: 0, fee: 0, net: 0 };
-  for (const line of lines) {
+  for (const line of lines.filter(({ type }) => types.includes(type))) {
     sum.count += line.count;
     sum.gross += line.gross;
     sum.fee += line.fee;

@@ -58,6 +58,7 @@ async function explainChange(
     withdrawals: changeBy('withdrawal'),
     fees: changeBy('fee'),
     topups: changeBy('topup'),
+    refunds: changeBy('refund'),
   };
 }
 
