@@ -16,6 +16,8 @@ import { addPinRoutes } from './features/pin/routes';
 import { addProductRoutes } from './features/products/routes';
 import { addQrOrderRoutes } from './features/qr-orders/routes';
 import { reconcile } from './features/reconciliation/reconcile';
+import { followUpDueRefunds } from './features/refunds/refundChannel';
+import { addRefundRoutes } from './features/refunds/routes';
 import { addReportRoutes } from './features/reports/routes';
 import { addSaleRoutes } from './features/sales/routes';
 import { forgetOldCodes } from './features/sign-in/forgetOldCodes';
@@ -68,6 +70,7 @@ export function createServer(services: Services): Server {
     followUpDueTopups,
     expireInvoices,
     followUpDuePayouts,
+    followUpDueRefunds,
     reconcile,
     sendDueMail,
     announcer.tendSoundboxes.bind(announcer),
@@ -98,6 +101,7 @@ async function addAppApi(api: Api, services: Services, announcer: Announcer): Pr
   addWithdrawalRoutes(api, services);
   addTopupRoutes(api, services);
   addSoundboxRoutes(api, services);
+  addRefundRoutes(api, services);
   addTransactionRoutes(api, services);
   addReportRoutes(api, services);
 }

@@ -28,6 +28,7 @@ export function exampleBodies(world: World, id: string): Record<string, object> 
     'POST /bank-accounts': { id, ...BANK_ACCOUNT },
     'POST /bank-accounts/:id/delete': { pin: PIN },
     'POST /withdrawals': { id, bankAccountId: id, amount: 1_000, pin: PIN },
+    'POST /refunds': { id, transactionId: id, reason: 'Salah ketik', pin: PIN },
     'POST /sales': cashSale(world, { id }),
     'POST /soundboxes': { serial: '7K2M-9XQD-4HTB' },
     'POST /pin/verifier': { pin: PIN },

@@ -22,7 +22,8 @@ export async function furnishShop(world: World, shop: Shop) {
   await shop.createOrder(25_000);
   await world.gateway.pay(await shop.createOrder(1_000_000));
 
-  await create('/sales', cashSale(world, { queue: { id: randomUUID(), position: 1 } }));
+  const sale = await create('/sales', cashSale(world, { queue: { id: randomUUID(), position: 1 } }));
+  await create('/refunds', { transactionId: sale.transaction.id, reason: 'Salah ketik', pin: PIN });
   await world.gateway.pay((await create('/sales', qrisSale(world))).qrOrder);
 
   await shop.update({ ownerName: ACCOUNT_HOLDER });

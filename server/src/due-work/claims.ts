@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 import { PROVIDER_TIMEOUT_SECONDS } from '../ports/Outcome';
 import type { Services } from '../services';
 
-type ClaimableTable = 'qrOrders' | 'reconciliations' | 'topups' | 'withdrawals' | 'outgoingMail';
+type ClaimableTable = 'qrOrders' | 'reconciliations' | 'topups' | 'withdrawals' | 'refunds' | 'outgoingMail';
 
 /** Outlasts the few provider calls made under one claim. If the process dies, the row is due again after it. */
 const CLAIM_SECONDS = 5 * PROVIDER_TIMEOUT_SECONDS;

@@ -48,6 +48,8 @@ export type CaseKind =
   | 'payout_unknown'
   | 'payout_completed_after_refund'
   | 'payout_failed_after_completion'
+  | 'refund_unknown'
+  | 'refund_completed_after_failure'
   | 'account_name_mismatch'
   | 'bill_unconfirmed'
   | 'topup_succeeded_after_refund'

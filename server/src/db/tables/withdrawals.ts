@@ -28,7 +28,6 @@ export type WithdrawalsTable = Claimable & {
   reference: string;
   amount: number;
   fee: number;
-  /** It is `requested` only while the first attempt is the only one. */
   status: Withdrawal['status'];
   failReason: string | null;
   /** The withdrawal's, and the fee's if there is one. */

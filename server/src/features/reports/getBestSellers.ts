@@ -23,6 +23,7 @@ export async function getBestSellers(
       from daily_goods
       where merchant_id = ${merchantId} and ${isDayWithin(filter)} and method = any(${methods})
       group by product_id
+      having sum(quantity) > 0
       order by quantity desc, gross desc, product_id
       limit ${BEST_SELLERS}
     ) as sold

@@ -1,16 +1,10 @@
 import type { List } from '@qris/core/api/fields';
 import type { Withdrawal } from '@qris/core/api/withdrawals';
-import type { Commit, Database } from '../../db/database';
+import type { Database } from '../../db/database';
 import { PAGE_LIMIT, toPage } from '../../db/paging';
 import type { WithdrawalRow } from '../../db/tables/withdrawals';
-import type { Payout } from '../../ports/PaymentGateway';
 import { Refusal } from '../../Refusal';
 import type { Member } from '../../sessions/sessions';
-
-/** Keeps any process from claiming it until the commit ends. Lock the merchant first. */
-export function lockWithdrawal(commit: Commit, id: string): Promise<WithdrawalRow> {
-  return commit.selectFrom('withdrawals').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirstOrThrow();
-}
 
 export function findWithdrawal(db: Database, id: string): Promise<WithdrawalRow | undefined> {
   return db.selectFrom('withdrawals').selectAll().where('id', '=', id).executeTakeFirst();
@@ -33,21 +27,6 @@ export async function listWithdrawals(db: Database, owner: Member, cursor?: stri
 
   const { rows, nextCursor } = toPage(await query.execute(), (row) => row.sequence);
   return { items: rows.map(toWithdrawal), nextCursor };
-}
-
-export function hasEnded({ status }: WithdrawalRow): boolean {
-  return status === 'completed' || status === 'failed';
-}
-
-export function toPayout({
-  reference,
-  bankCode,
-  accountNumber,
-  accountName,
-  amount,
-  createdAt,
-}: WithdrawalRow): Payout {
-  return { reference, bankCode, accountNumber, accountName, amount, createdAt };
 }
 
 function toWithdrawal(row: WithdrawalRow): Withdrawal {

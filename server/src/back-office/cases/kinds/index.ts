@@ -5,6 +5,7 @@ import { otherMerchantsOrder, unknownMerchant } from './heldPayment';
 import { paymentNotInHistory } from './paymentNotInHistory';
 import { payoutCompletedAfterRefund, payoutFailedAfterCompletion, payoutUnknown } from './payouts';
 import { referenceReused } from './referenceReused';
+import { refundCompletedAfterFailure, refundUnknown } from './refunds';
 import { billUnconfirmed, topupFailedAfterSuccess, topupSucceededAfterRefund } from './topupChanged';
 import { unreadableNotice } from './unreadableNotice';
 
@@ -17,6 +18,8 @@ export const caseGuides: Record<CaseKind, CaseGuide> = {
   payout_unknown: payoutUnknown,
   payout_completed_after_refund: payoutCompletedAfterRefund,
   payout_failed_after_completion: payoutFailedAfterCompletion,
+  refund_unknown: refundUnknown,
+  refund_completed_after_failure: refundCompletedAfterFailure,
   account_name_mismatch: accountNameMismatch,
   bill_unconfirmed: billUnconfirmed,
   topup_succeeded_after_refund: topupSucceededAfterRefund,

@@ -1,32 +1,16 @@
-import { problem } from '@qris/core/api/fields';
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import type { Database } from '../../../db/database';
 import type { CaseRow } from '../../../db/tables/payments';
-import { decideWithdrawal, refundCompletedWithdrawal } from '../../../features/withdrawals/decideWithdrawal';
-import { Choice } from '../../../web/fields';
+import { payoutChannel } from '../../../features/withdrawals/payouts';
+import { refundCompletedWithdrawal } from '../../../features/withdrawals/refundCompletedWithdrawal';
 import { reasonFormSchema } from '../../merchants/ReasonField';
 import { accountDetailsSchema, describeAccount, linkMerchant } from '../caseFacts';
 import type { CaseGuide, Remedy } from '../CaseGuide';
+import { settleRemedy } from '../settleRemedy';
 
 const detailsSchema = accountDetailsSchema.extend({ reference: z.string(), amount: z.int(), fee: z.int() });
-const decisionSchema = reasonFormSchema.extend({ status: z.enum(['completed', 'failed'], problem('required')) });
-
-const ANSWERS = { '': 'Choose', completed: 'The bank received it', failed: 'It failed for good: refund the merchant' };
-
-const decide: Remedy<z.infer<typeof decisionSchema>> = {
-  title: 'Settle the withdrawal',
-  hint: "If it failed, the owner reads your reason in the app. This can't be undone.",
-  button: 'Settle the withdrawal',
-  schema: decisionSchema,
-  fields: <Choice label="The provider's final answer" name="status" options={ANSWERS} />,
-  async apply(commit, { subject, merchantId }, { status, reason }, now) {
-    await decideWithdrawal(commit, subject, status === 'failed' ? { status, failReason: reason } : { status }, now);
-    const outcome = status === 'failed' ? 'Failed, and refunded with its fee' : 'Completed';
-    return { action: 'case_settled', merchantId, outcome };
-  },
-};
 
 const refund: Remedy<z.infer<typeof reasonFormSchema>> = {
   title: 'Refund the merchant',
@@ -45,7 +29,7 @@ export const payoutUnknown: CaseGuide = {
   holdsMerchantUp: true,
   summary,
   evidence,
-  remedy: decide,
+  remedy: settleRemedy(payoutChannel, { title: 'Settle the withdrawal', completed: 'The bank received it' }),
 };
 
 export const payoutCompletedAfterRefund: CaseGuide = {
