@@ -9,7 +9,8 @@ function forbid(name, { from, except = [], to }) {
 module.exports = {
   forbidden: [
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
-    { name: 'every-import-resolves', severity: 'error', from: {}, to: { couldNotResolve: true } },
+    // An import that ends in ?url is Vite's own, and the preview's smoke test loads it.
+    { name: 'every-import-resolves', severity: 'error', from: {}, to: { couldNotResolve: true, pathNot: '\\?url$' } },
     forbid('shipped-code-has-no-stand-ins', { from: shipped, to: { path: '^(dev|test|bench|mobile/test)/' } }),
     forbid('server-never-imports-mobile', { from: '^server/', to: { path: '^mobile/' } }),
     forbid('mobile-never-imports-server', { from: '^mobile/(src|index)', to: { path: '^server/' } }),

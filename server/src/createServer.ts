@@ -20,6 +20,7 @@ import { followUpDueRefunds } from './features/refunds/refundChannel';
 import { addRefundRoutes } from './features/refunds/routes';
 import { addReportRoutes } from './features/reports/routes';
 import { addSaleRoutes } from './features/sales/routes';
+import { addShiftRoutes } from './features/shifts/routes';
 import { forgetOldCodes } from './features/sign-in/forgetOldCodes';
 import { addSignInRoutes } from './features/sign-in/routes';
 import { Announcer } from './features/soundboxes/Announcer';
@@ -96,6 +97,7 @@ async function addAppApi(api: Api, services: Services, announcer: Announcer): Pr
   addPaymentRoutes(api, services);
   addProductRoutes(api, services);
   addSaleRoutes(api, services);
+  addShiftRoutes(api, services);
   addInvoiceRoutes(api, services);
   addBankAccountRoutes(api, services);
   addWithdrawalRoutes(api, services);

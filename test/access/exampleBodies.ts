@@ -1,6 +1,7 @@
 import { INVOICE } from '../support/invoices';
 import { PIN } from '../support/pin';
 import { cashSale } from '../support/sales';
+import { shiftRecord } from '../support/shifts';
 import { DATA10 } from '../support/topups';
 import { BANK_ACCOUNT } from '../support/withdrawals';
 import type { World } from '../support/world';
@@ -35,6 +36,7 @@ export function exampleBodies(world: World, id: string): Record<string, object> 
     'POST /topups': { id, ...DATA10, pinVerifier: 'run out' },
     'POST /topups/meters': { customerNumber: '14234567891' },
     'POST /topups/bills': { productCode: 'PDAMBDG', customerNumber: '1013200' },
+    'POST /shifts': shiftRecord(world, id, { id }),
   };
 }
 

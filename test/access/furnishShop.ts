@@ -3,6 +3,7 @@ import { succeeding } from '../support/client';
 import { INVOICE, payByLink } from '../support/invoices';
 import { PIN } from '../support/pin';
 import { cashSale, qrisSale } from '../support/sales';
+import { shiftRecord } from '../support/shifts';
 import type { Shop } from '../support/shop';
 import { linkNewSoundbox } from '../support/soundboxes';
 import { asReseller } from '../support/topups';
@@ -15,6 +16,7 @@ export async function furnishShop(world: World, shop: Shop) {
 
   await create('/pin', { pin: PIN });
   await shop.addCashier();
+  await create('/shifts', shiftRecord(world, shop.owner.uid));
   await linkNewSoundbox(world, shop);
   await create('/staff/invitations', { name: 'Kasir Pagi', phone: '081234567890' });
   await create('/products', { name: 'Es Teh', price: 5_000 });

@@ -64,6 +64,8 @@ export const refusals = {
   already_refunded: { status: 409, message: 'This has been refunded, or is being refunded' },
   not_refundable: { status: 422, message: "This transaction can't be refunded" },
 
+  shift_closed: { status: 409, message: 'This shift was already closed' },
+
   pin_not_set: { status: 409, message: 'Set a PIN first' },
   pin_already_set: { status: 409, message: 'This shop already has a PIN' },
   /** Comes with `triesLeft`. */

@@ -61,6 +61,8 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   already_refunded: 'This has been refunded, or is being refunded.',
   not_refundable: "This transaction can't be refunded.",
 
+  shift_closed: 'This shift was already closed on another phone.',
+
   pin_not_set: 'Set a PIN first.',
   pin_already_set: 'This shop already has a PIN.',
   wrong_pin: 'Wrong PIN.',
@@ -138,6 +140,8 @@ const id: typeof en = {
 
   already_refunded: 'Dana transaksi ini sudah atau sedang dikembalikan.',
   not_refundable: 'Dana transaksi ini tidak bisa dikembalikan.',
+
+  shift_closed: 'Shift ini sudah ditutup di HP lain.',
 
   pin_not_set: 'Buat PIN dulu.',
   pin_already_set: 'Usaha ini sudah punya PIN.',

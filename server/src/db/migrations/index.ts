@@ -25,6 +25,7 @@ import { dailyMoneyOut } from './024-daily-money-out';
 import { digiflazzPrices } from './025-digiflazz-prices';
 import { whatsappCallers } from './026-whatsapp-callers';
 import { refunds } from './027-refunds';
+import { shifts } from './028-shifts';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -55,4 +56,5 @@ export const migrations: Record<string, string> = {
   '025-digiflazz-prices': digiflazzPrices,
   '026-whatsapp-callers': whatsappCallers,
   '027-refunds': refunds,
+  '028-shifts': shifts,
 };

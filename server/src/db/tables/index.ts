@@ -11,6 +11,7 @@ import type { ProductsTable } from './products';
 import type { HistoryReferencesTable, ReconciliationsTable } from './reconciliations';
 import type { RefundRow } from './refunds';
 import type { DailyGoodsTable, SaleQueuesTable, SalesTable } from './sales';
+import type { ShiftsTable } from './shifts';
 import type { SignInCodesTable } from './signInCodes';
 import type { SoundboxesTable } from './soundboxes';
 import type { BillsTable, DailyTopupProfitsTable, TopupsTable } from './topups';
@@ -65,4 +66,5 @@ export type Tables = {
   topups: TopupsTable;
   dailyTopupProfits: DailyTopupProfitsTable;
   soundboxes: SoundboxesTable;
+  shifts: ShiftsTable;
 };

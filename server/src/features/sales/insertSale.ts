@@ -5,6 +5,7 @@ import type { SaleRow } from '../../db/tables/sales';
 import { isRetry } from '../../isRetry';
 import { Refusal } from '../../Refusal';
 import type { Member } from '../../sessions/sessions';
+import { requireCashier } from '../staff/requireCashier';
 import { findSale } from './getSale';
 
 type Content = Pick<SaleRow, 'id' | 'merchantId' | 'items' | 'discount' | 'method' | 'tendered' | 'replacesSaleId'>;
@@ -47,18 +48,6 @@ function contentOf({ merchantId }: Member, request: SaleRequest): Content {
   const { id, discount, method, tendered = null, replacesSaleId = null } = request;
   const items = request.items.map((item) => ({ ...item, productId: item.productId ?? null }));
   return { id, merchantId, items, discount, method, tendered: method === 'cash' ? tendered : null, replacesSaleId };
-}
-
-/** A cashier who has since been removed will do, because a sale can wait long on a phone. */
-async function requireCashier(commit: Commit, caller: Member, uid: string): Promise<string> {
-  if (uid === caller.uid) return uid;
-  const cashier = await commit
-    .selectFrom('members')
-    .select('uid')
-    .where('merchantId', '=', caller.merchantId)
-    .where('uid', '=', uid)
-    .executeTakeFirstOrThrow(() => new Refusal('unknown_cashier'));
-  return cashier.uid;
 }
 
 /** A replaced sale may be unknown because its request is still on the way. It will join the cart by its own id. */

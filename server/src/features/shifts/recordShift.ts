@@ -1,0 +1,63 @@
+import { MAX_MOVEMENTS, type CashMovement, type ShiftRecord } from '@qris/core/api/shifts';
+import type { Commit } from '../../db/database';
+import type { ShiftRow } from '../../db/tables/shifts';
+import { withMerchantLock } from '../../db/withMerchantLock';
+import { appendEvent } from '../../events/appendEvents';
+import { isRetry } from '../../isRetry';
+import { Refusal } from '../../Refusal';
+import type { Services } from '../../services';
+import type { Member } from '../../sessions/sessions';
+import { requireCashier } from '../staff/requireCashier';
+
+/** Takes what is new in a phone's record of a shift. Nothing stored is ever changed, so records may come in any order. */
+export function recordShift({ db, clock }: Services, member: Member, record: ShiftRecord): Promise<void> {
+  return withMerchantLock(db, member.merchantId, async (commit) => {
+    const now = clock.now();
+    const shift = await findOrOpenShift(commit, member, record, now);
+    const newMovements = record.movements.filter((movement, index) =>
+      isNew(movement, [...shift.movements, ...record.movements.slice(0, index)]),
+    );
+    if (shift.closedAt) {
+      const isRecounted = record.closing !== null && record.closing.counted !== shift.counted;
+      if (isRecounted || newMovements.length > 0) throw new Refusal('shift_closed');
+      return;
+    }
+
+    const movements = [...shift.movements, ...newMovements];
+    if (movements.length > MAX_MOVEMENTS) throw new Refusal('too_large');
+    const closing = record.closing && {
+      counted: record.closing.counted,
+      closedAt: notAfter(now, record.closing.closedAt),
+    };
+    await commit
+      .updateTable('shifts')
+      .set({ movements: JSON.stringify(movements), ...closing })
+      .where('id', '=', shift.id)
+      .execute();
+    await appendEvent(commit, member.merchantId, { type: 'merchant' });
+  });
+}
+
+async function findOrOpenShift(commit: Commit, member: Member, record: ShiftRecord, now: Date): Promise<ShiftRow> {
+  const { id, cashierUid, openingFloat } = record;
+  const content = { id, merchantId: member.merchantId, cashierUid, openingFloat };
+  const stored = await commit.selectFrom('shifts').selectAll().where('id', '=', id).executeTakeFirst();
+  if (isRetry(stored, content)) return stored;
+
+  await requireCashier(commit, member, cashierUid);
+  return commit
+    .insertInto('shifts')
+    .values({ ...content, movements: '[]', openedAt: notAfter(now, record.openedAt) })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new Refusal('id_reused'));
+}
+
+function isNew(movement: CashMovement, known: CashMovement[]): boolean {
+  return known.every(({ id }) => id !== movement.id);
+}
+
+/** As for a sale, a time in the future becomes the time of arrival. */
+function notAfter(now: Date, time: string): Date {
+  return new Date(Math.min(now.getTime(), Date.parse(time)));
+}
