@@ -90,7 +90,7 @@ export class FakeGateway implements PaymentGateway {
         .filter(({ paidAt }) => new Date(paidAt) >= from && new Date(paidAt) <= to);
       const end = (page + 1) * HISTORY_PAGE_SIZE;
       const payments = history.slice(end - HISTORY_PAGE_SIZE, end).map(toPayment);
-      return { kind: 'succeeded', value: { payments, unreadableCount: 0, isLast: end >= history.length } };
+      return { kind: 'succeeded', value: { payments, unreadableRows: [], isLast: end >= history.length } };
     });
   }
 

@@ -52,8 +52,8 @@ export type HistoryQuery = { from: Date; to: Date; page: number };
 export type HistoryPage = {
   /** Only money that arrived: never a refund, a payout or an unpaid order. So it may be empty before the last page. */
   payments: Payment[];
-  /** Rows that seem to be payments, and lack a usable reference or amount. */
-  unreadableCount: number;
+  /** Rows that seem to be payments, and lack a usable reference or amount, as the acquirer wrote them. */
+  unreadableRows: string[];
   isLast: boolean;
 };
 

@@ -91,7 +91,7 @@ describe('the history', () => {
 
     expect((await gateway.listPayments(THIS_WEEK)).value).toMatchObject({
       payments: [{ reference: 'A' }],
-      unreadableCount: 1,
+      unreadableRows: [expect.stringContaining('PAYMENT')],
       isLast: false,
     });
   });

@@ -30,9 +30,10 @@ export async function listPayments(
   const rows = outcome.value.detailData ?? [];
   const paidRows = rows.filter(({ type, status }) => type === 'PAYMENT' && status === 'SUCCESS');
   const payments = paidRows.flatMap((row) => paymentOf(row, acquirer) ?? []);
+  const unreadableRows = paidRows.filter((row) => !paymentOf(row, acquirer)).map((row) => JSON.stringify(row));
   // There is no total, and a provider may give fewer rows a page than were asked for, so only an empty page ends it.
   const isLast = rows.length === 0;
-  return { kind: 'succeeded', value: { payments, unreadableCount: paidRows.length - payments.length, isLast } };
+  return { kind: 'succeeded', value: { payments, unreadableRows, isLast } };
 }
 
 function paymentOf(row: z.infer<typeof rowSchema>, { platformId }: Acquirer): Payment | null {

@@ -26,6 +26,7 @@ import { digiflazzPrices } from './025-digiflazz-prices';
 import { whatsappCallers } from './026-whatsapp-callers';
 import { refunds } from './027-refunds';
 import { shifts } from './028-shifts';
+import { missingPayments } from './029-missing-payments';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -57,4 +58,5 @@ export const migrations: Record<string, string> = {
   '026-whatsapp-callers': whatsappCallers,
   '027-refunds': refunds,
   '028-shifts': shifts,
+  '029-missing-payments': missingPayments,
 };

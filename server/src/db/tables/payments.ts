@@ -45,6 +45,7 @@ export type CaseKind =
   | 'reference_reused'
   | 'unreadable_notice'
   | 'payment_not_in_history'
+  | 'possible_duplicate'
   | 'payout_unknown'
   | 'payout_completed_after_refund'
   | 'payout_failed_after_completion'

@@ -9,6 +9,8 @@ export type ReconciliationsTable = Claimable & {
   nextPage: Generated<number>;
   /** When the acquirer last gave a page. */
   progressedAt: Date;
+  /** How many pages in a row have brought no new payment. */
+  idlePages: Generated<number>;
   unreadableCount: Generated<number>;
   /** The rest is filled in at the end. */
   finishedAt: Date | null;
@@ -22,5 +24,5 @@ export type ReconciliationsTable = Claimable & {
 };
 export type ReconciliationRow = Selectable<ReconciliationsTable>;
 
-/** The history that a run has read so far. `wasMissing` if we didn't have the payment. */
-export type HistoryReferencesTable = { reconciliationId: string; reference: string; wasMissing: boolean };
+/** The history that a run has read so far. A payment that we didn't have is kept whole. */
+export type HistoryReferencesTable = { reconciliationId: string; reference: string; missingPayment: unknown };

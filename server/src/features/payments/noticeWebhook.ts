@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
 import { addWebhook } from '../../http/addWebhook';
 import type { Api } from '../../http/api';
 import { NOTICE_PATH, type Payment } from '../../ports/PaymentGateway';
 import type { Services } from '../../services';
-import { openCase } from '../cases/openCase';
+import { keepUnreadable } from '../cases/keepUnreadable';
 import { recordPayments } from './recordPayments';
 import { shareCommits } from './shareCommits';
 
@@ -16,11 +15,4 @@ export function addNoticeWebhook(api: Api, services: Services): void {
     if (notice.kind === 'payment') await record(notice.payment);
     return services.gateway.replyToNotice(notice);
   });
-}
-
-/** The acquirer signed it, so it may be all that we ever hear of some money. */
-function keepUnreadable({ db, clock }: Services, body: Buffer): Promise<void> {
-  const subject = createHash('sha256').update(body).digest('hex');
-  const details = { bodyBase64: body.toString('base64') };
-  return openCase(db, { kind: 'unreadable_notice', subject, merchantId: null, details }, clock.now());
 }

@@ -4,6 +4,7 @@ import type { ReconciliationRow } from '../../db/tables/reconciliations';
 import { release } from '../../due-work/claims';
 import { auditLedger } from '../../ledger/auditLedger';
 import type { Services } from '../../services';
+import { recordMissing } from './recordMissing';
 import { reportOnlyOurs } from './reportOnlyOurs';
 
 /** The audit reads the whole ledger, which can outlast a claim. Another process takes over only after this long. */
@@ -17,6 +18,7 @@ export async function finishReconciliation(
 ): Promise<void> {
   const { db, clock, log } = services;
   await release(db, 'reconciliations', run.id, dayjs(clock.now()).add(FINISH_MINUTES, 'minutes').toDate());
+  if (failure === null) await recordMissing(services, run);
   const discrepancies = await auditLedger(db);
 
   await db.transaction().execute(async (commit) => {
@@ -30,12 +32,13 @@ export async function finishReconciliation(
       .executeTakeFirst();
     if (!unfinished) return;
 
+    const isRecorded = sql`exists (select from payments where reference = history_references.reference)`;
     const history = sql`history_references where reconciliation_id = ${run.id}`;
     await commit
       .updateTable('reconciliations')
       .set({
         historyCount: sql`(select count(*) from ${history})`,
-        recoveredCount: sql`(select count(*) from ${history} and was_missing)`,
+        recoveredCount: sql`(select count(*) from ${history} and missing_payment is not null and ${isRecorded})`,
         onlyOursCount: failure === null ? await reportOnlyOurs(commit, run, clock.now()) : null,
         discrepancies: JSON.stringify(discrepancies),
         failure,

@@ -129,3 +129,32 @@ test('two servers run one reconciliation a day, from 02:00 in Jakarta', async ({
     '2025-03-15T19:00',
   ]);
 });
+
+test('a payment that the history names differently from its notice is not credited again', async ({ world, shop }) => {
+  await creditUnknownToAcquirer(world, shop);
+  loseNotices(world, shop, 1, { rrn: 'another name' });
+
+  await reconcileNow(world);
+
+  expect(await shop.balance()).toBe(49_850);
+  expect(await world.cases()).toMatchObject([{ kind: 'possible_duplicate', subject: 'another name' }]);
+});
+
+test('a history that repeats one page for ever ends the run as incomplete', async ({ world, shop }) => {
+  const page = { payments: [toPayment(await shop.paySticker(50_000))], unreadableRows: [], isLast: false };
+  world.gateway.listPayments = async () => ({ kind: 'succeeded', value: page });
+
+  await reconcileNow(world);
+
+  expect(await runs(world)).toMatchObject([{ failure: 'Its pages kept coming, with no new payment in them' }]);
+});
+
+test("a row of history that can't be read becomes one case", async ({ world }) => {
+  const page = { payments: [], unreadableRows: ['{"amount":"1000.50"}'], isLast: true };
+  world.gateway.listPayments = async () => ({ kind: 'succeeded', value: page });
+
+  await reconcileNow(world);
+  await reconcileNow(world);
+
+  expect(await world.cases()).toMatchObject([{ kind: 'unreadable_notice' }]);
+});

@@ -1,7 +1,7 @@
 import type { CaseKind } from '../../../db/tables/payments';
 import type { CaseGuide } from '../CaseGuide';
 import { accountNameMismatch } from './accountNameMismatch';
-import { otherMerchantsOrder, unknownMerchant } from './heldPayment';
+import { otherMerchantsOrder, possibleDuplicate, unknownMerchant } from './heldPayment';
 import { paymentNotInHistory } from './paymentNotInHistory';
 import { payoutCompletedAfterRefund, payoutFailedAfterCompletion, payoutUnknown } from './payouts';
 import { referenceReused } from './referenceReused';
@@ -15,6 +15,7 @@ export const caseGuides: Record<CaseKind, CaseGuide> = {
   reference_reused: referenceReused,
   unreadable_notice: unreadableNotice,
   payment_not_in_history: paymentNotInHistory,
+  possible_duplicate: possibleDuplicate,
   payout_unknown: payoutUnknown,
   payout_completed_after_refund: payoutCompletedAfterRefund,
   payout_failed_after_completion: payoutFailedAfterCompletion,

@@ -57,7 +57,7 @@ const credit: Remedy<z.infer<typeof typedPaymentSchema>> = {
 
 export const unreadableNotice: CaseGuide = {
   title: 'Unreadable notice',
-  advice: "The acquirer signed this notice, but it couldn't be read. Ask the acquirer whether money arrived.",
+  advice: "This notice, or row of history, came from the acquirer and couldn't be read. Ask whether money arrived.",
   summary: (theCase) => `${bodyOf(theCase).length} bytes`,
   evidence: async (_db, theCase) => ({ Notice: <code>{bodyOf(theCase).toString()}</code> }),
   remedy: credit,
