@@ -43,9 +43,9 @@ async function serve(): Promise<void> {
   const { http, dueWork } = createServer(services);
   // The listeners stay, because a signal sent to npm's whole group arrives twice.
   const stopRequested = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
-  await http.listen({ host: settings.HOST, port: settings.PORT });
+  const address = await http.listen({ host: settings.HOST, port: settings.PORT });
   dueWork.start();
-  log.info({ port: http.addresses()[0]?.port }, 'Ready');
+  log.info({ port: Number(new URL(address).port) }, 'Ready');
 
   await stopRequested;
   log.info('Finishing the work under way');
