@@ -25,6 +25,9 @@ import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { DynamicQrScreen } from '../features/qr/DynamicQrScreen';
 import { QrOrderScreen } from '../features/qr/QrOrderScreen';
 import { ReceiptScreen } from '../features/receipt/ReceiptScreen';
+import { NewRefundScreen } from '../features/refunds/NewRefundScreen';
+import { refundMethodOf } from '../features/refunds/refundMethodOf';
+import { RefundScreen } from '../features/refunds/RefundScreen';
 import { ReportsScreen } from '../features/reports/ReportsScreen';
 import { UnsyncedSalesScreen } from '../features/saleQueue/UnsyncedSalesScreen';
 import { useSaleSync } from '../features/saleQueue/useSaleSync';
@@ -120,6 +123,12 @@ export function ShopNavigator(): ReactElement {
           <Stack.Screen name="Soundbox" component={SoundboxScreen} options={{ title: t('soundbox.title') }} />
           <Stack.Screen name="LinkSoundbox" component={LinkSoundboxScreen} options={{ title: t('soundbox.link') }} />
           <Stack.Screen name="Statement" component={StatementScreen} options={{ title: t('history.statement') }} />
+          <Stack.Screen
+            name="NewRefund"
+            component={NewRefundScreen}
+            options={({ route }) => ({ title: t(`refunds.${refundMethodOf(route.params.transaction)}.start`) })}
+          />
+          <Stack.Screen name="Refund" component={RefundScreen} options={{ title: t('transactions.type.refund') }} />
           <Stack.Screen name="Staff" component={StaffScreen} options={{ title: t('staff.title') }} />
           <Stack.Screen name="InviteCashier" component={InviteCashierScreen} options={{ title: t('staff.invite') }} />
           <Stack.Screen name="SetPin" component={SetPinScreen} options={{ title: t('pin.set') }} />

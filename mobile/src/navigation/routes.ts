@@ -48,6 +48,8 @@ export type StackParams = {
   Soundbox: undefined;
   LinkSoundbox: undefined;
   Transaction: { transaction: Transaction };
+  NewRefund: { transaction: Transaction };
+  Refund: { id: string };
   Statement: undefined;
   Reports: FilterChoice | undefined;
   Settings: undefined;

@@ -13,6 +13,7 @@ import { Banner } from '../../ui/Banner';
 import { Fact } from '../../ui/Fact';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { RefundButton } from '../refunds/RefundButton';
 import { Oddities } from '../transactions/Oddities';
 import { ChangeDue } from './ChangeDue';
 import { ReceiptActions } from './ReceiptActions';
@@ -35,6 +36,8 @@ export function ReceiptScreen({ route }: NativeStackScreenProps<StackParams, 'Re
   // With a connection a sale waits only a moment, and a banner would just flash.
   const isHeldUp = syncStatus === 'refused' || (syncStatus === 'waiting' && isOffline);
   const receipt = receiptOf(t, language, { merchant: merchant.data, transaction, basket });
+  const refundButton = isServersCopy && <RefundButton transaction={transaction} />;
+  const isExtra = transaction.oddities.includes('extra');
   const actions = (
     <ReceiptActions
       receipt={receipt}
@@ -47,13 +50,15 @@ export function ReceiptScreen({ route }: NativeStackScreenProps<StackParams, 'Re
   return (
     <Screen footer={receipt.status.tone === 'paid' && actions}>
       <Oddities transaction={transaction} />
-      {closesSale && basket && <ChangeDue basket={basket} />}
+      {isExtra && refundButton}
+      {closesSale && !transaction.refund && basket && <ChangeDue basket={basket} />}
       {missingBasket === 'failed' && <Banner tone="waiting" message={t('receipt.itemsMissing')} />}
       {isHeldUp && (
         <Banner tone={syncStatus === 'waiting' ? 'waiting' : 'failed'} message={t(`receipt.unsynced.${syncStatus}`)} />
       )}
       <ReceiptSheet ref={subjectRef} receipt={receipt} />
       <OwnersShare transaction={transaction} />
+      {!isExtra && refundButton}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { TFunction } from 'i18next';
 import type { FactProps } from '../../ui/Fact';
 import type { Tone } from '../../ui/theme';
+import { refundMarkOf } from '../refunds/refundMarkOf';
 import { basketLines, type Basket, type BasketLines } from './basketLines';
 
 /** What the customer may see, so never the fee. The image and the text are both made from it. */
@@ -36,7 +37,7 @@ export function receiptOf(t: TFunction, language: Language, { merchant, transact
   return {
     shopName: merchant.businessName,
     city: merchant.city,
-    status: statusOf(t, transaction),
+    status: refundMarkOf(t, transaction) ?? statusOf(t, transaction),
     amount: transaction.gross,
     basket: basket && basketLines(t, basket),
     facts: knownFacts(facts),

@@ -9,6 +9,8 @@ import type { Basket } from './basketLines';
 
 type ReceiptSource = {
   transaction: Transaction | undefined;
+  /** False while the transaction is only this phone's stand-in for a queued sale. */
+  isServersCopy: boolean;
   transactionQuery: UseQueryResult;
   basket: Basket | undefined;
   /** Set while a sale's items aren't at hand. */
@@ -33,6 +35,7 @@ export function useReceiptSource(id: string): ReceiptSource {
   return {
     // Only the server's copy of a queued sale can tell that its cart was also paid by QRIS.
     transaction: (queuedUnderId && sale.data?.transaction) ?? transaction,
+    isServersCopy: !queuedUnderId || Boolean(sale.data?.transaction),
     transactionQuery,
     basket,
     missingBasket: saleId !== undefined && basket === undefined ? whyMissing : null,

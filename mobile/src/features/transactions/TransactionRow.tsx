@@ -7,6 +7,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Percent from 'lucide-react-native/icons/percent';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../api/useTimeText';
@@ -14,8 +15,10 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { Amount } from '../../ui/Amount';
 import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
+import { refundMarkOf } from '../refunds/refundMarkOf';
 import { SyncBadge } from '../saleQueue/SyncBadge';
 import { useQueuedSale } from '../saleQueue/useQueuedSale';
+import { typeNameOf } from './typeNameOf';
 
 const icons: Record<TransactionType, LucideIcon> = {
   qris_in: QrCode,
@@ -24,6 +27,7 @@ const icons: Record<TransactionType, LucideIcon> = {
   topup: Smartphone,
   withdrawal: Landmark,
   fee: Percent,
+  refund: Undo2,
 };
 
 type Props = { transaction: Transaction; showsDay?: boolean; onPress: () => void };
@@ -35,7 +39,8 @@ export function TransactionRow({ transaction, showsDay = true, onPress }: Props)
   const queued = useQueuedSale(transaction.id);
   const { type, gross, note, payerIssuer, createdAt, status, oddities } = transaction;
 
-  const typeName = t(`transactions.type.${type}`);
+  const typeName = typeNameOf(t, transaction);
+  const refundMark = refundMarkOf(t, transaction);
   const title = note ?? payerIssuer ?? typeName;
   const when = showsDay ? timeText(createdAt) : formatTime(createdAt, language);
   const details = [payerIssuer ?? typeName, when].filter((detail) => detail !== title);
@@ -56,6 +61,7 @@ export function TransactionRow({ transaction, showsDay = true, onPress }: Props)
           {queued && <SyncBadge status={queued.status} />}
           {status === 'pending' && <Badge tone="waiting" label={t('transactions.status.pending')} />}
           {status === 'failed' && <Badge tone="failed" label={t('transactions.status.failed')} />}
+          {refundMark && <Badge {...refundMark} />}
           {oddities.map((oddity) => (
             <Badge key={oddity} tone="waiting" label={t(`transactions.oddity.${oddity}`)} />
           ))}

@@ -13,10 +13,14 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space, type Tone } from '../../ui/theme';
+import { RefundButton } from '../refunds/RefundButton';
+import { refundMarkOf } from '../refunds/refundMarkOf';
+import { refundMethodOf } from '../refunds/refundMethodOf';
 import { SyncBadge } from '../saleQueue/SyncBadge';
 import { useQueuedSale } from '../saleQueue/useQueuedSale';
 import { Oddities } from './Oddities';
 import { TransactionFacts } from './TransactionFacts';
+import { typeNameOf } from './typeNameOf';
 import { useOpenTransaction } from './useOpenTransaction';
 
 const tones: Record<Transaction['status'], Tone> = { pending: 'waiting', success: 'paid', failed: 'failed' };
@@ -27,24 +31,30 @@ export function TransactionScreen({ route }: NativeStackScreenProps<StackParams,
   const { t } = useTranslation();
   const { id } = route.params.transaction;
   const queued = useQueuedSale(id);
-  const detail = useRouteQuery(getTransactionRoute, { params: { id } }, { enabled: queued === undefined });
+  const isOnServer = queued === undefined || queued.status === 'synced';
+  const detail = useRouteQuery(getTransactionRoute, { params: { id } }, { enabled: isOnServer });
   // A saved detail may be older than the row that was tapped. The copy that has got further is the newer.
   const tapped = route.params.transaction;
   const transaction = detail.data && progress[detail.data.status] >= progress[tapped.status] ? detail.data : tapped;
   const { type, gross, status } = transaction;
+  const label = t(status === 'success' ? 'history.completed' : `transactions.status.${status}`);
 
   return (
-    <Screen footer={<Links transaction={transaction} />}>
+    <Screen
+      footer={
+        <>
+          {(queued === undefined || detail.data) && <RefundButton transaction={transaction} />}
+          <Links transaction={transaction} />
+        </>
+      }
+    >
       <View>
         <View style={styles.kind}>
-          <Text color="muted">{t(`transactions.type.${type}`)}</Text>
+          <Text color="muted">{typeNameOf(t, transaction)}</Text>
           {queued && queued.status !== 'synced' ? (
             <SyncBadge status={queued.status} />
           ) : (
-            <Badge
-              tone={tones[status]}
-              label={t(status === 'success' ? 'history.completed' : `transactions.status.${status}`)}
-            />
+            <Badge {...(refundMarkOf(t, transaction) ?? { tone: tones[status], label })} />
           )}
         </View>
         <Amount size="hero" value={INCOME_TYPES.includes(type) ? gross : -gross} />
@@ -55,7 +65,7 @@ export function TransactionScreen({ route }: NativeStackScreenProps<StackParams,
   );
 }
 
-function Links({ transaction }: { transaction: Transaction }): ReactElement {
+function Links({ transaction }: { transaction: Transaction }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const open = useOpenTransaction();
@@ -63,6 +73,11 @@ function Links({ transaction }: { transaction: Transaction }): ReactElement {
   const { type, sourceId } = transaction;
   const moneyOut = type === 'topup' ? 'topup' : 'withdrawal';
 
+  if (type === 'refund') {
+    return role === 'owner' ? (
+      <Button label={t(`refunds.${refundMethodOf(transaction)}.view`)} onPress={() => open(transaction)} />
+    ) : null;
+  }
   return (
     <>
       {type === 'invoice_in' && sourceId !== null && role === 'owner' && (

@@ -17,6 +17,7 @@ export { products } from './products';
 export { profile } from './profile';
 export { qr } from './qr';
 export { receipt } from './receipt';
+export { refunds } from './refunds';
 export { refusals } from './refusals';
 export { reports } from './reports';
 export { saleQueue } from './saleQueue';
