@@ -4,6 +4,7 @@ import { createApi, type Api } from './api/createApi';
 import { openReplyCache, type ReplyCache } from './api/replyCache';
 import type { Device, Monitor } from './device/Device';
 import { restoreSaleQueue } from './features/saleQueue/saleQueueThunks';
+import { reportCaughtBugs } from './monitoring/reportCaughtBugs';
 import { migrate } from './offline/migrate';
 import { migrations } from './offline/migrations';
 import { readValue } from './offline/storedValues';
@@ -22,6 +23,7 @@ export async function startApp(device: Device, i18n: I18n): Promise<AppServices>
     readValue(device.database, storedPreferences),
   ]);
 
+  reportCaughtBugs(replyCache.queryClient, device.monitor);
   const store = createStore({ device, replyCache });
   tagReportsWithMerchant(store, device.monitor);
   store.dispatch(preferencesSaved(preferences));

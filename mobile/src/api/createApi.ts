@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import type { Device } from '../device/Device';
 import { createCallReporter, type CalledRoute } from '../monitoring/createCallReporter';
 import type { Connection } from './connection';
-import { NetworkError, Refusal } from './errors';
+import { NetworkError, Refusal, ServerError } from './errors';
 import { pathOf, type ApiRequest, type TypedRoute, type UrlFields } from './request';
 
 /** Longer than the server waits for a provider, so that its "still being prepared" arrives in time. */
@@ -48,9 +48,9 @@ export function createApi(device: Device, connection: Connection, credentials: C
   function read<Body>(route: CalledRoute, schema: z.ZodType<Body>, { text }: HttpReply): Body {
     try {
       return schema.parse(JSON.parse(text));
-    } catch (error) {
+    } catch {
       reportFailure(route, "The reply couldn't be read");
-      throw error;
+      throw new ServerError(`${route.method} ${route.url} gave an unreadable reply`);
     }
   }
 
@@ -65,7 +65,7 @@ export function createApi(device: Device, connection: Connection, credentials: C
       }
       if (reply.status >= 500) {
         reportFailure(route, `The server answered ${reply.status}`);
-        throw new Error(`${route.method} ${route.url} answered ${reply.status}`);
+        throw new ServerError(`${route.method} ${route.url} answered ${reply.status}`);
       }
 
       const refusal = new Refusal(read(route, refusalSchema, reply));

@@ -1,6 +1,6 @@
 import type { RefusalBody, RefusalCode } from '@qris/core/api/refusals';
 
-// A call fails in one of three ways: with one of these two errors, or with any other, which is a bug.
+// A call fails with one of these errors. Any other is a bug in the app.
 
 /** No reply came. The server may have done what was asked all the same. */
 export class NetworkError extends Error {
@@ -8,6 +8,9 @@ export class NetworkError extends Error {
     super('The server could not be reached');
   }
 }
+
+/** The server failed, or its reply made no sense. */
+export class ServerError extends Error {}
 
 /** The server said no, and why. */
 export class Refusal extends Error {

@@ -73,6 +73,16 @@ test('a call that gets no reply although the phone has a signal is reported', as
   await eventually(() => expect(phone.monitor.failedCalls[0]).toMatchObject({ reason: 'No reply came' }));
 });
 
+test("a failure in a button's work is reported", async () => {
+  phone.captureView = () => Promise.reject(new Error('No such view'));
+  await openApp();
+  await press('Shop QR');
+
+  await press('Share image');
+
+  await eventually(() => expect(phone.monitor.crashes).toMatchObject([{ error: { message: 'No such view' } }]));
+});
+
 test('flight mode is not reported', async () => {
   await openApp();
 
@@ -80,6 +90,7 @@ test('flight mode is not reported', async () => {
   await see(/You're offline/);
 
   expect(phone.monitor.failedCalls).toEqual([]);
+  expect(phone.monitor.crashes).toEqual([]);
 });
 
 test('signing out drops the merchant from later reports', async () => {

@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
+import { useDevice } from '../../device/DeviceContext';
 import { cartClosed, type Cart } from '../../store/cartsSlice';
 import { useAppDispatch } from '../../store/store';
 import { queueSale } from '../saleQueue/saleQueueThunks';
@@ -13,6 +14,7 @@ type CashSale = { record: (tendered: number) => Promise<void>; failure: string |
 export function useCashSale({ id, items, discount, codes }: Cart): CashSale {
   const { t } = useTranslation();
   const api = useApi();
+  const { monitor } = useDevice();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [failure, setFailure] = useState<string | null>(null);
@@ -28,7 +30,8 @@ export function useCashSale({ id, items, discount, codes }: Cart): CashSale {
     const createdAt = new Date(api.now()).toISOString();
     try {
       await dispatch(queueSale({ id, items, discount, tendered, createdAt, replacesSaleId: codes[0]?.orderId }));
-    } catch {
+    } catch (error) {
+      monitor.reportCrash(error);
       isTaken.current = false;
       return setFailure(t('pos.notRecorded'));
     }

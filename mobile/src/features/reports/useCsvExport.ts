@@ -52,8 +52,9 @@ export function useCsvExport(filter: TransactionFilter): CsvExport {
     });
     setBytesSoFar(null);
     if (signal.aborted) return;
-    if (uri === null) setWasCutOff(true);
-    else await device.shareCsv(uri);
+    if (uri !== null) return device.shareCsv(uri);
+    setWasCutOff(true);
+    device.monitor.reportFailedCall(`GET ${exportTransactionsRoute.url}`, "The download didn't finish");
   }
 
   return {
