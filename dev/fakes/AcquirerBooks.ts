@@ -35,7 +35,7 @@ export type OrderState = 'open' | 'paid' | 'cancelled' | 'expired';
 export class AcquirerBooks {
   readonly merchants: Collection<BookedMerchant>;
   readonly orders: Collection<BookedOrder>;
-  private readonly payments: Collection<StandInNotice>;
+  readonly payments: Collection<StandInNotice>;
   private readonly clock: Clock;
 
   constructor(clock: Clock, memory: Memory) {

@@ -9,6 +9,7 @@ import {
   type HistoryQuery,
   type Notice,
   type PaymentGateway,
+  type PaymentRefund,
   type Payout,
   type PayoutStatus,
   type QrCode,
@@ -18,6 +19,7 @@ import {
 import type { IncomingCall, Reply } from '../../server/src/ports/Webhook';
 import { AcquirerBooks, type BookedMerchant, type BookedOrder } from './AcquirerBooks';
 import { FakeBanks } from './FakeBanks';
+import { FakeRefunds } from './FakeRefunds';
 import { temporaryMemory, type Memory } from './Memory';
 import { OutcomePlan, type PlannedOutcome } from './OutcomePlan';
 import { postToServer, type SignedCall } from './postToServer';
@@ -33,7 +35,17 @@ import {
 } from './standInNotice';
 import { writeDynamicQris, writeStaticQris } from './writeQris';
 
-export const GATEWAY_CALLS = ['qr', 'query', 'cancel', 'history', 'account', 'payout', 'payout_query'] as const;
+export const GATEWAY_CALLS = [
+  'qr',
+  'query',
+  'cancel',
+  'history',
+  'refund',
+  'refund_query',
+  'account',
+  'payout',
+  'payout_query',
+] as const;
 type GatewayCall = (typeof GATEWAY_CALLS)[number];
 
 type Application = { name: string; city: string; postalCode: string; mcc: string; nmid?: string };
@@ -50,6 +62,7 @@ const HISTORY_PAGE_SIZE = 50;
 /** Stands in for the acquirer. The port's methods come first, and then the controls for tests and the simulator. */
 export class FakeGateway implements PaymentGateway {
   readonly books: AcquirerBooks;
+  readonly refunds: FakeRefunds;
   readonly banks: FakeBanks;
   readonly stalledCodes: StalledCodes;
   secondsBeforePayoutQuery = 10;
@@ -60,6 +73,7 @@ export class FakeGateway implements PaymentGateway {
   constructor({ clock, memory = temporaryMemory }: { clock: Clock; memory?: Memory }) {
     this.clock = clock;
     this.books = new AcquirerBooks(clock, memory);
+    this.refunds = new FakeRefunds(this.books, memory);
     this.banks = new FakeBanks(memory);
     this.stalledCodes = new StalledCodes(memory);
     this.plan = new OutcomePlan(memory, 'acquirer');
@@ -83,10 +97,12 @@ export class FakeGateway implements PaymentGateway {
     });
   }
 
-  async listPayments({ from, to, page }: HistoryQuery): Promise<Outcome<HistoryPage>> {
+  async listPayments({ from, to, page, acquirerMerchantId }: HistoryQuery): Promise<Outcome<HistoryPage>> {
     return this.plan.answer('history', () => {
+      const shop = this.books.merchants.get(acquirerMerchantId ?? '');
       const history = this.books
         .latestPayments()
+        .filter(({ nmid }) => shop === undefined || nmid === shop.nmid)
         .filter(({ paidAt }) => new Date(paidAt) >= from && new Date(paidAt) <= to);
       const end = (page + 1) * HISTORY_PAGE_SIZE;
       const payments = history.slice(end - HISTORY_PAGE_SIZE, end).map(toPayment);
@@ -103,6 +119,19 @@ export class FakeGateway implements PaymentGateway {
       this.books.orders.set(orderReference, { ...order, cancelled: true });
       return { kind: 'succeeded', value: null };
     });
+  }
+
+  async refundPayment(refund: PaymentRefund): Promise<Outcome<{ state: 'completed' | 'pending' }>> {
+    return this.plan.answer(
+      'refund',
+      () => this.refunds.send(refund, 'completed'),
+      () => this.refunds.send(refund, 'pending'),
+    );
+  }
+
+  async queryRefund({ paymentReference }: PaymentRefund): Promise<Outcome<{ state: 'refunded' | 'still_paid' }>> {
+    const state = this.refunds.isRefunded(paymentReference) ? 'refunded' : 'still_paid';
+    return this.plan.answer('refund_query', () => ({ kind: 'succeeded', value: { state } }));
   }
 
   readNotice(call: IncomingCall): Notice {

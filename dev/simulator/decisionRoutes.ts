@@ -23,12 +23,18 @@ export function registerDecisionRoutes(simulator: FastifyInstance, { gateway, bi
 
   routes.get('/undecided', () => ({
     codes: gateway.stalledCodes.undecided(),
+    refunds: gateway.refunds.list('pending'),
     payouts: gateway.banks.payouts('pending'),
     topups: biller.books.purchases('pending'),
   }));
 
   routes.post('/codes/settle', { schema: { body: verdictSchema } }, ({ body }) => {
     gateway.stalledCodes.settle(body.reference, body.succeeds ? 'allowed' : 'refused', body.message);
+    return body;
+  });
+
+  routes.post('/refunds/settle', { schema: { body: verdictSchema } }, ({ body }) => {
+    gateway.refunds.settle(body.reference, body.succeeds ? 'completed' : 'failed');
     return body;
   });
 

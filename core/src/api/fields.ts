@@ -26,6 +26,7 @@ export const fieldProblems = {
   amount_too_small: 'is too small',
   amount_too_large: 'has more than 13 digits',
   not_a_serial: "must be the 12 letters and digits on a soundbox's label",
+  not_a_reference: 'must be at least the last 4 letters or digits of a reference',
 } as const;
 export type FieldProblem = keyof typeof fieldProblems;
 

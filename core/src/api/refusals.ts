@@ -87,6 +87,9 @@ export const refusals = {
   soundbox_taken: { status: 409, message: 'This soundbox is linked to another shop' },
   soundbox_offline: { status: 409, message: 'This soundbox is offline' },
   too_many_soundboxes: { status: 422, message: 'A shop can have 20 soundboxes' },
+
+  payment_already_used: { status: 409, message: 'This payment was for something else' },
+  payment_too_small: { status: 422, message: "This payment doesn't cover the total" },
 } as const;
 
 export type RefusalCode = keyof typeof refusals;

@@ -27,6 +27,8 @@ export const saleRequestSchema = z.object({
   createdAt: timeSchema,
   /** For cash. */
   tendered: rupiahSchema.nullish(),
+  /** For QRIS: the transaction of a payment to the sticker that pays for this sale, so that no code is made. */
+  paymentId: idSchema.nullish(),
   /** Who rang it up, if not the caller: anyone who is or was a member of the shop. */
   cashierUid: idSchema.nullish(),
   /** An earlier charge of the same cart. Its code is cancelled, and the goods count once, whichever is paid first. */
@@ -48,7 +50,7 @@ const saleSchema = z.object({
   /** These two are null for QRIS. */
   tendered: z.int().nullable(),
   change: z.int().nullable(),
-  /** These two are null for cash. The order has the same id as its sale. */
+  /** These two are null for cash, and for a payment to the sticker. The order has the same id as its sale. */
   qrOrderId: idSchema.nullable(),
   qrOrder: qrOrderSchema.nullable(),
   /** What paid for it. It is marked extra if another charge of the same cart was paid first. */

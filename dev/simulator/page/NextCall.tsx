@@ -9,6 +9,8 @@ const callLabels: Record<Call, string> = {
   query: 'Check a code',
   cancel: 'Cancel a code',
   history: 'List payments',
+  refund: 'Refund a payment',
+  refund_query: 'Check a refund',
   account: 'Check a bank account',
   payout: 'Send a payout',
   payout_query: 'Check a payout',

@@ -5,14 +5,21 @@ import type { OutsideWorld } from '../OutsideWorld';
 import { Form, LiveList, Row, Section } from './parts';
 
 export function Undecided({ world: { gateway, biller } }: { world: OutsideWorld }): ReactElement {
-  const codes = gateway.stalledCodes
-    .undecided()
-    .map(({ reference, amount }) => ({
+  const codes = gateway.stalledCodes.undecided().map(({ reference, amount }) => ({
+    reference,
+    amount,
+    detail: 'A code that is being prepared',
+    action: '/codes/settle',
+    done: 'Settled. The server learns of it when it next asks.',
+  }));
+  const refunds = gateway.refunds
+    .list('pending')
+    .map(({ reference, amount, paymentReference }) => ({
       reference,
       amount,
-      detail: 'A code that is being prepared',
-      action: '/codes/settle',
-      done: 'Settled. The server learns of it when it next asks.',
+      detail: `Refund of RRN ${paymentReference}`,
+      action: '/refunds/settle',
+      done: 'Settled. A failed refund only reads as still paid, so it ends as a case.',
     }));
   const payouts = gateway.banks.payouts('pending').map(({ reference, amount, bankCode, accountNumber }) => ({
     reference,
@@ -29,9 +36,9 @@ export function Undecided({ world: { gateway, biller } }: { world: OutsideWorld 
     done: 'Settled, and reported to the server',
   }));
   return (
-    <Section title="Undecided" hint="A code, payout or top-up that timed out waits here until you settle it.">
+    <Section title="Undecided" hint="A code, refund, payout or top-up that timed out waits here until you settle it.">
       <LiveList id="undecided" whenEmpty="Nothing is waiting.">
-        {[...codes, ...payouts, ...topups].map(({ reference, amount, detail, action, done }) => (
+        {[...codes, ...refunds, ...payouts, ...topups].map(({ reference, amount, detail, action, done }) => (
           <Row key={reference} title={<span className="figure">{formatRupiah(amount)}</span>} detail={detail}>
             <Form action={action} fixed={{ reference }} done={done}>
               <button name="succeeds" value="false">

@@ -47,7 +47,13 @@ export type AcquirerOrder = {
 export type QrStatus = { state: 'paid'; payment: Payment } | { state: 'unpaid' };
 
 /** `page` counts from 0. The window stays the same from one page to the next. */
-export type HistoryQuery = { from: Date; to: Date; page: number };
+export type HistoryQuery = {
+  from: Date;
+  to: Date;
+  page: number;
+  /** Asks for one shop's payments. An acquirer that can't filter gives them all. */
+  acquirerMerchantId?: string;
+};
 
 export type HistoryPage = {
   /** Only money that arrived: never a refund, a payout or an unpaid order. So it may be empty before the last page. */

@@ -23,6 +23,7 @@ const en: Record<FieldProblem, string> = {
   amount_too_small: 'This amount is too small',
   amount_too_large: 'An amount can have at most 13 digits',
   not_a_serial: 'Enter the 12 letters and digits on its label',
+  not_a_reference: 'Enter at least the last 4 digits of the reference',
 };
 
 const id: typeof en = {
@@ -48,6 +49,7 @@ const id: typeof en = {
   amount_too_small: 'Nominal terlalu kecil',
   amount_too_large: 'Nominal paling banyak 13 angka',
   not_a_serial: 'Masukkan 12 huruf dan angka pada labelnya',
+  not_a_reference: 'Masukkan minimal 4 angka terakhir nomor referensi',
 };
 
 export const problems = { en, id };

@@ -79,6 +79,9 @@ const en: Record<Exclude<RefusalCode, 'provider_refused'>, string> = {
   soundbox_taken: 'This soundbox is linked to another shop, which must unlink it first.',
   soundbox_offline: 'This soundbox is offline. Check its power and signal.',
   too_many_soundboxes: 'A shop can have 20 soundboxes. Unlink one first.',
+
+  payment_already_used: 'This payment has already been used for something else.',
+  payment_too_small: "This payment doesn't cover the total.",
 };
 
 const id: typeof en = {
@@ -159,6 +162,9 @@ const id: typeof en = {
   soundbox_taken: 'Soundbox ini terhubung ke usaha lain, dan harus dilepas dulu di sana.',
   soundbox_offline: 'Soundbox ini sedang offline. Periksa daya dan sinyalnya.',
   too_many_soundboxes: 'Satu usaha bisa punya 20 soundbox. Lepas salah satu dulu.',
+
+  payment_already_used: 'Pembayaran ini sudah dipakai untuk transaksi lain.',
+  payment_too_small: 'Pembayaran ini kurang dari total belanja.',
 };
 
 export const refusals = { en, id };

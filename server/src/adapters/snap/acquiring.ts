@@ -11,7 +11,8 @@ import type { SnapConnection } from './SnapConnection';
 /** With a `platformId`, shops are its sub-merchants. */
 export type Acquirer = { connection: SnapConnection; platformId: string | undefined; log: Services['log'] };
 
-const GENERATE_SERVICE = '47';
+export const GENERATE_SERVICE = '47';
+export const QUERY_PATH = '/v1.0/qr/qr-mpm-query';
 const UNPAID: Outcome<QrStatus> = { kind: 'succeeded', value: { state: 'unpaid' } };
 
 const codeSchema = z
@@ -35,7 +36,7 @@ export async function createQr(acquirer: Acquirer, request: QrRequest): Promise<
 
 export async function queryQr(acquirer: Acquirer, order: AcquirerOrder): Promise<Outcome<QrStatus>> {
   const body = { ...orderFields(acquirer, order), serviceCode: GENERATE_SERVICE };
-  const { outcome, code } = await acquirer.connection.call({ path: '/v1.0/qr/qr-mpm-query', body }, orderSchema);
+  const { outcome, code } = await acquirer.connection.call({ path: QUERY_PATH, body }, orderSchema);
   if (code === NOT_FOUND) return UNPAID;
   if (outcome.kind !== 'succeeded') return outcome;
 
@@ -68,6 +69,6 @@ function orderFields(acquirer: Acquirer, order: AcquirerOrder): object {
   };
 }
 
-function merchantFields({ platformId }: Acquirer, shopId: string): object {
+export function merchantFields({ platformId }: Acquirer, shopId: string): object {
   return platformId === undefined ? { merchantId: shopId } : { merchantId: platformId, subMerchantId: shopId };
 }

@@ -4,6 +4,7 @@ import { cancelQr, createQr, queryQr, type Acquirer } from './acquiring';
 import { listPayments } from './history';
 import { readNotice, replyToNotice } from './notices';
 import { inquireAccount, queryPayout, sendPayout, type PayoutProvider } from './payouts';
+import { queryRefund, refundPayment } from './refunds';
 import type { SnapSettings } from './settings';
 import { SnapConnection } from './SnapConnection';
 
@@ -17,6 +18,8 @@ export function createSnapGateway(settings: SnapSettings, surroundings: Surround
     createQr: (request) => createQr(acquirer, request),
     queryQr: (order) => queryQr(acquirer, order),
     cancelQr: (order) => cancelQr(acquirer, order),
+    refundPayment: (refund) => refundPayment(acquirer, refund),
+    queryRefund: (refund) => queryRefund(acquirer, refund),
     readNotice: (call) => readNotice(settings, call),
     replyToNotice: (notice) => replyToNotice(notice, surroundings.clock.now()),
     listPayments: (query) => listPayments(acquirer, query),

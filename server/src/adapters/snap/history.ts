@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Outcome } from '../../ports/Outcome';
 import type { HistoryPage, HistoryQuery, Payment } from '../../ports/PaymentGateway';
-import type { Acquirer } from './acquiring';
+import { merchantFields, type Acquirer } from './acquiring';
 import { detailSchema, snapTime } from './fields';
 import { readPayment } from './payments';
 
@@ -19,9 +19,15 @@ const historySchema = z.object({ detailData: z.array(rowSchema).nullish() });
 
 export async function listPayments(
   acquirer: Acquirer,
-  { from, to, page }: HistoryQuery,
+  { from, to, page, acquirerMerchantId }: HistoryQuery,
 ): Promise<Outcome<HistoryPage>> {
-  const body = { fromDateTime: snapTime(from), toDateTime: snapTime(to), pageSize: PAGE_SIZE, pageNumber: page };
+  const body = {
+    fromDateTime: snapTime(from),
+    toDateTime: snapTime(to),
+    pageSize: PAGE_SIZE,
+    pageNumber: page,
+    additionalInfo: acquirerMerchantId && merchantFields(acquirer, acquirerMerchantId),
+  };
   const { outcome } = await acquirer.connection.call({ path: '/v1.0/transaction-history-list', body }, historySchema);
   if (outcome.kind !== 'succeeded') return outcome;
   // Taking a reply of another shape for an empty history would make a case of every payment that we have.
