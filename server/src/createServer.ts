@@ -9,6 +9,7 @@ import { expireInvoices } from './features/invoices/expireInvoices';
 import { addInvoiceRoutes } from './features/invoices/routes';
 import { addMerchantRoutes } from './features/merchant/routes';
 import { addOnboardingRoutes } from './features/onboarding/routes';
+import { addPaymentCheckRoutes } from './features/payment-checks/routes';
 import { followUpDueOrders } from './features/payments/followUpOrder';
 import { addNoticeWebhook } from './features/payments/noticeWebhook';
 import { addPaymentRoutes } from './features/payments/routes';
@@ -95,6 +96,7 @@ async function addAppApi(api: Api, services: Services, announcer: Announcer): Pr
   addHomeRoutes(api, services);
   addQrOrderRoutes(api, services);
   addPaymentRoutes(api, services);
+  addPaymentCheckRoutes(api, services);
   addProductRoutes(api, services);
   addSaleRoutes(api, services);
   addShiftRoutes(api, services);

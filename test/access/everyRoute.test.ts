@@ -40,6 +40,9 @@ const OPEN_TO_A_CASHIER = [
   'POST /sales',
   'GET /sales/:id',
   'GET /products',
+  'POST /payments/check',
+  'GET /payments/today',
+  'GET /payments/attachable',
   'GET /transactions',
   'GET /transactions/:id',
 ];

@@ -32,6 +32,7 @@ export function exampleBodies(world: World, id: string): Record<string, object> 
     'POST /refunds': { id, transactionId: id, reason: 'Salah ketik', pin: PIN },
     'POST /sales': cashSale(world, { id }),
     'POST /soundboxes': { serial: '7K2M-9XQD-4HTB' },
+    'POST /payments/check': { reference: '8877' },
     'POST /pin/verifier': { pin: PIN },
     'POST /topups': { id, ...DATA10, pinVerifier: 'run out' },
     'POST /topups/meters': { customerNumber: '14234567891' },
@@ -42,5 +43,7 @@ export function exampleBodies(world: World, id: string): Record<string, object> 
 
 /** Likewise for each route that needs a query. */
 export const exampleQueries: Record<string, Record<string, string>> = {
+  'GET /payments/today': { amount: '1000000' },
+  'GET /payments/attachable': { amount: '1' },
   'GET /topups/products': { category: 'data' },
 };

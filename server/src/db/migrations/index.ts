@@ -27,6 +27,7 @@ import { whatsappCallers } from './026-whatsapp-callers';
 import { refunds } from './027-refunds';
 import { shifts } from './028-shifts';
 import { missingPayments } from './029-missing-payments';
+import { stickerSales } from './030-sticker-sales';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -59,4 +60,5 @@ export const migrations: Record<string, string> = {
   '027-refunds': refunds,
   '028-shifts': shifts,
   '029-missing-payments': missingPayments,
+  '030-sticker-sales': stickerSales,
 };

@@ -13,6 +13,8 @@ export type SalesTable = {
   replacesSaleId: string | null;
   /** Shared by all charges of one cart. It is the id of the first. */
   cartId: string;
+  /** The sticker payment that a QRIS sale claimed. Such a sale has no order. */
+  paymentId: string | null;
   /** What paid for it. */
   transactionId: string | null;
   /** True for the first of a cart's sales to be paid. */

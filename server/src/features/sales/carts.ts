@@ -28,6 +28,7 @@ export async function cancelOtherCodes(commit: Commit, sale: SaleRow, now: Date)
     .where('cartId', '=', sale.cartId)
     .where('sales.id', '!=', sale.id)
     .where('method', '=', 'qris')
+    .where('paymentId', 'is', null)
     .execute();
   for (const order of orders) await cancelIfOpen(commit, order, now);
 }

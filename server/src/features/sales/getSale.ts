@@ -14,7 +14,7 @@ export async function getSale(services: Services, member: Member, id: string): P
   if (sale?.merchantId !== member.merchantId) throw new Refusal('not_found');
 
   // A payment may land between these reads, so a QRIS sale takes both its status and its transaction from the order.
-  const qrOrder = sale.method === 'qris' ? await getQrOrder(services, member, id) : null;
+  const qrOrder = hasOrder(sale) ? await getQrOrder(services, member, id) : null;
   const { transactionId } = qrOrder ?? sale;
   return {
     id,
@@ -40,8 +40,12 @@ export function findSale(db: Database, id: string): Promise<SaleRow | undefined>
   return db.selectFrom('sales').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-/** Only a QRIS sale shares its id with its order. A cash sale that does is unrelated, and may be another shop's. */
+/** A sale shares its id with its order. One that has no order and shares an id is unrelated, and may be another shop's. */
 export async function findSaleOfOrder(db: Database, orderId: string): Promise<SaleRow | null> {
   const sale = await findSale(db, orderId);
-  return sale?.method === 'qris' ? sale : null;
+  return sale && hasOrder(sale) ? sale : null;
+}
+
+export function hasOrder({ method, paymentId }: SaleRow): boolean {
+  return method === 'qris' && paymentId === null;
 }

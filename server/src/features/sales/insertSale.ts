@@ -8,7 +8,10 @@ import type { Member } from '../../sessions/sessions';
 import { requireCashier } from '../staff/requireCashier';
 import { findSale } from './getSale';
 
-type Content = Pick<SaleRow, 'id' | 'merchantId' | 'items' | 'discount' | 'method' | 'tendered' | 'replacesSaleId'>;
+type Content = Pick<
+  SaleRow,
+  'id' | 'merchantId' | 'items' | 'discount' | 'method' | 'tendered' | 'paymentId' | 'replacesSaleId'
+>;
 
 export async function isSaleRetry(commit: Commit, member: Member, request: SaleRequest): Promise<boolean> {
   return isRetry(await findSale(commit, request.id), contentOf(member, request));
@@ -45,9 +48,10 @@ export async function insertSale(
 
 /** What makes two requests the same sale. Its time and who sends it may differ from one try to the next. */
 function contentOf({ merchantId }: Member, request: SaleRequest): Content {
-  const { id, discount, method, tendered = null, replacesSaleId = null } = request;
+  const { id, discount, method, tendered = null, paymentId = null, replacesSaleId = null } = request;
   const items = request.items.map((item) => ({ ...item, productId: item.productId ?? null }));
-  return { id, merchantId, items, discount, method, tendered: method === 'cash' ? tendered : null, replacesSaleId };
+  const means = method === 'cash' ? { tendered, paymentId: null } : { tendered: null, paymentId };
+  return { id, merchantId, items, discount, method, ...means, replacesSaleId };
 }
 
 /** A replaced sale may be unknown because its request is still on the way. It will join the cart by its own id. */

@@ -4,6 +4,7 @@ import { rowsOf } from '../../db/bulk';
 import type { Commit } from '../../db/database';
 import type { TransactionRow } from '../../db/tables/ledger';
 import type { SaleRow } from '../../db/tables/sales';
+import { hasOrder } from './getSale';
 
 /** After a refund, uncounts a cart's goods, unless another payment for it stands. It needs the merchant's lock. */
 export async function takeBackGoods(commit: Commit, merchantId: string, saleId: string): Promise<void> {
@@ -28,7 +29,7 @@ function stands({ refundStatus, oddities }: TransactionRow): boolean {
 
 async function paymentsFor(commit: Commit, sales: SaleRow[]): Promise<TransactionRow[]> {
   const transactionIds = sales.flatMap((sale) => sale.transactionId ?? []);
-  const orderIds = sales.filter((sale) => sale.method === 'qris').map((sale) => sale.id);
+  const orderIds = sales.filter(hasOrder).map((sale) => sale.id);
   const { rows } = await sql<TransactionRow>`
     select * from transactions where id = any(${transactionIds}) or qr_order_id = any(${orderIds})`.execute(commit);
   return rows;

@@ -1,0 +1,86 @@
+import { describe, expect } from 'vitest';
+import { toPayment } from '../../../../dev/fakes/standInNotice';
+import { test } from '../../../../test/support/serverTest';
+
+const RRN = '412300998877';
+const check = async (member, reference) => (await member.post('/payments/check', { reference })).body;
+
+describe('a payment is found', () => {
+  test.for(['CA69', '52b0 ca69', '56a852b0ca69'])(
+    'by %s, even while the acquirer is down',
+    async (typed, { world, shop }) => {
+      await world.gateway.sendNotice(shop.notice({ rrn: '56a852b0ca69' }));
+      world.gateway.goDown();
+
+      expect(await check(await shop.addCashier(), typed)).toMatchObject({
+        answer: 'found',
+        matches: [{ gross: 50_000 }],
+      });
+    },
+  );
+
+  test('at the acquirer when its notice was lost, and is credited once', async ({ world, shop }) => {
+    world.gateway.books.addPayment(shop.notice({ rrn: RRN }));
+
+    const answers = await Promise.all([check(shop.owner, '8877'), check(shop.owner, '8877')]);
+
+    expect(answers).toMatchObject([{ answer: 'found' }, { answer: 'found' }]);
+    expect(await shop.balance()).toBe(49_850);
+  });
+
+  test('at the acquirer although an old payment ends alike', async ({ world, shop }) => {
+    await world.gateway.sendNotice(shop.notice({ rrn: '000000008877', paidAt: '2025-03-01T10:15:00+07:00' }));
+    world.gateway.books.addPayment(shop.notice({ rrn: RRN }));
+
+    expect((await check(shop.owner, '8877')).matches).toMatchObject([{ rrn: RRN }, { rrn: '000000008877' }]);
+  });
+});
+
+describe('a payment is not received', () => {
+  test('when only its last four digits match', async ({ world, shop }) => {
+    await world.gateway.sendNotice(shop.notice({ rrn: RRN }));
+
+    expect((await check(shop.owner, '118877')).answer).toBe('not_received');
+  });
+
+  test('when it went to another shop', async ({ world, shop }) => {
+    await world.gateway.sendNotice((await world.openShop()).notice({ rrn: RRN }));
+
+    expect((await check(shop.owner, RRN)).answer).toBe('not_received');
+  });
+});
+
+describe('a check is refused, and never says "not received",', () => {
+  test.for(['timeout', 'refuse'])('after a %s from the acquirer', async (outcome, { world, shop }) => {
+    world.gateway.setNextOutcome('history', outcome);
+
+    expect((await check(shop.owner, RRN)).code).toBe('provider_unreachable');
+  });
+
+  test.for([
+    ['never ends', () => ({ isLast: false })],
+    ['has an unreadable row', () => ({ unreadableCount: 1 })],
+    ['has a payment with no RRN', (shop) => ({ payments: [{ ...toPayment(shop.notice()), rrn: null }] })],
+  ])('when the history %s', async ([, oddity], { world, shop }) => {
+    const value = { payments: [], unreadableCount: 0, isLast: true, ...oddity(shop) };
+    world.gateway.listPayments = async () => ({ kind: 'succeeded', value });
+
+    expect((await check(shop.owner, RRN)).code).toBe('provider_unreachable');
+  });
+
+  test('when the payment arrived, but became a case', async ({ world, shop }) => {
+    const elsewhere = await (await world.openShop()).createOrder(50_000);
+    const [{ orderReference }] = world.gateway.books.openOrders();
+    await world.gateway.sendNotice(shop.notice({ rrn: RRN, amount: elsewhere.amount, orderRef: orderReference }));
+
+    expect((await check(shop.owner, RRN)).code).toBe('payment_under_review');
+  });
+});
+
+test("an amount lists only today's payments of exactly that amount", async ({ world, shop }) => {
+  await world.gateway.sendNotice(shop.notice({ amount: 25_000, paidAt: '2025-03-13T23:59:00+07:00' }));
+  await shop.paySticker(26_000);
+  const { rrn } = await shop.paySticker(25_000);
+
+  expect((await shop.owner.get('/payments/today?amount=25000')).body.items).toMatchObject([{ rrn }]);
+});
