@@ -28,7 +28,8 @@ export function ReceiptScreen({ route }: NativeStackScreenProps<StackParams, 'Re
   const { transactionId, closesSale = false } = route.params;
   const isOffline = useIsOffline();
   const merchant = useMerchant();
-  const { transaction, transactionQuery, basket, missingBasket, syncStatus } = useReceiptSource(transactionId);
+  const { transaction, isServersCopy, transactionQuery, basket, missingBasket, syncStatus } =
+    useReceiptSource(transactionId);
 
   if (transaction === undefined) return <UnloadedScreen query={transactionQuery} />;
   if (merchant.data === undefined) return <UnloadedScreen query={merchant} />;
