@@ -3,6 +3,7 @@ import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { makeInvoice, payByLink } from '../../../../test/support/invoices';
+import { refund } from '../../../../test/support/refunds';
 import { downloadCsv, readAllPages } from '../../../../test/support/reports';
 import { cashSale } from '../../../../test/support/sales';
 import { asReseller } from '../../../../test/support/topups';
@@ -11,7 +12,9 @@ import { startWorld, type World } from '../../../../test/support/world';
 
 /** Either side of a year's end and two month ends. No gap is long enough to end the session. */
 const DAYS = ['2024-12-31', '2025-01-01', '2025-01-15', '2025-01-31', '2025-02-01', '2025-02-28', '2025-03-01'];
+/** Of income. */
 const METHODS = { qris_in: 'qris', invoice_in: 'qris', cash_in: 'cash' };
+const STORED_METHODS = { ...METHODS, refund: 'qris', void: 'cash' };
 const calendar = new Intl.DateTimeFormat('sv', { timeZone: 'Asia/Jakarta' });
 
 let world: World;
@@ -33,12 +36,20 @@ async function tradeOn(day: string, seed: number) {
   await (await asReseller(shop)).buy({ repeat: true });
   if (seed % 2 === 0) world.gateway.setNextOutcome('payout', 'refuse');
   await shop.withdraw(20_000);
+  await refundOneOfEachMethod(seed);
 
   world.clock.advanceMinutes(24 * 60);
   await shop.owner.post('/sales', cashSale(world, { createdAt: last }));
   const payment = fc.record({ amount: fc.integer({ min: 1, max: 900_000 }), paidAt: fc.constantFrom(first, last) });
   const notices = fc.sample(payment, { seed, numRuns: 12 }).map((fields) => shop.notice(fields));
   await Promise.all(notices.map((notice) => world.gateway.sendNotice(notice)));
+}
+
+async function refundOneOfEachMethod(seed: number) {
+  await refund(shop, (await shop.owner.post('/sales', cashSale(world))).body.transaction.id);
+  const [payment] = await readAllPages(shop, '/transactions', { type: 'invoice_in' });
+  if (seed % 3 === 0) world.gateway.setNextOutcome('refund', 'refuse');
+  await refund(shop, payment.id);
 }
 
 function forAnyFilter(
@@ -74,7 +85,7 @@ async function readReport(query: Record<string, string>) {
 }
 
 test('the history has all that was traded, and so fills several pages', async () => {
-  expect(await shop.transactions()).toHaveLength(1 + DAYS.length * 17);
+  expect(await shop.transactions()).toHaveLength(1 + DAYS.length * 20);
 });
 
 test('for any filter, the list holds the stored rows that match, newest first', async () => {
@@ -83,7 +94,8 @@ test('for any filter, the list holds the stored rows that match, newest first', 
   await forAnyFilter(async ({ from = '2000', to = '2100', method, type }, listed) => {
     const matching = stored
       .filter((row) => dayOf(row) >= from && dayOf(row) <= to)
-      .filter((row) => (!type || row.type === type) && (!method || METHODS[row.type] === method));
+      .filter((row) => !type || row.type.replace('void', 'refund') === type)
+      .filter((row) => !method || STORED_METHODS[row.type] === method);
 
     expect(listed.map(({ id }) => id)).toEqual(matching.map(({ id }) => id));
   });
@@ -93,9 +105,13 @@ test('for any filter, the totals are the sums of the listed rows', async () => {
   await forAnyFilter(async (filter, listed) => {
     const byMethod = (method: string) => totalsOf(listed, (row) => METHODS[row.type] === method);
     const byType = (type: string) => totalsOf(listed, (row) => row.type === type);
+    const income = totalsOf(listed, (row) => row.type in METHODS);
+    const refunds = byType('refund');
 
     expect(await readReport(filter)).toMatchObject({
-      income: totalsOf(listed, (row) => row.type in METHODS),
+      income,
+      refunds,
+      incomeAfterRefunds: { gross: income.gross - refunds.gross, net: income.net - refunds.gross },
       incomeByMethod: { qris: byMethod('qris'), cash: byMethod('cash') },
       moneyOut: { withdrawals: byType('withdrawal'), fees: byType('fee'), topups: byType('topup') },
       topupProfit: byType('topup').count * 1_800,
@@ -103,16 +119,22 @@ test('for any filter, the totals are the sums of the listed rows', async () => {
   });
 });
 
-test.each(['day', 'month'])("for any filter, the chart by %s holds the listed rows' income", async (by) => {
+test.each(['day', 'month'])("for any filter, the chart by %s holds the listed rows' income and refunds", async (by) => {
   const startOf = (row) => (by === 'day' ? dayOf(row) : `${dayOf(row).slice(0, 7)}-01`);
 
   await forAnyFilter(async (filter, listed) => {
     const income = listed.filter((row) => row.type in METHODS);
-    const starts = [...new Set(income.map(startOf))].sort();
+    const refunds = listed.filter((row) => row.type === 'refund' && row.status === 'success');
+    const starts = [...new Set([...income, ...refunds].map(startOf))].sort();
 
     const { buckets } = await readReport({ ...filter, by });
 
-    expect(buckets).toEqual(starts.map((start) => ({ start, ...totalsOf(income, (row) => startOf(row) === start) })));
+    expect(buckets).toEqual(
+      starts.map((start) => {
+        const isInPeriod = (row) => startOf(row) === start;
+        return { start, ...totalsOf(income, isInPeriod), refunded: totalsOf(refunds, isInPeriod).gross };
+      }),
+    );
   });
 });
 
