@@ -4,6 +4,7 @@ import { createApi, type Api } from './api/createApi';
 import { openReplyCache, type ReplyCache } from './api/replyCache';
 import type { Device, Monitor } from './device/Device';
 import { restoreSaleQueue } from './features/saleQueue/saleQueueThunks';
+import { restoreShifts } from './features/shifts/shiftThunks';
 import { reportCaughtBugs } from './monitoring/reportCaughtBugs';
 import { migrate } from './offline/migrate';
 import { migrations } from './offline/migrations';
@@ -28,6 +29,7 @@ export async function startApp(device: Device, i18n: I18n): Promise<AppServices>
   tagReportsWithMerchant(store, device.monitor);
   store.dispatch(preferencesSaved(preferences));
   await store.dispatch(restoreSaleQueue());
+  await store.dispatch(restoreShifts());
   await store.dispatch(restoreSession());
   if (preferences.language !== null) {
     await i18n.changeLanguage(preferences.language);

@@ -31,3 +31,8 @@ export class Refusal extends Error {
 export function isRefusal(error: unknown, code: RefusalCode): error is Refusal {
   return error instanceof Refusal && error.code === code;
 }
+
+/** A refusal of the request itself, which sending it again would only repeat. */
+export function isFinalRefusal(error: unknown): error is Refusal {
+  return error instanceof Refusal && error.code !== 'signed_out' && error.code !== 'too_many_requests';
+}

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
+import { ShiftSync } from '../features/shifts/ShiftSync';
 import { useAppSelector } from '../store/store';
 import { useNavigationTheme } from './navigationLook';
 import { OnboardingNavigator } from './OnboardingNavigator';
@@ -16,6 +17,7 @@ export function RootNavigator(): ReactElement {
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       {session === null && <SignInNavigator />}
       {session !== null && (session.member === null ? <OnboardingNavigator /> : <ShopNavigator />)}
+      <ShiftSync />
     </NavigationContainer>
   );
 }

@@ -32,6 +32,11 @@ import { ReportsScreen } from '../features/reports/ReportsScreen';
 import { UnsyncedSalesScreen } from '../features/saleQueue/UnsyncedSalesScreen';
 import { useSaleSync } from '../features/saleQueue/useSaleSync';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { CashMovementScreen } from '../features/shifts/CashMovementScreen';
+import { CloseShiftScreen } from '../features/shifts/CloseShiftScreen';
+import { OpenShiftScreen } from '../features/shifts/OpenShiftScreen';
+import { ShiftScreen } from '../features/shifts/ShiftScreen';
+import { ShiftsScreen } from '../features/shifts/ShiftsScreen';
 import { LinkSoundboxScreen } from '../features/soundbox/LinkSoundboxScreen';
 import { SoundboxScreen } from '../features/soundbox/SoundboxScreen';
 import { InviteCashierScreen } from '../features/staff/InviteCashierScreen';
@@ -70,6 +75,15 @@ export function ShopNavigator(): ReactElement {
       <Stack.Screen name="StickerCheck" component={StickerCheckScreen} options={{ title: t('stickerCheck.title') }} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} options={{ title: t('receipt.title') }} />
       <Stack.Screen name="UnsyncedSales" component={UnsyncedSalesScreen} options={{ title: t('saleQueue.title') }} />
+      <Stack.Screen name="Shifts" component={ShiftsScreen} options={{ title: t('shifts.title') }} />
+      <Stack.Screen name="OpenShift" component={OpenShiftScreen} options={{ title: t('shifts.open') }} />
+      <Stack.Screen name="Shift" component={ShiftScreen} options={{ title: t('shifts.one') }} />
+      <Stack.Screen name="CloseShift" component={CloseShiftScreen} options={{ title: t('shifts.close') }} />
+      <Stack.Screen
+        name="CashMovement"
+        component={CashMovementScreen}
+        options={({ route }) => ({ title: t(`shifts.move.${route.params.direction}`) })}
+      />
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />
       {role === 'owner' && (
         <Stack.Group>

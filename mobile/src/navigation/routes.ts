@@ -1,5 +1,6 @@
 import type { Invoice } from '@qris/core/api/invoices';
 import type { Product } from '@qris/core/api/products';
+import type { CashMovement, ShiftRecord } from '@qris/core/api/shifts';
 import type { TopupProduct } from '@qris/core/api/topups';
 import type { Transaction } from '@qris/core/api/transactions';
 import type { NavigatorScreenParams } from '@react-navigation/native';
@@ -52,6 +53,11 @@ export type StackParams = {
   Refund: { id: string };
   Statement: undefined;
   Reports: FilterChoice | undefined;
+  Shifts: undefined;
+  OpenShift: undefined;
+  Shift: { id: string };
+  CloseShift: { id: string };
+  CashMovement: { shift: ShiftRecord; direction: CashMovement['direction'] };
   Settings: undefined;
   Profile: undefined;
   Staff: undefined;

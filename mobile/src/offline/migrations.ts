@@ -15,4 +15,12 @@ export const migrations: string[][] = [
     )`,
   ],
   ['CREATE TABLE products (id TEXT PRIMARY KEY, json TEXT NOT NULL)'],
+  [
+    `CREATE TABLE local_shifts (
+      id TEXT PRIMARY KEY,
+      merchant_id TEXT NOT NULL,
+      record TEXT NOT NULL,
+      status TEXT NOT NULL
+    )`,
+  ],
 ];

@@ -13,8 +13,9 @@ import { cartsSlice } from './cartsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { saleQueueSlice } from './saleQueueSlice';
 import { sessionSlice } from './sessionSlice';
+import { shiftsSlice } from './shiftsSlice';
 
-const reducer = combineSlices(sessionSlice, preferencesSlice, saleQueueSlice, cartsSlice);
+const reducer = combineSlices(sessionSlice, preferencesSlice, saleQueueSlice, cartsSlice, shiftsSlice);
 
 export type AppState = ReturnType<typeof reducer>;
 type ThunkServices = { device: Device; replyCache: ReplyCache };

@@ -1,11 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
 
-/** Three tiles to a row, or fewer with large text. */
+const MIN_TILE_WIDTH = 72;
+
+/** Four tiles to a row, or fewer with large text. */
 export function Tiles({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.grid}>{children}</View>;
 }
@@ -14,11 +16,12 @@ type TileProps = { icon: LucideIcon; label: string; onPress: () => void };
 
 export function Tile({ icon, label, onPress }: TileProps): ReactElement {
   const colors = useColors();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [styles.tile, { backgroundColor: pressed ? colors.line : colors.wash }]}
+      style={({ pressed }) => [styles.tile, { flexBasis, backgroundColor: pressed ? colors.line : colors.wash }]}
     >
       <Icon icon={icon} />
       <Text variant="caption" centered style={styles.label}>
@@ -30,6 +33,6 @@ export function Tile({ icon, label, onPress }: TileProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, minWidth: '30%', alignItems: 'center', gap: 2, padding: space.sm, borderRadius: radius.box },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm, borderRadius: radius.box },
   label: { fontWeight: '600' },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Landmark from 'lucide-react-native/icons/landmark';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -32,7 +33,7 @@ export function Shortcuts({ isActive }: { isActive: boolean }): ReactElement {
         <Tile icon={FileText} label={t('invoices.title')} onPress={() => navigation.navigate('Invoices')} />
       )}
       {isActive && role === 'owner' && (
-        <Tile icon={Smartphone} label={t('buyTopup.title')} onPress={() => navigation.navigate('Topups')} />
+        <Tile icon={Smartphone} label={t('buyTopup.shortTitle')} onPress={() => navigation.navigate('Topups')} />
       )}
       {isActive && role === 'owner' && (
         <Tile icon={Landmark} label={t('withdraw.title')} onPress={() => navigation.navigate('Withdraw')} />
@@ -40,6 +41,7 @@ export function Shortcuts({ isActive }: { isActive: boolean }): ReactElement {
       {role === 'owner' && (
         <Tile icon={ChartColumn} label={t('reports.title')} onPress={() => navigation.navigate('Reports')} />
       )}
+      <Tile icon={Clock} label={t('shifts.title')} onPress={() => navigation.navigate('Shifts')} />
     </Tiles>
   );
 }

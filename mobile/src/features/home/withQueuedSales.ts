@@ -14,7 +14,7 @@ export function withQueuedSales(home: Home, uncounted: Transaction[], presentDay
   const soldToday = uncounted.filter(({ createdAt }) => Date.parse(createdAt) >= startOfDay);
   if (soldToday.length === 0) return { ...home, latest };
 
-  const counted = home.today.day === presentDay ? home.today : { total: 0, count: 0 };
+  const counted = home.today.day === presentDay ? home.today : { total: 0, count: 0, refunded: 0 };
   const total = soldToday.reduce((sum, { gross }) => sum + gross, counted.total);
-  return { ...home, latest, today: { day: presentDay, total, count: counted.count + soldToday.length } };
+  return { ...home, latest, today: { ...counted, day: presentDay, total, count: counted.count + soldToday.length } };
 }

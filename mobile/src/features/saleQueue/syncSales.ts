@@ -1,7 +1,7 @@
 import type { RefusalBody } from '@qris/core/api/refusals';
 import { createSaleRoute, getSaleRoute } from '@qris/core/api/sales';
 import type { Api } from '../../api/createApi';
-import { isRefusal, NetworkError, Refusal } from '../../api/errors';
+import { isFinalRefusal, isRefusal, NetworkError, Refusal } from '../../api/errors';
 import type { Clock, Stop } from '../../device/Device';
 import type { QueuedSale } from '../../offline/queuedSales';
 import type { AppStore } from '../../store/store';
@@ -92,5 +92,5 @@ async function letOthersPass({ api, store }: Services, sale: QueuedSale): Promis
 }
 
 function isNotTheSalesFault(error: unknown): boolean {
-  return error instanceof NetworkError || isRefusal(error, 'signed_out') || isRefusal(error, 'too_many_requests');
+  return error instanceof NetworkError || (error instanceof Refusal && !isFinalRefusal(error));
 }

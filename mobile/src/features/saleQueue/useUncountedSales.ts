@@ -6,8 +6,14 @@ import { transactionOf } from './transactionOf';
 
 /** This phone's cash sales that are missing from figures which the server counted up to `queuePosition`. Oldest first. */
 export function useUncountedSales(queuePosition = 0): Transaction[] {
-  const isUncounted = ({ status, position }: QueuedSale): boolean => status === 'refused' || position > queuePosition;
-  return useAppSelector((state) => selectShopSales(state).filter(isUncounted), areSameSales).map(transactionOf);
+  return useAppSelector(
+    (state) => selectShopSales(state).filter((sale) => isUncounted(sale, queuePosition)),
+    areSameSales,
+  ).map(transactionOf);
+}
+
+export function isUncounted({ status, position }: QueuedSale, queuePosition: number): boolean {
+  return status === 'refused' || position > queuePosition;
 }
 
 /** Ignores statuses, so that a long queue doesn't redraw the screen for each sale as it syncs. */

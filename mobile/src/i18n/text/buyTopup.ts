@@ -1,5 +1,6 @@
 const en = {
   title: 'Top-ups',
+  shortTitle: 'Top-ups',
   history: 'History',
   category: { credit: 'Credit', data: 'Data', electricity: 'Electricity', bills: 'Bills' },
   number: {
@@ -46,6 +47,7 @@ const en = {
 
 const id: typeof en = {
   title: 'Pulsa & PPOB',
+  shortTitle: 'Pulsa',
   history: 'Riwayat',
   category: { credit: 'Pulsa', data: 'Data', electricity: 'Listrik', bills: 'Pascabayar' },
   number: {

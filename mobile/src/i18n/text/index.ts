@@ -22,6 +22,7 @@ export { refusals } from './refusals';
 export { reports } from './reports';
 export { saleQueue } from './saleQueue';
 export { settings } from './settings';
+export { shifts } from './shifts';
 export { signIn } from './signIn';
 export { soundbox } from './soundbox';
 export { staff } from './staff';

@@ -1,0 +1,57 @@
+import { recordShiftRoute } from '@qris/core/api/shifts';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { useApi } from '../../api/ApiContext';
+import { isFinalRefusal } from '../../api/errors';
+import type { LocalShift } from '../../offline/localShifts';
+import { useAppDispatch, useAppSelector } from '../../store/store';
+import { selectShopShifts, settleShift } from './shiftThunks';
+import { useServedShift } from './useShift';
+
+/** Draws nothing. It sends this phone's changes to shifts, oldest first, and keeps its open shifts up to date. */
+export function ShiftSync(): ReactElement {
+  const shifts = useAppSelector(selectShopShifts);
+  const next = shifts.find(({ status }) => status === 'waiting');
+  const open = shifts.filter(({ status, record }) => status !== 'waiting' && record.closing === null);
+
+  return (
+    <>
+      {next && <Send shift={next} />}
+      {open.map((shift) => (
+        <Follow key={shift.record.id} shift={shift} />
+      ))}
+    </>
+  );
+}
+
+/** Sending a shift twice is harmless, so it is a query: the stream retries those that failed. */
+function Send({ shift }: { shift: LocalShift }): null {
+  const api = useApi();
+  const dispatch = useAppDispatch();
+
+  async function send(): Promise<null> {
+    try {
+      await api.call(recordShiftRoute, { body: shift.record });
+      await dispatch(settleShift(shift, { status: 'synced' }));
+    } catch (error) {
+      if (!isFinalRefusal(error)) throw error;
+      await dispatch(settleShift(shift, { status: 'refused' }));
+    }
+    return null;
+  }
+
+  useQuery({ queryKey: ['send shift', shift.record], queryFn: send, gcTime: 0, meta: { isSaved: false } });
+  return null;
+}
+
+/** With a recent copy saved, the drawer can still be counted if the signal goes. */
+function Follow({ shift }: { shift: LocalShift }): null {
+  const dispatch = useAppDispatch();
+  const closing = useServedShift(shift.record.id, true).data?.closing;
+
+  useEffect(() => {
+    // Another phone has closed it.
+    if (closing) void dispatch(settleShift(shift, { record: { ...shift.record, closing } }));
+  }, [closing, dispatch, shift]);
+  return null;
+}
