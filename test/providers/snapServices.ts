@@ -1,6 +1,7 @@
 import type { FakeGateway } from '../../dev/fakes/FakeGateway';
 import type { Payment } from '../../server/src/ports/PaymentGateway';
 
+const PAYMENT_STATUSES = { still_paid: '00', unpaid: '03', refunded: '04' };
 const PAYOUT_STATUSES = { completed: '00', pending: '03', failed: '06', not_found: '07' };
 
 /** The fields of a paid transaction. The acquirer's own reference is deliberately not the RRN. */
@@ -17,6 +18,8 @@ export function paidFields(payment: Payment) {
 /** By path: a service's code, its mandatory fields, what it asks of the fake, and how it words the fake's answer. */
 export function snapServices(fake: FakeGateway) {
   const order = (body) => ({ orderReference: body.originalPartnerReferenceNo });
+  const rrnOf = (body) => body.originalReferenceNo?.slice(1);
+  const isPaymentNamed = (body) => fake.books.payments.get(rrnOf(body)) !== undefined;
   return {
     '/v1.0/qr/qr-mpm-generate': {
       service: '47',
@@ -32,10 +35,24 @@ export function snapServices(fake: FakeGateway) {
     },
     '/v1.0/qr/qr-mpm-query': {
       service: '51',
-      mandatory: ['originalPartnerReferenceNo', 'serviceCode'],
-      ask: (body) => fake.queryQr(order(body)),
-      word: ({ payment }) =>
-        payment ? { ...paidFields(payment), paidTime: payment.paidAt } : { latestTransactionStatus: '03' },
+      mandatory: ['merchantId', 'serviceCode'],
+      ask: (body) =>
+        isPaymentNamed(body) ? fake.queryRefund({ paymentReference: rrnOf(body) }) : fake.queryQr(order(body)),
+      word: ({ state, payment }) =>
+        payment
+          ? { ...paidFields(payment), paidTime: payment.paidAt }
+          : { latestTransactionStatus: PAYMENT_STATUSES[state] },
+    },
+    '/v1.0/qr/qr-mpm-refund': {
+      service: '78',
+      mandatory: ['originalPartnerReferenceNo', 'partnerRefundNo'],
+      ask: (body) =>
+        fake.refundPayment({
+          reference: body.partnerRefundNo,
+          paymentReference: rrnOf(body),
+          amount: Number(body.refundAmount.value),
+        }),
+      word: () => ({}),
     },
     '/v1.0/qr/qr-mpm-cancel': {
       service: '77',

@@ -2,7 +2,6 @@ import dayjs from 'dayjs';
 import type { MerchantRow } from '../../db/tables/people';
 import type { Payment } from '../../ports/PaymentGateway';
 import type { Services } from '../../services';
-import { recordPayments } from '../payments/recordPayments';
 
 const MAX_PAGES = 20;
 /** No page is begun after this, since a customer is waiting. */
@@ -10,7 +9,7 @@ const MAX_SECONDS = 4;
 
 type Answer = { payments: Payment[]; isComplete: boolean };
 
-/** Reads the acquirer's history for the payments that may be this shop's, and records any that we lack. */
+/** Reads the acquirer's history for the payments that may be this shop's. */
 export async function askAcquirer(services: Services, merchant: MerchantRow, from: Date): Promise<Answer> {
   const { clock, gateway } = services;
   const { acquirerMerchantId } = merchant;
@@ -24,9 +23,8 @@ export async function askAcquirer(services: Services, merchant: MerchantRow, fro
     if (outcome.kind !== 'succeeded') break;
 
     const found = outcome.value.payments.filter((payment) => mayBelongTo(merchant, payment));
-    if (found.length > 0) await recordPayments(services, found);
     payments.push(...found);
-    unreadableCount += outcome.value.unreadableCount;
+    unreadableCount += outcome.value.unreadableRows.length;
     if (outcome.value.isLast) return { payments, isComplete: unreadableCount === 0 };
   }
   return { payments, isComplete: false };

@@ -59,10 +59,10 @@ describe('a check is refused, and never says "not received",', () => {
 
   test.for([
     ['never ends', () => ({ isLast: false })],
-    ['has an unreadable row', () => ({ unreadableCount: 1 })],
+    ['has an unreadable row', () => ({ unreadableRows: ['{}'] })],
     ['has a payment with no RRN', (shop) => ({ payments: [{ ...toPayment(shop.notice()), rrn: null }] })],
   ])('when the history %s', async ([, oddity], { world, shop }) => {
-    const value = { payments: [], unreadableCount: 0, isLast: true, ...oddity(shop) };
+    const value = { payments: [], unreadableRows: [], isLast: true, ...oddity(shop) };
     world.gateway.listPayments = async () => ({ kind: 'succeeded', value });
 
     expect((await check(shop.owner, RRN)).code).toBe('provider_unreachable');
@@ -83,4 +83,15 @@ test("an amount lists only today's payments of exactly that amount", async ({ wo
   const { rrn } = await shop.paySticker(25_000);
 
   expect((await shop.owner.get('/payments/today?amount=25000')).body.items).toMatchObject([{ rrn }]);
+});
+
+test('a check credits nothing twice when the history names a payment differently', async ({ world, shop }) => {
+  const payment = toPayment(await shop.paySticker(50_000));
+  const value = { payments: [{ ...payment, reference: 'another name' }], unreadableRows: [], isLast: true };
+  world.gateway.listPayments = async () => ({ kind: 'succeeded', value });
+  world.clock.advanceMinutes(10);
+
+  await check(shop.owner, payment.rrn);
+
+  expect(await shop.balance()).toBe(49_850);
 });

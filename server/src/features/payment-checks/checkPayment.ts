@@ -5,6 +5,7 @@ import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
 import { readMerchant } from '../merchant/merchant';
+import { recordPayments } from '../payments/recordPayments';
 import { askAcquirer } from './askAcquirer';
 import { endsWith, findByReference } from './findPayments';
 
@@ -21,11 +22,16 @@ export async function checkPayment(services: Services, member: Member, ending: s
 
   const since = dayjs(clock.now()).subtract(HOURS_ASKED_ABOUT, 'hours').toDate();
   const { payments, isComplete } = await askAcquirer(services, await readMerchant(db, member.merchantId), since);
+  const meant = payments.filter(({ rrn }) => endsWith(rrn, ending));
+  // Compared by RRN, so that a history which names payments differently from their notices credits nothing twice.
+  const missing = meant.filter(({ rrn }) => !known.some((transaction) => transaction.rrn === rrn));
+  if (missing.length > 0) await recordPayments(services, missing);
+
   const matches = await findByReference(db, member, ending);
   if (matches.length > 0) return { answer: 'found', matches };
 
   // At the acquirer and not in the shop's books: it became a case.
-  if (payments.some(({ rrn }) => endsWith(rrn, ending))) throw new Refusal('payment_under_review');
+  if (meant.length > 0) throw new Refusal('payment_under_review');
   // A payment with no RRN can't be compared with the customer's screen, so it may be this one.
   if (!isComplete || payments.some(({ rrn }) => rrn === null)) throw new Refusal('provider_unreachable');
   return { answer: 'not_received', askedSince: since.toISOString() };
