@@ -27,6 +27,19 @@ export function IncomeTotals({ report: { income } }: { report: Report }): ReactE
   );
 }
 
+export function Refunds({ report: { refunds, incomeAfterRefunds } }: { report: Report }): ReactElement | null {
+  const { t } = useTranslation();
+  if (refunds.count === 0) return null;
+
+  return (
+    <Section title={t('reports.refunds')}>
+      <Fact label={t('home.count', { count: refunds.count })} value={formatRupiah(-refunds.gross)} />
+      <Fact label={t('reports.grossAfterRefunds')} value={formatRupiah(incomeAfterRefunds.gross)} />
+      <Fact label={t('reports.netAfterRefunds')} value={formatRupiah(incomeAfterRefunds.net)} />
+    </Section>
+  );
+}
+
 export function IncomeByMethod({ report: { incomeByMethod } }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   return (

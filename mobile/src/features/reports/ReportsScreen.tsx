@@ -19,7 +19,7 @@ import { useUnsyncedSummary } from '../saleQueue/useUnsyncedSummary';
 import { BestSellers } from './BestSellers';
 import { ExportButton } from './ExportButton';
 import { IncomeByPeriod } from './IncomeByPeriod';
-import { IncomeByMethod, IncomeTotals, MoneyOut } from './ReportTotals';
+import { IncomeByMethod, IncomeTotals, MoneyOut, Refunds } from './ReportTotals';
 import { useReport } from './useReport';
 
 export function ReportsScreen({ navigation, route }: NativeStackScreenProps<StackParams, 'Reports'>): ReactElement {
@@ -40,6 +40,7 @@ export function ReportsScreen({ navigation, route }: NativeStackScreenProps<Stac
           <LastUpdated query={query} />
           {hasUnsyncedSales && <Banner tone="waiting" message={t('reports.unsyncedLeftOut')} />}
           <IncomeTotals report={report} />
+          <Refunds report={report} />
           <View>
             <View style={styles.edgeToEdge}>
               <ChipRow

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { refund } from '../../../../test/support/refunds';
 import { cashSale } from '../../../../test/support/sales';
 import { asReseller } from '../../../../test/support/topups';
 import { openApp, phone, shop, world } from '../../../test/app';
@@ -113,6 +114,16 @@ test('it says that an unsynced sale is left out', async () => {
   await press('Reports');
 
   expect(await see(/hasn't synced yet aren't counted/)).toBeVisible();
+});
+
+test('a refund is shown apart, with the income after it', async () => {
+  const [, latest] = await shop.transactions();
+  await refund(await asReseller(shop), latest.id);
+
+  await openReports();
+
+  expect(screen.getByLabelText('Net income: Rp149.550')).toBeVisible();
+  expect(screen.getByLabelText('Net after refunds: Rp99.550')).toBeVisible();
 });
 
 describe('Export CSV', () => {
