@@ -12,12 +12,14 @@ import { ExtendInvoiceScreen } from '../features/invoices/ExtendInvoiceScreen';
 import { InvoiceScreen } from '../features/invoices/InvoiceScreen';
 import { InvoicesScreen } from '../features/invoices/InvoicesScreen';
 import { CorrectionScreen } from '../features/onboarding/CorrectionScreen';
+import { PaymentCheckScreen } from '../features/paymentCheck/PaymentCheckScreen';
 import { ChangePinScreen } from '../features/pin/ChangePinScreen';
 import { ResetPinScreen } from '../features/pin/ResetPinScreen';
 import { SetPinScreen } from '../features/pin/SetPinScreen';
 import { CashScreen } from '../features/pos/CashScreen';
 import { ChargeScreen } from '../features/pos/ChargeScreen';
 import { SaleQrScreen } from '../features/pos/SaleQrScreen';
+import { StickerPaymentScreen } from '../features/pos/StickerPaymentScreen';
 import { ProductScreen } from '../features/products/ProductScreen';
 import { ProductsScreen } from '../features/products/ProductsScreen';
 import { useProductSync } from '../features/products/useProducts';
@@ -73,6 +75,12 @@ export function ShopNavigator(): ReactElement {
       <Stack.Screen name="SaleQr" component={SaleQrScreen} options={{ title: t('pos.qris') }} />
       <Stack.Screen name="Transaction" component={TransactionScreen} options={{ title: t('history.detail') }} />
       <Stack.Screen name="StickerCheck" component={StickerCheckScreen} options={{ title: t('stickerCheck.title') }} />
+      <Stack.Screen
+        name="StickerPayment"
+        component={StickerPaymentScreen}
+        options={{ title: t('pos.sticker.title') }}
+      />
+      <Stack.Screen name="PaymentCheck" component={PaymentCheckScreen} options={{ title: t('paymentCheck.title') }} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} options={{ title: t('receipt.title') }} />
       <Stack.Screen name="UnsyncedSales" component={UnsyncedSalesScreen} options={{ title: t('saleQueue.title') }} />
       <Stack.Screen name="Shifts" component={ShiftsScreen} options={{ title: t('shifts.title') }} />

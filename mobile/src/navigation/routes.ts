@@ -28,6 +28,8 @@ export type StackParams = {
   Receipt: { transactionId: string; closesSale?: boolean };
   Charge: { cart: Cart };
   Cash: { cart: Cart };
+  StickerPayment: { cart: Cart };
+  PaymentCheck: undefined;
   SaleQr: { orderId: string };
   Products: undefined;
   Product: { product: Product } | undefined;

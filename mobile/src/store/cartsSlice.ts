@@ -13,6 +13,8 @@ const cartSchema = goodsSchema.extend({
   codes: z.array(goodsSchema.extend({ orderId: z.string() })),
   /** The order that it is parked to wait for. Until that closes, the cart can't be changed. */
   awaitedOrderId: z.string().nullable(),
+  /** Set once attaching a sticker payment has been tried, which may have worked although its reply was lost. */
+  stickerSaleId: z.string().optional(),
 });
 export type Cart = z.infer<typeof cartSchema>;
 
@@ -77,6 +79,11 @@ export const cartsSlice = createSlice({
       carts.parked = carts.parked.map(whatIsLeftOf).filter((cart) => cart !== null);
     },
 
+    attachingBegan(carts, { payload: { cartId, saleId } }: PayloadAction<{ cartId: string; saleId: string }>) {
+      const cart = allCarts(carts).find(({ id }) => id === cartId);
+      if (cart) cart.stickerSaleId = saleId;
+    },
+
     /** Whatever was being rung up is parked in its place. */
     cartResumed(carts, { payload: cartId }: PayloadAction<string>) {
       const cart = carts.parked.find(({ id }) => id === cartId);
@@ -102,6 +109,7 @@ export const {
   cartParked,
   codeShown,
   codePaid,
+  attachingBegan,
   cartResumed,
   cartClosed,
 } = cartsSlice.actions;

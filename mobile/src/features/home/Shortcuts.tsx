@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Landmark from 'lucide-react-native/icons/landmark';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import SearchCheck from 'lucide-react-native/icons/search-check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
@@ -42,6 +43,7 @@ export function Shortcuts({ isActive }: { isActive: boolean }): ReactElement {
         <Tile icon={ChartColumn} label={t('reports.title')} onPress={() => navigation.navigate('Reports')} />
       )}
       <Tile icon={Clock} label={t('shifts.title')} onPress={() => navigation.navigate('Shifts')} />
+      <Tile icon={SearchCheck} label={t('paymentCheck.title')} onPress={() => navigation.navigate('PaymentCheck')} />
     </Tiles>
   );
 }

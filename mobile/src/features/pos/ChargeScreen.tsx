@@ -30,7 +30,21 @@ export function ChargeScreen({ navigation, route }: NativeStackScreenProps<Stack
   const failure = cash.failure ?? (qris.failure && `${qris.failure}\n${t('pos.cashStillWorks')}`);
 
   return (
-    <Screen footer={takesQris && <Button icon={QrCode} label={t('pos.qris')} onPress={qris.showCode} />}>
+    <Screen
+      footer={
+        takesQris && (
+          <ButtonRow>
+            <Button
+              tall
+              variant="secondary"
+              label={t('pos.sticker.title')}
+              onPress={() => navigation.navigate('StickerPayment', { cart })}
+            />
+            <Button icon={QrCode} label={t('pos.qris')} onPress={qris.showCode} />
+          </ButtonRow>
+        )
+      }
+    >
       <EarlierPayments cart={cart} />
       <Figure label={t('pos.total')} value={total}>
         <Text color="muted" centered numberOfLines={5}>

@@ -1,3 +1,4 @@
+import { formatRupiah } from '@qris/core/rules/rupiah';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +7,34 @@ import type { Cart } from '../../store/cartsSlice';
 import { Banner } from '../../ui/Banner';
 import { amountsOf } from '../qr/receivedFor';
 import { useQrOrder } from '../qr/useQrOrder';
+import { useStickerSale } from './useStickerSale';
 
 /** A cart that was given back may yet be paid through one of its old codes. This warns before it is charged again. */
-export function EarlierPayments({ cart }: { cart: Cart }): ReactElement[] {
-  return cart.codes.map(({ orderId }) => <EarlierPayment key={orderId} orderId={orderId} />);
+export function EarlierPayments({ cart }: { cart: Cart }): ReactElement {
+  return (
+    <>
+      {cart.codes.map(({ orderId }) => (
+        <EarlierPayment key={orderId} orderId={orderId} />
+      ))}
+      <AttachedPayment cart={cart} />
+    </>
+  );
+}
+
+function AttachedPayment({ cart }: { cart: Cart }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { attachedPayment } = useStickerSale(cart);
+  if (!attachedPayment) return null;
+
+  const view = { label: t('pos.viewPayment'), onPress: () => navigation.navigate('StickerPayment', { cart }) };
+  return (
+    <Banner
+      tone="paid"
+      message={t('pos.sticker.attached', { amount: formatRupiah(attachedPayment.gross) })}
+      action={view}
+    />
+  );
 }
 
 function EarlierPayment({ orderId }: { orderId: string }): ReactElement | null {

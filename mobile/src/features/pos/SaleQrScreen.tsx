@@ -38,7 +38,7 @@ export function SaleQrScreen({ navigation, route }: NativeStackScreenProps<Stack
 
   const whileWaiting = (
     <ButtonRow>
-      <Button variant="secondary" label={t('pos.takeCash')} onPress={chargeAgain} />
+      <Button variant="secondary" label={t('pos.payAnotherWay')} onPress={chargeAgain} />
       <Button variant="secondary" label={t('pos.park')} onPress={navigation.popToTop} />
     </ButtonRow>
   );

@@ -108,7 +108,7 @@ test('offline, taking cash in place of a code warns that it may have been paid',
   await takeQris();
   phone.network.turnOff();
 
-  await press('Take cash');
+  await press('Pay another way');
 
   expect(await see(/code may have been paid/)).toBeVisible();
 });
@@ -116,7 +116,7 @@ test('offline, taking cash in place of a code warns that it may have been paid',
 test('cash can be taken offline in place of a waiting code, which is then withdrawn', async () => {
   await takeQris();
   phone.network.turnOff();
-  await press('Take cash');
+  await press('Pay another way');
   await press('Exact amount');
   await see('Next sale');
 

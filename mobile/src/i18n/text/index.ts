@@ -10,6 +10,7 @@ export { invoiceForm } from './invoiceForm';
 export { invoices } from './invoices';
 export { offline } from './offline';
 export { onboarding } from './onboarding';
+export { paymentCheck } from './paymentCheck';
 export { pin } from './pin';
 export { pos } from './pos';
 export { problems } from './problems';
