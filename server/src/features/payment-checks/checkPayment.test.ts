@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 import { toPayment } from '../../../../dev/fakes/standInNotice';
 import { test } from '../../../../test/support/serverTest';
+import { openCase } from '../cases/openCase';
 
 const RRN = '412300998877';
 const check = async (member, reference) => (await member.post('/payments/check', { reference })).body;
@@ -94,4 +95,15 @@ test('a check credits nothing twice when the history names a payment differently
   await check(shop.owner, payment.rrn);
 
   expect(await shop.balance()).toBe(49_850);
+});
+
+test('a check leaves a possible duplicate to the operator', async ({ world, shop }) => {
+  world.gateway.books.addPayment(shop.notice({ rrn: RRN }));
+  await openCase(
+    world.db,
+    { kind: 'possible_duplicate', subject: RRN, merchantId: null, details: {} },
+    world.clock.now(),
+  );
+
+  expect((await check(shop.owner, RRN)).code).toBe('payment_under_review');
 });

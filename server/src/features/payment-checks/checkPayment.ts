@@ -1,6 +1,8 @@
 import type { PaymentCheck } from '@qris/core/api/paymentChecks';
 import { wasPaidEarlier } from '@qris/core/rules/announcement';
 import dayjs from 'dayjs';
+import type { Database } from '../../db/database';
+import type { Payment } from '../../ports/PaymentGateway';
 import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
@@ -25,7 +27,9 @@ export async function checkPayment(services: Services, member: Member, ending: s
   const meant = payments.filter(({ rrn }) => endsWith(rrn, ending));
   // Compared by RRN, so that a history which names payments differently from their notices credits nothing twice.
   const missing = meant.filter(({ rrn }) => !known.some((transaction) => transaction.rrn === rrn));
-  if (missing.length > 0) await recordPayments(services, missing);
+  for (const payment of missing) {
+    if (!(await isPossibleDuplicate(db, payment))) await recordPayments(services, [payment]);
+  }
 
   const matches = await findByReference(db, member, ending);
   if (matches.length > 0) return { answer: 'found', matches };
@@ -35,4 +39,15 @@ export async function checkPayment(services: Services, member: Member, ending: s
   // A payment with no RRN can't be compared with the customer's screen, so it may be this one.
   if (!isComplete || payments.some(({ rrn }) => rrn === null)) throw new Refusal('provider_unreachable');
   return { answer: 'not_received', askedSince: since.toISOString() };
+}
+
+/** Reconciliation has left it for an operator to decide. */
+async function isPossibleDuplicate(db: Database, { reference }: Payment): Promise<boolean> {
+  const doubt = await db
+    .selectFrom('cases')
+    .select('id')
+    .where('kind', '=', 'possible_duplicate')
+    .where('subject', '=', reference)
+    .executeTakeFirst();
+  return doubt !== undefined;
 }
