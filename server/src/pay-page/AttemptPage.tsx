@@ -4,7 +4,7 @@ import { Banner } from '../web/parts';
 import { Code } from './Code';
 import { versionOf, type Attempt } from './findAttempt';
 import { Layout } from './Layout';
-import { Explanation, InvoiceHeading, PartPayment, PayButton } from './parts';
+import { Explanation, InvoiceHeading, PartPayment, PayButton, Refunded } from './parts';
 import { orderPath, statePath } from './paths';
 import { inLanguage, useReader } from './reader';
 import type { Link } from './readLink';
@@ -22,6 +22,7 @@ export function AttemptPage({ link, attempt }: Props): ReactElement {
   if (settledBy) {
     return (
       <Layout link={link}>
+        <Refunded amount={attempt.refunded} />
         <Receipt link={link} payment={settledBy} received={received} />
       </Layout>
     );
@@ -31,6 +32,7 @@ export function AttemptPage({ link, attempt }: Props): ReactElement {
   return (
     <Layout link={link} head={<Watcher link={link} attempt={attempt} />}>
       {received > 0 && <PartPayment link={link} received={received} />}
+      <Refunded amount={attempt.refunded} />
       <Unpaid link={link} attempt={attempt} />
       {link.closure !== null && !attempt.confirmedUnpaid && <Banner tone="waiting">{text.unconfirmed}</Banner>}
       {!attempt.confirmedUnpaid && (

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Banner, Chip, Facts } from '../web/parts';
 import type { Attempt } from './findAttempt';
 import { Layout } from './Layout';
-import { Amount, Explanation, InvoiceHeading, Lines, PartPayment, PayButton } from './parts';
+import { Amount, Explanation, InvoiceHeading, Lines, PartPayment, PayButton, Refunded } from './parts';
 import { orderPath } from './paths';
 import { inLanguage, useReader } from './reader';
 import type { Closure, Link } from './readLink';
@@ -19,6 +19,7 @@ type Props = {
 export function InvoicePage({ link, earlier }: Props): ReactElement {
   return (
     <Layout link={link}>
+      {earlier && <Refunded amount={earlier.refunded} />}
       {earlier && <EarlierAttempt link={link} attempt={earlier} />}
       {link.closure === null ? (
         <Payable link={link} earlier={earlier} />
@@ -69,6 +70,7 @@ function Payable({ link, earlier }: Props): ReactElement {
 /** A payer often comes back through the link in the chat, and must not pay twice for want of a word. */
 function EarlierAttempt({ link, attempt }: { link: Link; attempt: Attempt }): ReactElement | null {
   const { language, text } = useReader();
+  if (attempt.settledBy?.refundStatus === 'success') return null;
   if (attempt.settledBy) {
     return (
       <Banner tone="paid">

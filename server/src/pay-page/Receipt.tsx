@@ -21,16 +21,10 @@ export function Receipt({ link, payment, received }: Props): ReactElement {
   };
   return (
     <>
-      <section className="lead paid">
-        <svg className="tick" viewBox="0 0 24 24" aria-hidden>
-          <circle cx="12" cy="12" r="10" />
-          <path d="m8 12 3 3 5-6" />
-        </svg>
-        <h1>{text.paid}</h1>
-        <Amount value={payment.gross} />
-        <p>{text.keepReceipt}</p>
-      </section>
-      {payment.oddities.includes('extra') && <Banner tone="waiting">{text.extraPayment}</Banner>}
+      <Standing payment={payment} />
+      {payment.oddities.includes('extra') && !payment.refundStatus && (
+        <Banner tone="waiting">{text.extraPayment}</Banner>
+      )}
       {received > link.invoice.total && <Banner tone="waiting">{text.paidTooMuch(formatRupiah(received))}</Banner>}
       <Facts facts={facts} />
       <InvoiceHeading link={link} />
@@ -41,5 +35,28 @@ export function Receipt({ link, payment, received }: Props): ReactElement {
         </a>
       )}
     </>
+  );
+}
+
+function Standing({ payment }: { payment: Settlement }): ReactElement {
+  const { text } = useReader();
+  if (payment.refundStatus) {
+    return (
+      <section className="lead neutral">
+        <h1>{text.refund[payment.refundStatus]}</h1>
+        <Amount value={payment.gross} />
+      </section>
+    );
+  }
+  return (
+    <section className="lead paid">
+      <svg className="tick" viewBox="0 0 24 24" aria-hidden>
+        <circle cx="12" cy="12" r="10" />
+        <path d="m8 12 3 3 5-6" />
+      </svg>
+      <h1>{text.paid}</h1>
+      <Amount value={payment.gross} />
+      <p>{text.keepReceipt}</p>
+    </section>
   );
 }

@@ -10,12 +10,16 @@ export type Attempt = Pick<QrOrderRow, 'id' | 'status' | 'confirmedUnpaid' | 're
   /** Null unless the code is ready, and should be paid now. */
   payload: string | null;
   secondsLeft: number;
-  /** All the money that arrived for it, which may be too little or too much. */
+  /** All the money that arrived for it and wasn't refunded, which may be too little or too much. */
   received: number;
+  refunded: number;
   settledBy: Settlement | null;
 };
 
-export type Settlement = Pick<TransactionRow, 'gross' | 'rrn' | 'payerIssuer' | 'oddities' | 'createdAt'>;
+export type Settlement = Pick<
+  TransactionRow,
+  'gross' | 'rrn' | 'payerIssuer' | 'oddities' | 'refundStatus' | 'createdAt'
+>;
 
 /** The link, the order and its payments are read in that order, so none is ever older than the one before it. */
 export async function findAttempt({ db, clock }: Services, link: Link, orderId: string): Promise<Attempt | null> {
@@ -34,8 +38,12 @@ export async function findAttempt({ db, clock }: Services, link: Link, orderId: 
     expiresAt,
     payload: status === 'open' && link.closure === null ? order.payload : null,
     secondsLeft: Math.max(0, Math.ceil((expiresAt.getTime() - now.getTime()) / 1000)),
-    received: payments.reduce((sum, { gross }) => sum + gross, 0),
-    settledBy: payments.find((payment) => payment.id === payment.orderPaidBy) ?? null,
+    received: sumOf(payments.filter(({ refundStatus }) => refundStatus !== 'success')),
+    refunded: sumOf(payments.filter(({ refundStatus }) => refundStatus === 'success')),
+    settledBy:
+      payments.find((payment) => payment.id === order.transactionId) ??
+      payments.find((payment) => payment.id === payment.orderPaidBy) ??
+      null,
   };
 }
 
@@ -46,11 +54,15 @@ function paymentsFor(db: Database, { invoice }: Link, orderId: string): Promise<
   const payments = db
     .selectFrom('transactions')
     .innerJoin('qrOrders', 'qrOrders.id', 'transactions.qrOrderId')
-    .select(['transactions.id', 'gross', 'rrn', 'payerIssuer', 'oddities', 'transactions.createdAt'])
+    .select(['transactions.id', 'gross', 'rrn', 'payerIssuer', 'oddities', 'refundStatus', 'transactions.createdAt'])
     .select('qrOrders.transactionId as orderPaidBy')
     .orderBy('transactions.sequence');
   if (invoice.type === 'reusable') return payments.where('qrOrderId', '=', orderId).execute();
   return payments.where('type', '=', 'invoice_in').where('sourceId', '=', invoice.id).execute();
+}
+
+function sumOf(payments: Payment[]): number {
+  return payments.reduce((sum, { gross }) => sum + gross, 0);
 }
 
 /** Changes whenever the attempt's page would. */

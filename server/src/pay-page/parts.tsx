@@ -27,6 +27,11 @@ export function PartPayment({ link, received }: { link: Link; received: number }
   return <Banner tone="waiting">{text.partPayment(formatRupiah(received), formatRupiah(link.invoice.total))}</Banner>;
 }
 
+export function Refunded({ amount }: { amount: number }): ReactElement | null {
+  const { text } = useReader();
+  return amount > 0 ? <Banner tone="neutral">{text.refunded(formatRupiah(amount))}</Banner> : null;
+}
+
 export function InvoiceHeading({ link: { invoice } }: { link: Link }): ReactElement {
   const { text } = useReader();
   return (

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { createVisitor } from '../../../test/support/backOffice';
 import { askForCode, makeInvoice, payByLink } from '../../../test/support/invoices';
+import { refund } from '../../../test/support/refunds';
 import { test } from '../../../test/support/serverTest';
 
 const REUSABLE = { type: 'reusable' };
@@ -231,4 +232,36 @@ test("no page holds the customer's contact, or what the shop kept", async ({ wor
   pages.push(await payer.reload(pages[1]), await payer.open());
 
   expect(pages.map(({ html }) => html).join()).not.toMatch(/pelanggan@|149\.?550/);
+});
+
+describe('when the shop refunds a payment', () => {
+  async function payAndRefund(world, amount) {
+    const shop = await world.openShop({ balance: 100_000 });
+    const payer = payerOf(world, await makeInvoice(shop));
+    const page = await payer.pressPay();
+    await payFirstCode(world, { amount });
+    await refund(shop, (await shop.transactions()).at(-1).id);
+    return { receipt: (await payer.reload(page)).text, link: (await payer.open()).text };
+  }
+
+  test('its receipt and its link say so', async ({ world }) => {
+    const { receipt, link } = await payAndRefund(world, 150_000);
+
+    expect(receipt).toContain('Refunded Rp150.000');
+    expect(receipt).not.toContain('This page is your receipt');
+    expect(link).toContain('The shop has refunded Rp150.000');
+  });
+
+  test('a refund that is under way is not called done', async ({ world }) => {
+    world.gateway.setNextOutcome('refund', 'timeout');
+
+    expect((await payAndRefund(world, 150_000)).receipt).toContain('Being refunded Rp150.000');
+  });
+
+  test('a part payment no longer counts as arrived', async ({ world }) => {
+    const { receipt } = await payAndRefund(world, 50_000);
+
+    expect(receipt).toContain('The shop has refunded Rp50.000');
+    expect(receipt).not.toContain('has arrived');
+  });
 });

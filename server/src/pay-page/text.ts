@@ -34,6 +34,8 @@ const en = {
 
   paid: 'Paid',
   keepReceipt: 'This page is your receipt.',
+  refund: { pending: 'Being refunded', success: 'Refunded' },
+  refunded: (amount: string) => `The shop has refunded ${amount}, to the app that it was paid from.`,
   paidTo: 'Paid to',
   time: 'Time',
   paidWith: 'Paid with',
@@ -105,6 +107,8 @@ const id: typeof en = {
 
   paid: 'Lunas',
   keepReceipt: 'Halaman ini adalah bukti bayar Anda.',
+  refund: { pending: 'Sedang dikembalikan', success: 'Dikembalikan' },
+  refunded: (amount) => `Penjual sudah mengembalikan ${amount} ke aplikasi yang dipakai membayar.`,
   paidTo: 'Dibayar ke',
   time: 'Waktu',
   paidWith: 'Dibayar lewat',
