@@ -37,7 +37,7 @@ export function ReceiptScreen({ route }: NativeStackScreenProps<StackParams, 'Re
   // With a connection a sale waits only a moment, and a banner would just flash.
   const isHeldUp = syncStatus === 'refused' || (syncStatus === 'waiting' && isOffline);
   const receipt = receiptOf(t, language, { merchant: merchant.data, transaction, basket });
-  const refundButton = isServersCopy && <RefundButton transaction={transaction} />;
+  const refundButton = <RefundButton transaction={transaction} isSynced={isServersCopy} />;
   const isExtra = transaction.oddities.includes('extra');
   const actions = (
     <ReceiptActions

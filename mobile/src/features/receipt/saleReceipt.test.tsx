@@ -71,5 +71,6 @@ test('a sale that is waiting to be sent has its whole receipt offline', async ()
 
   expect(await see('Kopi Susu')).toBeVisible();
   expect(screen.getByLabelText('Change: Rp2.000')).toBeVisible();
+  expect(screen.getByText(/can be voided once it has synced/)).toBeVisible();
   expect(await see(/^Saved on this phone/)).toBeVisible();
 });

@@ -5,15 +5,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../session/useMember';
 import { Button } from '../../ui/Button';
+import { Text } from '../../ui/Text';
 import { refundMethodOf } from './refundMethodOf';
 
-/** Leads the owner to a payment's refund, or to making one. The server must know the transaction. */
-export function RefundButton({ transaction }: { transaction: Transaction }): ReactElement | null {
+/** `isSynced` is false for a cash sale that only this phone knows. */
+type Props = { transaction: Transaction; isSynced: boolean };
+
+/** Leads the owner to a payment's refund, or to making one. */
+export function RefundButton({ transaction, isSynced }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useMember();
   const { type, refund } = transaction;
   if (role !== 'owner' || !INCOME_TYPES.includes(type)) return null;
+  if (!isSynced) {
+    return (
+      <Text variant="caption" color="muted" centered>
+        {t('refunds.notSynced')}
+      </Text>
+    );
+  }
 
   function open(): void {
     if (refund) navigation.navigate('Refund', { id: refund.id });

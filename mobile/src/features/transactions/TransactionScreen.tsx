@@ -43,7 +43,7 @@ export function TransactionScreen({ route }: NativeStackScreenProps<StackParams,
     <Screen
       footer={
         <>
-          {(queued === undefined || detail.data) && <RefundButton transaction={transaction} />}
+          <RefundButton transaction={transaction} isSynced={queued === undefined || detail.data !== undefined} />
           <Links transaction={transaction} />
         </>
       }
