@@ -4,6 +4,9 @@ import { z } from 'zod';
 import type { Monitor } from '../ports/Monitor';
 import { errorFacts } from './errorFacts';
 
+/** An outage repeats each failure every second, which would soon use up the monitor's quota. */
+const REPEAT_AFTER_MS = 60_000;
+
 const tag = z.union([z.string(), z.number()]).optional().catch(undefined);
 
 const failureLineSchema = z.object({
@@ -15,7 +18,11 @@ const failureLineSchema = z.object({
   job: tag,
   table: tag,
   id: tag,
+  path: tag,
+  code: tag,
   errorCode: tag,
+  errorName: tag,
+  responseCode: tag,
 });
 
 /**
@@ -23,8 +30,15 @@ const failureLineSchema = z.object({
  * from the finished line, so the monitor can learn nothing that the log doesn't say.
  */
 export function createLog(level: Level, monitor: Monitor, output: DestinationStream = process.stdout): Logger {
+  const reportedLately = new Set<string>();
+
   function report(line: string): void {
     const { msg: message, err: error, ...tags } = failureLineSchema.parse(JSON.parse(line));
+    const kind = JSON.stringify([message, error?.message, tags.route, tags.job, tags.table, tags.path]);
+    if (reportedLately.has(kind)) return;
+
+    reportedLately.add(kind);
+    setTimeout(() => reportedLately.delete(kind), REPEAT_AFTER_MS).unref();
     monitor.report({ message, error, tags });
   }
 
