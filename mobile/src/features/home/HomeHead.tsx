@@ -1,5 +1,6 @@
 import type { Home } from '@qris/core/api/home';
 import { formatDay } from '@qris/core/rules/jakartaTime';
+import { formatRupiah } from '@qris/core/rules/rupiah';
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
@@ -40,7 +41,7 @@ export function HomeHead({ shopName, income, today, isUpdating }: Props): ReactE
   );
 }
 
-function Income({ day, total, count, today }: Home['today'] & { today: string }): ReactElement {
+function Income({ day, total, count, refunded, today }: Home['today'] & { today: string }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
 
@@ -51,6 +52,7 @@ function Income({ day, total, count, today }: Home['today'] & { today: string })
       </Text>
       <Amount value={total} size="hero" color="onNote" />
       <Text color="onNote">{t('home.count', { count })}</Text>
+      {refunded > 0 && <Text color="onNote">{t('home.afterRefunds', { amount: formatRupiah(refunded) })}</Text>}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { Fact } from '../../ui/Fact';
 import { Text } from '../../ui/Text';
 import { formatChange } from './formatChange';
 
-const KINDS = ['payments', 'withdrawals', 'fees', 'topups', 'returns'] as const;
+const KINDS = ['payments', 'withdrawals', 'fees', 'topups', 'refunds', 'returns'] as const;
 
 /** From the opening balance to the closing one, by kind. */
 export function StatementSums({
