@@ -69,10 +69,12 @@ export async function followUpDue(
     .limit(ROWS_AT_ONCE)
     .forNoKeyUpdate()
     .skipLocked();
-  const rows = await db.updateTable(table).set(claimedAt(now)).where('id', 'in', due).returning('id').execute();
+  const rows = await db.updateTable(table).set(claimedAt(now)).where('id', 'in', due).returningAll().execute();
 
   await Promise.all(
-    rows.map(({ id }) => followUp(id).catch((err: unknown) => log.error({ err, table, id }, 'A follow-up failed'))),
+    rows.map(({ id, merchantId }) =>
+      followUp(id).catch((err: unknown) => log.error({ err, table, id, merchantId }, 'A follow-up failed')),
+    ),
   );
   return rows.length > 0;
 }

@@ -4,7 +4,7 @@ import type { Api } from '../http/api';
 import { Refusal } from '../Refusal';
 import type { Services } from '../services';
 
-const FOLLOWED_UP = ['qrOrders', 'topups', 'withdrawals', 'outgoingMail'] as const;
+const FOLLOWED_UP = ['qrOrders', 'topups', 'withdrawals', 'refunds', 'outgoingMail'] as const;
 
 /** Serves this process's figures to Prometheus, which must show the token. */
 export function addMetrics(api: Api, services: Services, token: string): void {

@@ -22,3 +22,9 @@ test("an error's other fields, and the message in its stack, are left behind", (
   expect(JSON.stringify(facts)).not.toMatch(/081234567890|Pembeli/);
   expect(facts.stack).toContain('errorFacts.test.ts');
 });
+
+test('an error with no message is known by its code', () => {
+  const error = Object.assign(new AggregateError([]), { code: 'ECONNREFUSED' });
+
+  expect(errorFacts(error).message).toBe('ECONNREFUSED');
+});

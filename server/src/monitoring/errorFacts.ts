@@ -3,6 +3,9 @@ import pg from 'pg';
 import { ZodError } from 'zod';
 import type { ErrorFacts } from '../ports/Monitor';
 
+/** Failures to connect or to carry on. Their messages name settings, and never a row. */
+const CONNECTION_SQLSTATES = /^(08|28|3D|53|57)/;
+
 /** Takes only these facts, since libraries hang rows, requests and replies on their errors. */
 export function errorFacts(error: unknown): ErrorFacts {
   if (!(error instanceof Error))
@@ -15,12 +18,14 @@ export function errorFacts(error: unknown): ErrorFacts {
 
 function messageOf(error: Error): string {
   if (error instanceof pg.DatabaseError) {
-    // PostgreSQL's own words quote values, and whole rows.
+    if (CONNECTION_SQLSTATES.test(error.code ?? '')) return error.message;
+    // PostgreSQL's other messages quote values, and whole rows.
     return [`SQLSTATE ${error.code}`, error.table, error.column, error.constraint, error.routine]
       .filter(Boolean)
       .join(' ');
   }
   if (error instanceof ZodError)
     return scrub(error.issues.map(({ path, code }) => `${path.join('.')} ${code}`).join('; '));
-  return scrub(error.message);
+  const code = 'code' in error && typeof error.code === 'string' ? error.code : '';
+  return `${code} ${scrub(error.message)}`.trim();
 }

@@ -18,7 +18,7 @@ async function startMonitored(world: World) {
   const lines: object[] = [];
   const log = createLog('debug', monitor, { write: (line) => void lines.push(JSON.parse(line)) });
   const { url } = await world.startServer({ log });
-  return { url, sentry, monitor, lines };
+  return { url, sentry, monitor, lines, log };
 }
 
 /** PostgreSQL then refuses each new row, and quotes it in the error. */
@@ -97,4 +97,13 @@ test('with Sentry unreachable, a failure is still answered and logged', async ({
 
   await monitor.flush();
   expect(lines.slice(-2)).toMatchObject([{ msg: 'A request failed' }, { status: 500 }]);
+});
+
+test('a failure that keeps repeating is reported once, and another kind still gets through', async ({ world }) => {
+  const { sentry, monitor, log } = await startMonitored(world);
+
+  for (const job of ['sendDueMail', 'sendDueMail', 'expireInvoices']) log.error({ job }, 'Due work failed');
+
+  await monitor.flush();
+  expect(sentry.events).toHaveLength(2);
 });

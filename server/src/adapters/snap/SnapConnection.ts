@@ -148,11 +148,12 @@ export class SnapConnection {
       const answer = readAnswer(await response.json(), replySchema);
       const { code } = answer;
       if (isOneOf(OUR_FAULT, code)) log.error({ path, code }, 'A SNAP provider turned us away');
+      else if (code?.startsWith('5')) log.error({ path, code }, 'A SNAP provider failed');
       else if (answer.outcome.kind === 'unknown') log.warn({ path, code }, 'A SNAP call has no known outcome');
       return answer;
     } catch (error) {
       // Only the kind of error is logged, because its message may quote a reply that names people.
-      log.warn({ path, reason: error instanceof Error ? error.name : null }, 'A SNAP call got no readable reply');
+      log.error({ path, reason: error instanceof Error ? error.name : null }, 'A SNAP call got no readable reply');
       return NO_ANSWER;
     }
   }
