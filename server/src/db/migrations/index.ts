@@ -28,6 +28,7 @@ import { refunds } from './027-refunds';
 import { shifts } from './028-shifts';
 import { missingPayments } from './029-missing-payments';
 import { stickerSales } from './030-sticker-sales';
+import { shiftClosers } from './031-shift-closers';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -61,4 +62,5 @@ export const migrations: Record<string, string> = {
   '028-shifts': shifts,
   '029-missing-payments': missingPayments,
   '030-sticker-sales': stickerSales,
+  '031-shift-closers': shiftClosers,
 };

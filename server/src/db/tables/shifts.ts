@@ -11,5 +11,7 @@ export type ShiftsTable = {
   counted: number | null;
   openedAt: Date;
   closedAt: Date | null;
+  /** Who sent the closing. */
+  closedBy: string | null;
 };
 export type ShiftRow = Selectable<ShiftsTable>;

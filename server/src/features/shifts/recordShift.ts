@@ -9,6 +9,8 @@ import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
 import { requireCashier } from '../staff/requireCashier';
 
+type Closing = Pick<ShiftRow, 'counted' | 'closedAt' | 'closedBy'>;
+
 /** Takes what is new in a phone's record of a shift. Nothing stored is ever changed, so records may come in any order. */
 export function recordShift({ db, clock }: Services, member: Member, record: ShiftRecord): Promise<void> {
   return withMerchantLock(db, member.merchantId, async (commit) => {
@@ -17,18 +19,12 @@ export function recordShift({ db, clock }: Services, member: Member, record: Shi
     const newMovements = record.movements.filter((movement, index) =>
       isNew(movement, [...shift.movements, ...record.movements.slice(0, index)]),
     );
-    if (shift.closedAt) {
-      const isRecounted = record.closing !== null && record.closing.counted !== shift.counted;
-      if (isRecounted || newMovements.length > 0) throw new Refusal('shift_closed');
-      return;
-    }
+    if (shift.closedAt && contradictsClosing(shift, shift.closedAt, record, newMovements))
+      throw new Refusal('shift_closed');
 
     const movements = [...shift.movements, ...newMovements];
     if (movements.length > MAX_MOVEMENTS) throw new Refusal('too_large');
-    const closing = record.closing && {
-      counted: record.closing.counted,
-      closedAt: notAfter(now, record.closing.closedAt),
-    };
+    const closing = shift.closedAt ? null : closingOf(record, shift, member, now);
     await commit
       .updateTable('shifts')
       .set({ movements: JSON.stringify(movements), ...closing })
@@ -51,6 +47,27 @@ async function findOrOpenShift(commit: Commit, member: Member, record: ShiftReco
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
     .executeTakeFirstOrThrow(() => new Refusal('id_reused'));
+}
+
+/**
+ * A cashier can't explain a shortage away after counting. But when someone else closed the shift, the cashier's phone
+ * may still have held movements from before then.
+ */
+function contradictsClosing(
+  shift: ShiftRow,
+  closedAt: Date,
+  record: ShiftRecord,
+  newMovements: CashMovement[],
+): boolean {
+  if (record.closing && record.closing.counted !== shift.counted) return true;
+  if (shift.closedBy === shift.cashierUid) return newMovements.length > 0;
+  return newMovements.some(({ createdAt }) => new Date(createdAt) > closedAt);
+}
+
+function closingOf({ closing }: ShiftRecord, shift: ShiftRow, sender: Member, now: Date): Closing | null {
+  if (!closing) return null;
+  const stated = notAfter(now, closing.closedAt);
+  return { counted: closing.counted, closedAt: stated < shift.openedAt ? now : stated, closedBy: sender.uid };
 }
 
 function isNew(movement: CashMovement, known: CashMovement[]): boolean {

@@ -15,6 +15,7 @@ const test = serverTest.extend('till', async ({ world, shop }) => {
   await send();
   return {
     id: record.id,
+    record,
     send,
     sell: (fields = {}) => succeeding(cashier.post('/sales', cashSale(world, fields))),
     close: (counted: number) => send({ closing: { counted, closedAt: world.clock.now().toISOString() } }),
@@ -117,4 +118,31 @@ test("the owner sees a cashier's shift, and another cashier does not", async ({ 
 
   expect((await shop.owner.get('/shifts')).body.items).toMatchObject([{ id: till.id }]);
   expect((await colleague.get('/shifts')).body.items).toEqual([]);
+});
+
+test("a shift left open takes none of its cashier's next shift's sales", async ({ world, till }) => {
+  world.clock.advanceMinutes(60);
+  await till.send({ id: randomUUID(), openedAt: world.clock.now().toISOString() });
+
+  await till.sell();
+
+  expect((await till.shift()).cashSales.count).toBe(0);
+});
+
+test('a closing dated before the opening loses no sales', async ({ till }) => {
+  await till.sell();
+
+  await till.send({ closing: { counted: 118_000, closedAt: '2020-01-01T00:00:00Z' } });
+
+  expect((await till.shift()).cashSales.count).toBe(1);
+});
+
+test('cash paid out before the owner closed the shift still arrives', async ({ world, shop, till }) => {
+  world.clock.advanceMinutes(120);
+  const closing = { counted: 95_000, closedAt: world.clock.now().toISOString() };
+  await shop.owner.post('/shifts', { ...till.record, closing });
+
+  await till.send({ movements: [{ id: randomUUID(), ...ICE }] });
+
+  expect((await till.shift()).movements).toMatchObject([ICE]);
 });
