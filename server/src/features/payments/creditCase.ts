@@ -55,6 +55,16 @@ export async function creditReusedReference(commit: Commit, payment: Payment, cr
   await creditNewPayment(commit, { ...payment, reference, rrn: payment.rrn ?? payment.reference }, credit);
 }
 
+/** Whether `creditReusedReference` made this reference up, so that the acquirer doesn't know it. */
+export async function isMadeUpReference(commit: Commit, reference: string): Promise<boolean> {
+  const { caseId } = await commit
+    .selectFrom('payments')
+    .select('caseId')
+    .where('reference', '=', reference)
+    .executeTakeFirstOrThrow();
+  return caseId !== null && reference.endsWith(caseId);
+}
+
 /** The payment settles its order only if that is the payee's own. Otherwise it counts as paid to the sticker. */
 async function book(commit: Commit, payment: Payment, credit: CaseCredit, transactionId: string): Promise<void> {
   const { theCase, payee, now } = credit;

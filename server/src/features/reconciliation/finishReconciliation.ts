@@ -18,7 +18,7 @@ export async function finishReconciliation(
 ): Promise<void> {
   const { db, clock, log } = services;
   await release(db, 'reconciliations', run.id, dayjs(clock.now()).add(FINISH_MINUTES, 'minutes').toDate());
-  if (failure === null) await recordMissing(services, run);
+  await recordMissing(services, run);
   const discrepancies = await auditLedger(db);
 
   await db.transaction().execute(async (commit) => {

@@ -158,3 +158,14 @@ test("a row of history that can't be read becomes one case", async ({ world }) =
 
   expect(await world.cases()).toMatchObject([{ kind: 'unreadable_notice' }]);
 });
+
+test('a run that ends incomplete still credits the lost payments that it saw', async ({ world, shop }) => {
+  loseNotices(world, shop, 60);
+  await startReconciliation(world.db, null, world.clock.now());
+  await reconcile(world.services);
+  world.gateway.goDown();
+
+  await world.advanceMinutes(60);
+
+  expect(await runs(world)).toMatchObject([{ failure: "The acquirer didn't answer", recoveredCount: 50 }]);
+});

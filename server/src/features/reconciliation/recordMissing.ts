@@ -12,7 +12,7 @@ const BATCH_SIZE = 200;
 type Missing = { payment: Omit<Payment, 'paidAt'>; paidAt: Date | null; isDoubtful: boolean };
 
 /**
- * Records the payments that the whole history has and we lack. If it named a payment differently from its notice, that
+ * Records the payments that the history has and we lack. If it named a payment differently from its notice, that
  * would credit it twice. So one that looks like a payment of ours which the history doesn't list becomes a case instead.
  */
 export async function recordMissing(services: Services, run: ReconciliationRow): Promise<void> {

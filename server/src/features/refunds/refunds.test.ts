@@ -1,13 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { toPayment } from '../../../../dev/fakes/standInNotice';
 import { signInToBackOffice } from '../../../../test/support/backOffice';
 import { makeInvoice, payByLink, rereadInvoice } from '../../../../test/support/invoices';
-import { lockPin } from '../../../../test/support/pin';
+import { lockPin, PIN } from '../../../../test/support/pin';
 import { refund } from '../../../../test/support/refunds';
 import { goodsSold, qrisSale } from '../../../../test/support/sales';
 import { test as serverTest } from '../../../../test/support/serverTest';
 import { tally } from '../../../../test/support/signIn';
 import type { World } from '../../../../test/support/world';
+import { withMerchantLock } from '../../db/withMerchantLock';
 import { decideOutgoing } from '../outgoing/decideOutgoing';
+import { creditReusedReference } from '../payments/creditCase';
 import { refundChannel } from './refundChannel';
 
 /** One of two payments of 50,000, which leave a balance of 99,700. */
@@ -41,6 +45,29 @@ test("a suspended shop can't refund", async ({ shop, payment }) => {
   await shop.update({ status: 'suspended' });
 
   expect((await refund(shop, payment.id)).body.code).toBe('merchant_not_active');
+});
+
+test('no refund leaves while a PIN reset holds the money', async ({ world, shop, payment }) => {
+  await shop.owner.post('/pin', { id: randomUUID(), pin: PIN });
+  await world.db
+    .updateTable('pins')
+    .set({ moneyHeldUntil: new Date('2025-03-15T00:00:00Z') })
+    .execute();
+
+  expect((await refund(shop, payment.id)).body.code).toBe('money_held');
+});
+
+test("a second payment under one reference can't be refunded", async ({ world, shop, payment }) => {
+  const notice = shop.notice({ rrn: payment.rrn, amount: 7_000 });
+  await world.gateway.sendNotice(notice);
+  const [theCase] = await world.cases();
+  await withMerchantLock(world.db, shop.id, (commit, payee) =>
+    creditReusedReference(commit, toPayment(notice), { theCase, payee, now: world.clock.now() }),
+  );
+
+  const { body } = await refund(shop, (await shop.transactions())[2].id);
+
+  expect(body.code).toBe('not_refundable');
 });
 
 test('of ten refunds of one payment at once, one is made', async ({ shop, payment }) => {

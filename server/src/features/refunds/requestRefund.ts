@@ -12,6 +12,7 @@ import type { Member } from '../../sessions/sessions';
 import { requireActive } from '../merchant/merchant';
 import { makeFirstAttempt } from '../outgoing/deliver';
 import { endOutgoing } from '../outgoing/endOutgoing';
+import { isMadeUpReference } from '../payments/creditCase';
 import { confirmPin } from '../pin/confirmPin';
 import { refuseWhileMoneyHeld } from '../pin/refuseWhileMoneyHeld';
 import { bookRefund } from './bookRefund';
@@ -55,6 +56,10 @@ async function readRefundable(commit: Commit, merchantId: string, id: string): P
   if (original?.merchantId !== merchantId) throw new Refusal('not_found');
   if (!isIncome(original.type)) throw new Refusal('not_refundable');
   if (original.refundId) throw new Refusal('already_refunded');
+  // Under the acquirer's own reference, the money could go to the other payer who shares it.
+  if (original.paymentReference && (await isMadeUpReference(commit, original.paymentReference))) {
+    throw new Refusal('not_refundable');
+  }
   return original;
 }
 
