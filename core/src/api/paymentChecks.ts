@@ -16,7 +16,7 @@ export const paymentCheckRequestSchema = z.object({
 const paymentCheckSchema = z.discriminatedUnion('answer', [
   /** Newest first, ten at most. One with `refund` was refunded, and one with `saleId` has been used for a sale. */
   z.object({ answer: z.literal('found'), matches: z.array(transactionSchema) }),
-  /** We have no such payment from any time, and the acquirer has just said that it has none since `askedSince`. */
+  /** Neither we nor the acquirer, which has just been asked, have such a payment since `askedSince`. */
   z.object({ answer: z.literal('not_received'), askedSince: timeSchema }),
 ]);
 export type PaymentCheck = z.infer<typeof paymentCheckSchema>;

@@ -34,8 +34,8 @@ test('a payment that has just arrived is Received, with its amount and time', as
   expect(screen.getByText('14 Mar 2025, 10:00 WIB')).toBeVisible();
 });
 
-test("yesterday's screenshot doesn't pass for a new payment", async () => {
-  await pay({ paidAt: '2025-03-13T10:00:00+07:00' });
+test("an earlier customer's screenshot doesn't pass for a new payment", async () => {
+  await pay({ paidAt: '2025-03-14T08:30:00+07:00' });
 
   await check('8877');
 

@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 import { toPayment } from '../../../../dev/fakes/standInNotice';
 import { test } from '../../../../test/support/serverTest';
 import { openCase } from '../cases/openCase';
+import { recordPayments } from '../payments/recordPayments';
 
 const RRN = '412300998877';
 const check = async (member, reference) => (await member.post('/payments/check', { reference })).body;
@@ -33,7 +34,7 @@ describe('a payment is found', () => {
     await world.gateway.sendNotice(shop.notice({ rrn: '000000008877', paidAt: '2025-03-01T10:15:00+07:00' }));
     world.gateway.books.addPayment(shop.notice({ rrn: RRN }));
 
-    expect((await check(shop.owner, '8877')).matches).toMatchObject([{ rrn: RRN }, { rrn: '000000008877' }]);
+    expect((await check(shop.owner, '8877')).matches).toMatchObject([{ rrn: RRN }]);
   });
 });
 
@@ -106,4 +107,58 @@ test('a check leaves a possible duplicate to the operator', async ({ world, shop
   );
 
   expect((await check(shop.owner, RRN)).code).toBe('payment_under_review');
+});
+
+describe('an old payment that ends alike', () => {
+  test.beforeEach(async ({ world, shop }) => {
+    await world.gateway.sendNotice(shop.notice({ rrn: RRN, paidAt: '2025-01-10T10:00:00+07:00' }));
+  });
+
+  test("doesn't make four digits count as received", async ({ shop }) => {
+    expect((await check(shop.owner, '8877')).answer).toBe('not_received');
+  });
+
+  test("doesn't hide that the acquirer is down", async ({ world, shop }) => {
+    world.gateway.goDown();
+
+    expect((await check(shop.owner, '8877')).code).toBe('provider_unreachable');
+  });
+
+  test('is found by its whole reference', async ({ shop }) => {
+    expect((await check(shop.owner, RRN)).answer).toBe('found');
+  });
+});
+
+describe('when the history and a notice describe one payment differently', () => {
+  function listInHistory(world, payment) {
+    const value = { payments: [payment], unreadableRows: [], isLast: true };
+    world.gateway.listPayments = async () => ({ kind: 'succeeded', value });
+  }
+
+  test('a notice that follows the check is a case, and not a second credit', async ({ world, shop }) => {
+    const notice = shop.notice({ rrn: RRN });
+    listInHistory(world, { ...toPayment(notice), reference: 'another name' });
+    await check(shop.owner, RRN);
+
+    await world.gateway.sendNotice(notice);
+
+    expect(await shop.balance()).toBe(49_850);
+    expect(await world.cases()).toMatchObject([{ kind: 'possible_duplicate' }]);
+  });
+
+  test("the notice's RRN stands in for one that the history lacks", async ({ world, shop }) => {
+    const payment = { ...toPayment(shop.notice()), reference: 'A1' };
+    await recordPayments(world.services, [payment]);
+    listInHistory(world, { ...payment, rrn: null });
+
+    expect((await check(shop.owner, 'zzzz')).answer).toBe('not_received');
+  });
+
+  test("the history's RRN finds a payment whose notice had none", async ({ world, shop }) => {
+    const payment = { ...toPayment(shop.notice()), reference: 'A1' };
+    await recordPayments(world.services, [{ ...payment, rrn: null }]);
+    listInHistory(world, payment);
+
+    expect((await check(shop.owner, payment.rrn)).matches).toMatchObject([{ gross: 50_000 }]);
+  });
 });

@@ -24,6 +24,10 @@ export function findByReference(db: Database, member: Member, ending: string): P
   return findNewest(db, member, condition, MAX_MATCHES);
 }
 
+export function findByIds(db: Database, member: Member, ids: string[]): Promise<Transaction[]> {
+  return findNewest(db, member, sql`id = any(${ids})`, MAX_MATCHES);
+}
+
 export function findTodaysByAmount({ db, clock }: Services, member: Member, amount: number): Promise<Transaction[]> {
   const midnight = startOfJakartaDay(jakartaDay(clock.now()));
   return findNewest(db, member, sql`gross = ${amount} and created_at >= ${midnight}`, MAX_LISTED);

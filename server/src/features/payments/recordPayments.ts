@@ -6,6 +6,7 @@ import { openCase } from '../cases/openCase';
 import { creditFor } from './creditFor';
 import { lockPayees } from './lockPayees';
 import { reportReusedReferences, takeReferences } from './references';
+import { setAsideTwins } from './setAsideTwins';
 import { settleOrder } from './settleOrder';
 
 /**
@@ -14,8 +15,9 @@ import { settleOrder } from './settleOrder';
  */
 export function recordPayments({ db, clock }: Services, payments: Payment[]): Promise<void> {
   return db.transaction().execute(async (commit) => {
-    const arrivals = await lockPayees(commit, payments);
+    const locked = await lockPayees(commit, payments);
     const now = clock.now();
+    const arrivals = await setAsideTwins(commit, locked, now);
     const { firsts, repeats } = await takeReferences(commit, arrivals, now);
 
     const credits: TransactionRow[] = [];

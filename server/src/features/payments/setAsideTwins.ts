@@ -1,0 +1,42 @@
+import { jakartaDay } from '@qris/core/rules/jakartaTime';
+import { sql } from 'kysely';
+import { rowsOf } from '../../db/bulk';
+import type { Commit } from '../../db/database';
+import { openCase } from '../cases/openCase';
+import type { Arrival } from './findPayee';
+
+/**
+ * A new reference with the shop, RRN, amount and day of a credited payment is nearly surely that payment under another
+ * name, so it becomes a case. Returns the other arrivals. The commit must hold their merchants' locks.
+ */
+export async function setAsideTwins(commit: Commit, arrivals: Arrival[], now: Date): Promise<Arrival[]> {
+  const rows = arrivals.map(({ payee, payment: { reference, rrn, amount, paidAt } }) => ({
+    reference,
+    rrn,
+    amount,
+    shop: payee?.id,
+    day: jakartaDay(paidAt ?? now),
+  }));
+  const found = await sql<{ reference: string }>`
+    select arrived.reference
+    from ${rowsOf(rows)} as arrived (reference text, rrn text, amount bigint, shop uuid, day date),
+    lateral (
+      select from transactions as credited
+      where merchant_id = shop
+        and right(reference_of(coalesce(credited.rrn, credited.reference), sale_id), 4) = right(lower(arrived.rrn), 4)
+        and credited.rrn = arrived.rrn and gross = amount and (created_at at time zone 'Asia/Jakarta')::date = day
+      limit 1
+    ) as twin
+    where (select reference from payments where reference = arrived.reference) is null`.execute(commit);
+
+  const twins = new Set(found.rows.map(({ reference }) => reference));
+  for (const { payment, payee } of arrivals.filter((arrival) => twins.has(arrival.payment.reference))) {
+    const merchantId = payee?.id ?? null;
+    await openCase(
+      commit,
+      { kind: 'possible_duplicate', subject: payment.reference, merchantId, details: payment },
+      now,
+    );
+  }
+  return arrivals.filter(({ payment }) => !twins.has(payment.reference));
+}
