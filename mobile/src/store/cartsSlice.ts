@@ -22,6 +22,8 @@ export type Cart = z.infer<typeof cartSchema>;
 export const cartsSchema = z.object({ current: cartSchema.nullable(), parked: z.array(cartSchema) });
 export type Carts = z.infer<typeof cartsSchema>;
 
+type Payment = { cartId: string; paid: Goods; newCartId: string };
+
 const initialState: Carts = { current: null, parked: [] };
 
 export const cartsSlice = createSlice({
@@ -68,16 +70,13 @@ export const cartsSlice = createSlice({
 
     /** A code pays for what it was shown for. Anything rung up since then stays, as a new cart. */
     codePaid(carts, { payload: { orderId, newCartId } }: PayloadAction<{ orderId: string; newCartId: string }>) {
-      function whatIsLeftOf(cart: Cart): Cart | null {
+      for (const cart of allCarts(carts)) {
         const code = cart.codes.find((shown) => shown.orderId === orderId);
-        if (code === undefined) return cart;
-        const unpaid = subtract(cart, code);
-        return unpaid.items.length === 0 ? null : { id: newCartId, ...unpaid, codes: [], awaitedOrderId: null };
+        if (code) takeOutPaid(carts, { cartId: cart.id, paid: code, newCartId });
       }
-
-      carts.current &&= whatIsLeftOf(carts.current);
-      carts.parked = carts.parked.map(whatIsLeftOf).filter((cart) => cart !== null);
     },
+
+    stickerPaid: (carts, action: PayloadAction<Payment>) => takeOutPaid(carts, action.payload),
 
     attachingBegan(carts, { payload: { cartId, saleId } }: PayloadAction<{ cartId: string; saleId: string }>) {
       const cart = allCarts(carts).find(({ id }) => id === cartId);
@@ -110,6 +109,7 @@ export const {
   codeShown,
   codePaid,
   attachingBegan,
+  stickerPaid,
   cartResumed,
   cartClosed,
 } = cartsSlice.actions;
@@ -123,6 +123,17 @@ function parkCurrent(carts: Carts): void {
   carts.current = null;
 }
 
+function takeOutPaid(carts: Carts, { cartId, paid, newCartId }: Payment): void {
+  function whatIsLeftOf(cart: Cart): Cart | null {
+    if (cart.id !== cartId) return cart;
+    const unpaid = subtract(cart, paid);
+    return unpaid.items.length === 0 ? null : { id: newCartId, ...unpaid, codes: [], awaitedOrderId: null };
+  }
+
+  carts.current &&= whatIsLeftOf(carts.current);
+  carts.parked = carts.parked.map(whatIsLeftOf).filter((cart) => cart !== null);
+}
+
 function subtract(goods: Goods, paid: Goods): Goods {
   const paidQuantityOf = (line: SaleItem): number => paid.items.find((other) => isSameItem(other, line))?.qty ?? 0;
   const items = goods.items
@@ -133,5 +144,7 @@ function subtract(goods: Goods, paid: Goods): Goods {
 }
 
 function isSameItem(line: SaleItem, item: Omit<SaleItem, 'qty'>): boolean {
-  return line.productId === item.productId && line.name === item.name && line.price === item.price;
+  // A typed line has no productId on the phone, and a null one from the server.
+  const isSameProduct = (line.productId ?? null) === (item.productId ?? null);
+  return isSameProduct && line.name === item.name && line.price === item.price;
 }

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
 import { errorText } from '../../api/errorText';
+import { useTimeText } from '../../api/useTimeText';
 import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/FormField';
 import { Screen } from '../../ui/Screen';
@@ -15,6 +16,7 @@ import { Matches } from './Matches';
 export function CheckByReference({ head }: { head: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const timeText = useTimeText();
   const [hasLetters, setHasLetters] = useState(false);
   const check = useMutation({
     mutationFn: (reference: string) => api.call(checkPaymentRoute, { body: { reference } }),
@@ -37,7 +39,7 @@ export function CheckByReference({ head }: { head: ReactElement }): ReactElement
     return <Answer tone="waiting" title={t('paymentCheck.unknown')} message={message} action={tryAgain} />;
   }
   if (check.data?.answer === 'not_received') {
-    const message = t('paymentCheck.notReceivedAdvice', { ending });
+    const message = t('paymentCheck.notReceivedAdvice', { ending, since: timeText(check.data.askedSince) });
     return <Answer tone="failed" title={t('paymentCheck.notReceived')} message={message} action={tryAgain} />;
   }
   if (check.data) {

@@ -24,7 +24,7 @@ export function EarlierPayments({ cart }: { cart: Cart }): ReactElement {
 function AttachedPayment({ cart }: { cart: Cart }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { attachedPayment } = useStickerSale(cart);
+  const attachedPayment = useStickerSale(cart).paidSale?.transaction;
   if (!attachedPayment) return null;
 
   const view = { label: t('pos.viewPayment'), onPress: () => navigation.navigate('StickerPayment', { cart }) };

@@ -1,4 +1,5 @@
 import { listAttachablePaymentsRoute } from '@qris/core/api/paymentChecks';
+import type { Sale } from '@qris/core/api/sales';
 import type { Transaction } from '@qris/core/api/transactions';
 import { totalOf } from '@qris/core/rules/cart';
 import { referenceOf } from '@qris/core/rules/reference';
@@ -12,8 +13,9 @@ import { LastUpdated } from '../../api/LastUpdated';
 import { UnloadedScreen } from '../../api/UnloadedScreen';
 import { useAttempt } from '../../api/useAttempt';
 import { useRouteQuery } from '../../api/useRouteQuery';
+import { useDevice } from '../../device/DeviceContext';
 import type { StackParams } from '../../navigation/routes';
-import { cartClosed } from '../../store/cartsSlice';
+import { stickerPaid } from '../../store/cartsSlice';
 import { useAppDispatch } from '../../store/store';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { EmptyState } from '../../ui/EmptyState';
@@ -29,21 +31,22 @@ export function StickerPaymentScreen({
 }: NativeStackScreenProps<StackParams, 'StickerPayment'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { newId } = useDevice();
   const openReceipt = useOpenReceipt();
   const { cart } = route.params;
   const total = totalOf(cart);
   const payments = useRouteQuery(listAttachablePaymentsRoute, { query: { amount: total } });
-  const { attach, attachedPayment } = useStickerSale(cart);
+  const { attach, paidSale } = useStickerSale(cart);
   const [chosen, setChosen] = useState<Transaction | null>(null);
 
-  const closeSale = useEffectEvent((payment: Transaction) => {
-    dispatch(cartClosed(cart.id));
+  const closeSale = useEffectEvent(({ items, discount, transaction }: Sale) => {
+    dispatch(stickerPaid({ cartId: cart.id, paid: { items, discount }, newCartId: newId() }));
     navigation.popToTop();
-    openReceipt(payment, { closesSale: true });
+    if (transaction) openReceipt(transaction, { closesSale: true });
   });
   useEffect(() => {
-    if (attachedPayment) closeSale(attachedPayment);
-  }, [attachedPayment]);
+    if (paidSale) closeSale(paidSale);
+  }, [paidSale]);
 
   // A saved list is from an earlier customer with the same total, and its payments may be hours old.
   if (payments.data === undefined || !payments.isFetchedAfterMount) return <UnloadedScreen query={payments} />;

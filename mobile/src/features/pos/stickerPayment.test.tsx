@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { qrisSale } from '../../../../test/support/sales';
 import { openApp, phone, renderApp, shop, world } from '../../../test/app';
-import { openPos, ringUpAmount, takeQris } from '../../../test/pos';
-import { press, see } from '../../../test/user';
+import { openPos, ringUpAmount, takeCash, takeQris } from '../../../test/pos';
+import { eventually, press, see } from '../../../test/user';
 
 async function openStickerPayments() {
   await press('Charge Rp18.000');
@@ -81,4 +81,21 @@ test('after a lost reply and a restart, the cart says that it is paid', async ()
   await openPos();
 
   expect(await see(/A sticker payment of Rp18\.000 has paid for this cart/)).toBeVisible();
+});
+
+test('cash taken after a lost reply is marked as an extra payment', async () => {
+  await choosePayment(18_000);
+  phone.network.loseReplies();
+  await press('Use this payment');
+  await see("You're offline");
+  screen.unmount();
+  renderApp();
+  await openPos();
+
+  await takeCash();
+  phone.network.turnOn();
+
+  await eventually(async () =>
+    expect(await shop.transactions()).toMatchObject([{ oddities: [] }, { oddities: ['extra'] }]),
+  );
 });

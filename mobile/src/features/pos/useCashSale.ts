@@ -7,16 +7,18 @@ import { useDevice } from '../../device/DeviceContext';
 import { cartClosed, type Cart } from '../../store/cartsSlice';
 import { useAppDispatch } from '../../store/store';
 import { queueSale } from '../saleQueue/saleQueueThunks';
+import { useFirstChargeId } from './useFirstChargeId';
 
 type CashSale = { record: (tendered: number) => Promise<void>; failure: string | null };
 
 /** Cash always goes through the phone's queue, so the receipt never waits for the network. */
-export function useCashSale({ id, items, discount, codes }: Cart): CashSale {
+export function useCashSale({ id, items, discount }: Cart): CashSale {
   const { t } = useTranslation();
   const api = useApi();
   const { monitor } = useDevice();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const replacesSaleId = useFirstChargeId(id);
   const [failure, setFailure] = useState<string | null>(null);
   // Each button stops its own double tap, but a thumb can land on two of them.
   const isTaken = useRef(false);
@@ -29,7 +31,7 @@ export function useCashSale({ id, items, discount, codes }: Cart): CashSale {
     isTaken.current = true;
     const createdAt = new Date(api.now()).toISOString();
     try {
-      await dispatch(queueSale({ id, items, discount, tendered, createdAt, replacesSaleId: codes[0]?.orderId }));
+      await dispatch(queueSale({ id, items, discount, tendered, createdAt, replacesSaleId }));
     } catch (error) {
       monitor.reportCrash(error);
       isTaken.current = false;

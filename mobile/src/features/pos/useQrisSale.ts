@@ -6,19 +6,21 @@ import { useCreateOnce } from '../../api/useCreateOnce';
 import { codeShown, type Cart } from '../../store/cartsSlice';
 import { useAppDispatch } from '../../store/store';
 import { useRememberOrder } from '../qr/useQrOrder';
+import { useFirstChargeId } from './useFirstChargeId';
 
 type QrisSale = { showCode: () => Promise<void>; failure: string | null };
 
-export function useQrisSale({ id: cartId, items, discount, codes }: Cart): QrisSale {
+export function useQrisSale({ id: cartId, items, discount }: Cart): QrisSale {
   const api = useApi();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const replacesSaleId = useFirstChargeId(cartId);
   const createOnce = useCreateOnce();
   const rememberOrder = useRememberOrder();
   const { attempt, failure } = useAttempt();
 
   async function showCode(): Promise<void> {
-    const content = { items, discount, replacesSaleId: codes[0]?.orderId };
+    const content = { items, discount, replacesSaleId };
     const createdAt = new Date(api.now()).toISOString();
     const { qrOrder } = await createOnce(content, (id) =>
       api.call(createSaleRoute, { body: { id, method: 'qris', createdAt, ...content } }),

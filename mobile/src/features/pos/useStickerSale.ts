@@ -1,4 +1,4 @@
-import { createSaleRoute, getSaleRoute } from '@qris/core/api/sales';
+import { createSaleRoute, getSaleRoute, type Sale } from '@qris/core/api/sales';
 import type { Transaction } from '@qris/core/api/transactions';
 import { useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/ApiContext';
@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../store/store';
 type StickerSale = {
   attach: (payment: Transaction) => Promise<void>;
   /** Known from the reply or, if that was lost, from asking afterwards. */
-  attachedPayment: Transaction | undefined;
+  paidSale: Sale | undefined;
 };
 
 /** Pays for a cart with a payment that was made to the sticker. Every try has one sale id, so at most one is attached. */
@@ -31,5 +31,5 @@ export function useStickerSale({ id: cartId, items, discount, codes }: Cart): St
     queryClient.setQueryData(queryKeyOf(getSaleRoute, { params: { id } }), paidSale);
   }
 
-  return { attach, attachedPayment: sale.data?.transaction ?? undefined };
+  return { attach, paidSale: sale.data };
 }
