@@ -25,6 +25,7 @@ export function NewRefundScreen({ route }: NativeStackScreenProps<StackParams, '
       <Amount size="hero" value={gross} />
       <Text>{t(`refunds.${method}.effect`)}</Text>
       {fee !== undefined && fee > 0 && <Text color="muted">{t('refunds.feeKept', { fee: formatRupiah(fee) })}</Text>}
+      {method === 'cash' && <Text color="muted">{t('refunds.earlierShift')}</Text>}
       <FormField name="reason" label={t('refunds.reason')} hint={t('refunds.reasonHint')} autoComplete="off" />
       {isAskingPin && (
         <PinPrompt
