@@ -5,7 +5,7 @@ export function createClient(url: string, token?: string) {
     if (token) headers.set('authorization', `Bearer ${token}`);
     if (body !== undefined) headers.set('content-type', 'application/json');
     const response = await fetch(url + path, { method, headers, body: JSON.stringify(body) });
-    return { status: response.status, headers: response.headers, body: await response.json() };
+    return { status: response.status, headers: response.headers, body: JSON.parse(await response.text()) };
   }
 
   return {

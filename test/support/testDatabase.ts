@@ -50,7 +50,7 @@ async function copyDatabase(template: string, prefix: string) {
 
 /** One statement empties every table, so foreign keys never object. Triggers keep some tables append-only. */
 async function deleteAllRows(db: Database) {
-  const { rows } = await sql`
+  const { rows } = await sql<{ name: string; guarded: boolean }>`
     select tablename as name, exists (select from pg_trigger where tgrelid = tablename::regclass and not tgisinternal) as guarded
     from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`.execute(db);
   const guarded = rows.filter((table) => table.guarded);
