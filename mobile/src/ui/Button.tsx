@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { InButtonRow } from './ButtonRow';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, space, TOUCH_TARGET, useColors, type ColorName } from './theme';
@@ -39,6 +40,7 @@ export function Button({
   tall = false,
 }: Props): ReactElement {
   const colors = useColors();
+  const isInRow = useContext(InButtonRow);
   const { press, isRunning } = useSinglePress(onPress);
   const isBusy = busy || isRunning;
   const look = disabled ? greyedOut(looks[variant]) : looks[variant];
@@ -53,6 +55,7 @@ export function Button({
       onPress={() => void press()}
       style={({ pressed }) => [
         styles.button,
+        isInRow && styles.inRow,
         (isMain || tall) && styles.tall,
         look.ground && { backgroundColor: colors[look.ground] },
         look.border && { borderWidth: 1, borderColor: colors[look.border] },
@@ -84,6 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.box,
   },
   tall: { minHeight: 56 },
+  inRow: { flexGrow: 1, paddingHorizontal: space.xs },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1 },
 });

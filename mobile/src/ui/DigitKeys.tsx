@@ -1,12 +1,15 @@
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { radius, space, useColors } from './theme';
+import { radius, space, TOUCH_TARGET, useColors } from './theme';
 
 const ONE_TO_NINE = ['1', '2', '3', '4', '5', '6', '7', '8', '9'];
+
+/** Below this height, keys shrink so that the last row stays in view. */
+const SHORT_SCREEN = 700;
 
 type Props = {
   hasThousandKey?: boolean;
@@ -45,11 +48,12 @@ type KeyProps = { label: string; onPress: () => void; onLongPress?: () => void; 
 
 function Key({ label, ...pressableProps }: KeyProps): ReactElement {
   const colors = useColors();
+  const minHeight = useWindowDimensions().height < SHORT_SCREEN ? TOUCH_TARGET : 56;
   return (
     <Pressable
       role="button"
       aria-label={label}
-      style={({ pressed }) => [styles.key, { backgroundColor: pressed ? colors.line : colors.wash }]}
+      style={({ pressed }) => [styles.key, { minHeight, backgroundColor: pressed ? colors.line : colors.wash }]}
       {...pressableProps}
     />
   );
@@ -60,7 +64,6 @@ const styles = StyleSheet.create({
   key: {
     flexBasis: '30%',
     flexGrow: 1,
-    minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.box,

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  words: { flexGrow: 1, flexBasis: '35%' },
+  words: { flexGrow: 1, flexBasis: '28%' },
   trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

@@ -69,5 +69,5 @@ function OneOrAll<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
 });

@@ -17,6 +17,8 @@ import { TypedLineButton } from './TypedLineButton';
 
 /** The panel keeps one height, empty or full, so that it never grows over a tile between two quick taps. */
 const SHARE_OF_HEIGHT = 0.3;
+/** Two lines and the edge of a third, above the buttons. */
+const MIN_HEIGHT = 212;
 
 export function CartPanel(): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +27,9 @@ export function CartPanel(): ReactElement {
   const cart = useAppSelector((state) => state.carts.current);
   const isKeyboardOpen = useIsKeyboardOpen();
   // With the keyboard open, the panel folds to its button to leave room for what is being searched for.
-  const size = isKeyboardOpen ? null : { height: height * SHARE_OF_HEIGHT * Math.max(1, Math.sqrt(fontScale)) };
+  const size = isKeyboardOpen
+    ? null
+    : { height: Math.max(height * SHARE_OF_HEIGHT, MIN_HEIGHT) * Math.max(1, Math.sqrt(fontScale)) };
 
   if (cart === null) {
     return (

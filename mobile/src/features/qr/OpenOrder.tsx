@@ -24,10 +24,11 @@ type Props = {
   order: QrOrder;
   /** Only the server declares a code expired, so the end of the countdown is the cue to ask it. */
   onTimeUp: () => unknown;
-  moreButtons?: ReactElement;
+  /** These take the place of Cancel and Share, which move below the code so that it stays in view. */
+  footerButtons?: ReactElement;
 };
 
-export function OpenOrder({ order, onTimeUp, moreButtons }: Props): ReactElement {
+export function OpenOrder({ order, onTimeUp, footerButtons }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isOffline = useIsOffline();
@@ -50,6 +51,13 @@ export function OpenOrder({ order, onTimeUp, moreButtons }: Props): ReactElement
     setCheckedAt(new Date(now));
   }
 
+  const cancelAndShare = (
+    <ButtonRow>
+      <CancelButton onConfirm={() => attempt(cancel)} />
+      {showsCode && <Button variant="secondary" label={t('common.shareImage')} onPress={() => attempt(sharePicture)} />}
+    </ButtonRow>
+  );
+
   return (
     <Screen
       footer={
@@ -60,13 +68,7 @@ export function OpenOrder({ order, onTimeUp, moreButtons }: Props): ReactElement
               {t('qr.stillUnpaid', { time: formatTime(checkedAt, language) })}
             </Text>
           )}
-          <ButtonRow>
-            <CancelButton onConfirm={() => attempt(cancel)} />
-            {showsCode && (
-              <Button variant="secondary" label={t('common.shareImage')} onPress={() => attempt(sharePicture)} />
-            )}
-          </ButtonRow>
-          {moreButtons}
+          {footerButtons ?? cancelAndShare}
           <Button label={t('qr.check')} onPress={() => attempt(checkNow)} />
         </>
       }
@@ -78,6 +80,7 @@ export function OpenOrder({ order, onTimeUp, moreButtons }: Props): ReactElement
       ) : (
         <OrderCode ref={subjectRef} order={order} secondsLeft={secondsLeft} />
       )}
+      {footerButtons && cancelAndShare}
     </Screen>
   );
 }

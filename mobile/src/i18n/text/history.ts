@@ -50,7 +50,7 @@ const id: typeof en = {
 
   detail: 'Rincian transaksi',
   completed: 'Berhasil',
-  gross: 'Bruto',
+  gross: 'Kotor',
   fee: 'Biaya',
   feeAt: 'Biaya ({{rate}})',
   net: 'Bersih',

@@ -60,7 +60,7 @@ const id: typeof en = {
   changeMessage: 'Setelah ini, konfirmasi dengan PIN lama.',
   resetMessage: 'Setelah ini, konfirmasi dengan NIK pemilik dan kode dari WhatsApp.',
 
-  promptTitle: 'Konfirmasi dengan PIN',
+  promptTitle: 'Masukkan PIN',
   confirmChange: 'Masukkan PIN lama Anda.',
   wrong_one: 'PIN salah. Sisa {{count}} percobaan.',
   wrong_other: 'PIN salah. Sisa {{count}} percobaan.',

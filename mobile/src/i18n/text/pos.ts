@@ -81,10 +81,10 @@ const id: typeof en = {
   discountTooLarge: 'Diskon tidak boleh lebih dari {{subtotal}}',
   applyDiscount: 'Pakai diskon',
   park: 'Tunda',
-  clear: 'Kosongkan',
-  clearQuestion: 'Kosongkan keranjang?',
+  clear: 'Hapus',
+  clearQuestion: 'Hapus isi keranjang?',
   clearDetail: 'Semua barang dan diskonnya akan dihapus.',
-  clearConfirm: 'Ya, kosongkan',
+  clearConfirm: 'Ya, hapus',
   parked: { cart: 'Ditunda', open: 'Menunggu', paid: 'Lunas', expired: 'Kedaluwarsa', cancelled: 'Dibatalkan' },
   charge: 'Bayar {{total}}',
 

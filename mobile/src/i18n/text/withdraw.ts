@@ -35,7 +35,7 @@ const id: typeof en = {
   title: 'Tarik Dana',
   account: 'Rekening tujuan',
   net: 'Dana yang diterima',
-  feeOnTop: 'Biaya {{fee}} · saldo dipotong {{debit}}',
+  feeOnTop: 'Biaya {{fee}} · total {{debit}}',
   feeAlone: 'Biaya {{fee}} per penarikan',
   balance: 'Saldo {{balance}}',
   all: 'Tarik semua',
