@@ -41,6 +41,7 @@ export function CheckByAmount({ head }: { head: ReactElement }): ReactElement {
       >
         <FormField
           name="amount"
+          hasThousandKey
           label={t('qr.amount')}
           inputMode="numeric"
           autoFocus

@@ -1,7 +1,7 @@
 import type { Transaction } from '@qris/core/api/transactions';
+import { wasPaidEarlier } from '@qris/core/rules/announcement';
 import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
 import { referenceOf } from '@qris/core/rules/reference';
-import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,8 +18,6 @@ import { Oddities } from '../transactions/Oddities';
 import { Answer } from './Answer';
 import { PaymentRow } from './PaymentRow';
 
-/** An older payment can't be that of the customer at the counter. */
-const FRESH_MINUTES = 5;
 const TICK_MILLISECONDS = 30_000;
 
 type Verdict = 'received' | 'earlier' | 'used' | 'refunded';
@@ -88,5 +86,5 @@ function Match({ payment, action }: { payment: Transaction; action: Action }): R
 function verdictOn({ refund, saleId, createdAt }: Transaction, now: number): Verdict {
   if (refund) return 'refunded';
   if (saleId) return 'used';
-  return dayjs(now).diff(createdAt, 'minutes', true) > FRESH_MINUTES ? 'earlier' : 'received';
+  return wasPaidEarlier(createdAt, new Date(now)) ? 'earlier' : 'received';
 }

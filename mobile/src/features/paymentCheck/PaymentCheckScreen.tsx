@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipRow } from '../../ui/ChipRow';
+import { TabRow } from '../../ui/TabRow';
 import { CheckByAmount } from './CheckByAmount';
 import { CheckByReference } from './CheckByReference';
 
@@ -10,7 +10,7 @@ export function PaymentCheckScreen(): ReactElement {
   const { t } = useTranslation();
   const [way, setWay] = useState<(typeof WAYS)[number]>('reference');
   const choices = WAYS.map((value) => ({ value, label: t(`paymentCheck.by.${value}`) }));
-  const head = <ChipRow choices={choices} value={way} onChange={setWay} />;
+  const head = <TabRow choices={choices} value={way} onChange={setWay} />;
 
   return way === 'reference' ? <CheckByReference head={head} /> : <CheckByAmount head={head} />;
 }

@@ -14,7 +14,7 @@ async function check(ending: string) {
 }
 
 async function checkAmount(amount: string) {
-  await press('By amount', 'radio');
+  await press('By amount', 'tab');
   await type('Amount', amount);
   await press('Check');
 }

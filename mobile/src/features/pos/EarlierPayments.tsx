@@ -24,8 +24,9 @@ export function EarlierPayments({ cart }: { cart: Cart }): ReactElement {
 function AttachedPayment({ cart }: { cart: Cart }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const attachedPayment = useStickerSale(cart).paidSale?.transaction;
-  if (!attachedPayment) return null;
+  const { paidSale, mayBePaid } = useStickerSale(cart);
+  const attachedPayment = paidSale?.transaction;
+  if (!attachedPayment) return mayBePaid ? <Banner tone="waiting" message={t('pos.sticker.mayBeAttached')} /> : null;
 
   const view = { label: t('pos.viewPayment'), onPress: () => navigation.navigate('StickerPayment', { cart }) };
   return (

@@ -4,6 +4,7 @@ import { FormikProvider, useFormik } from 'formik';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { Amount } from '../../ui/Amount';
 import { Button } from '../../ui/Button';
@@ -20,7 +21,13 @@ const typedLineSchema = z.object({ name: textSchema(MAX_PRODUCT_NAME_LENGTH), pr
 export function TypedLineButton({ isLabelled = false }: { isLabelled?: boolean }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const action = { icon: Calculator, label: t('pos.typeAmount'), onPress: () => setIsOpen(true) };
+  const action = { icon: Calculator, label: t('pos.typeAmount'), onPress: open };
+
+  function open(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       {isLabelled ? (

@@ -80,10 +80,10 @@ test('after a lost reply and a restart, the cart says that it is paid', async ()
   renderApp();
   await openPos();
 
-  expect(await see(/A sticker payment of Rp18\.000 has paid for this cart/)).toBeVisible();
+  expect(await see(/A sticker payment of Rp18\.000 was used for this cart/)).toBeVisible();
 });
 
-test('cash taken after a lost reply is marked as an extra payment', async () => {
+test('cash taken despite the warning of a lost reply is marked as an extra payment', async () => {
   await choosePayment(18_000);
   phone.network.loseReplies();
   await press('Use this payment');
@@ -91,6 +91,7 @@ test('cash taken after a lost reply is marked as an extra payment', async () => 
   screen.unmount();
   renderApp();
   await openPos();
+  await see(/may already have paid/);
 
   await takeCash();
   phone.network.turnOn();

@@ -2,6 +2,7 @@ import { createSaleRoute, getSaleRoute, type Sale } from '@qris/core/api/sales';
 import type { Transaction } from '@qris/core/api/transactions';
 import { useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/ApiContext';
+import { NetworkError } from '../../api/errors';
 import { queryKeyOf, useRouteQuery } from '../../api/useRouteQuery';
 import { useDevice } from '../../device/DeviceContext';
 import { allCarts, attachingBegan, type Cart } from '../../store/cartsSlice';
@@ -11,6 +12,8 @@ type StickerSale = {
   attach: (payment: Transaction) => Promise<void>;
   /** Known from the reply or, if that was lost, from asking afterwards. */
   paidSale: Sale | undefined;
+  /** True while a try has had no answer, and the server can't be asked. */
+  mayBePaid: boolean;
 };
 
 /** Pays for a cart with a payment that was made to the sticker. Every try has one sale id, so at most one is attached. */
@@ -31,5 +34,5 @@ export function useStickerSale({ id: cartId, items, discount, codes }: Cart): St
     queryClient.setQueryData(queryKeyOf(getSaleRoute, { params: { id } }), paidSale);
   }
 
-  return { attach, paidSale: sale.data };
+  return { attach, paidSale: sale.data, mayBePaid: sale.error instanceof NetworkError };
 }

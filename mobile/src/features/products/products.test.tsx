@@ -120,7 +120,7 @@ describe('managing products', () => {
     await type('Price', '1');
 
     await press('Delete product');
-    await press('Delete');
+    await press('Yes, delete');
 
     expect(await see('No products yet')).toBeVisible();
   });

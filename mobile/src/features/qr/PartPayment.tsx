@@ -8,5 +8,7 @@ import { amountsOf } from './receivedFor';
 export function PartPayment({ order }: { order: QrOrder }): ReactElement | null {
   const { t } = useTranslation();
   if (order.payments.length === 0) return null;
-  return <Banner tone="failed" message={t('qr.partPayment', amountsOf(order))} />;
+
+  const received = t('qr.partPayment', amountsOf(order));
+  return <Banner tone="failed" message={order.status === 'open' ? `${received} ${t('qr.chargeTheRest')}` : received} />;
 }

@@ -1,7 +1,7 @@
 import { getRefundRoute } from '@qris/core/api/refunds';
 import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LastUpdated } from '../../api/LastUpdated';
@@ -22,6 +22,8 @@ export function RefundScreen({ navigation, route }: NativeStackScreenProps<Stack
   const { t } = useTranslation();
   const language = useLanguage();
   const query = useRouteQuery(getRefundRoute, { params: { id: route.params.id } });
+  const title = t(`refunds.${query.data?.method ?? 'qris'}.name`);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
   if (query.data === undefined) return <UnloadedScreen query={query} />;
 
   const { method, status, amount, reason, failReason, transactionId, createdAt } = query.data;

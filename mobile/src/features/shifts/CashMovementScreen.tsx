@@ -14,7 +14,6 @@ import { Figure } from '../../ui/Figure';
 import { FormField } from '../../ui/FormField';
 import { Keypad } from '../../ui/Keypad';
 import { Screen } from '../../ui/Screen';
-import { useIsKeyboardOpen } from '../../ui/useIsKeyboardOpen';
 import { recordShift } from './shiftThunks';
 
 const formSchema = shiftRecordSchema.shape.movements.element.pick({ amount: true, note: true });
@@ -27,7 +26,6 @@ export function CashMovementScreen({
   const { t } = useTranslation();
   const api = useApi();
   const dispatch = useAppDispatch();
-  const isKeyboardOpen = useIsKeyboardOpen();
   const [id] = useState(useDevice().newId);
   const { form, failure } = useForm(formSchema, emptyForm, save);
   const { amount } = form.values;
@@ -45,7 +43,7 @@ export function CashMovementScreen({
         {failure !== null && <Banner tone="failed" message={failure} />}
         <Figure label={t('shifts.amount')} value={amount} />
         <FormField name="note" label={t('shifts.note')} maxLength={MAX_MOVEMENT_NOTE_LENGTH} autoComplete="off" />
-        {!isKeyboardOpen && <Keypad value={amount} onChange={(value) => void form.setFieldValue('amount', value)} />}
+        <Keypad value={amount} onChange={(value) => void form.setFieldValue('amount', value)} />
       </Screen>
     </FormikProvider>
   );

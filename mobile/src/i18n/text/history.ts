@@ -63,7 +63,7 @@ const id: typeof en = {
   changes: {
     payments: 'Pembayaran, bersih',
     withdrawals: 'Tarik Dana',
-    fees: 'Biaya tarik dana',
+    fees: 'Biaya penarikan',
     topups: 'Pulsa & PPOB',
     refunds: 'Pengembalian dana',
     returns: 'Kembali karena gagal',

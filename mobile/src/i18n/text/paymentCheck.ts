@@ -22,7 +22,7 @@ const en = {
   severalAdvice: "Choose the one whose reference is on the customer's screen.",
   notReceived: 'Not received',
   notReceivedAdvice:
-    "No payment ends in {{ending}}, and the payment provider has none since {{since}}. Check the digits, and don't hand over the goods yet.",
+    "No payment since {{since}} ends in {{ending}}, says the payment provider. Don't hand over the goods yet. For an older payment, type the whole reference.",
   unknown: "Can't check now",
   unknownAdvice: 'It may or may not have been paid.',
   amountCaveat: 'An earlier customer may have paid the same amount, so compare the time.',
@@ -53,7 +53,7 @@ const id: typeof en = {
   severalAdvice: 'Pilih yang no. referensinya sama dengan di layar pembeli.',
   notReceived: 'Belum masuk',
   notReceivedAdvice:
-    'Tidak ada pembayaran berakhiran {{ending}}, juga di penyedia pembayaran sejak {{since}}. Periksa angkanya, dan jangan serahkan barang dulu.',
+    'Menurut penyedia pembayaran, tidak ada pembayaran berakhiran {{ending}} sejak {{since}}. Jangan serahkan barang dulu. Untuk pembayaran yang lebih lama, ketik no. referensi lengkap.',
   unknown: 'Belum bisa dicek',
   unknownAdvice: 'Bisa jadi sudah dibayar, bisa juga belum.',
   amountCaveat: 'Pembeli sebelumnya mungkin membayar nominal yang sama, jadi cocokkan waktunya.',

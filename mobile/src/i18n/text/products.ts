@@ -24,7 +24,7 @@ const en = {
   delete: 'Delete product',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'It leaves the POS on every phone. Past sales and receipts keep it.',
-  deleteConfirm: 'Delete',
+  deleteConfirm: 'Yes, delete',
   deleted: '{{name}} is deleted',
 };
 
@@ -54,7 +54,7 @@ const id: typeof en = {
   delete: 'Hapus produk',
   deleteTitle: 'Hapus {{name}}?',
   deleteMessage: 'Produk hilang dari Kasir di semua HP. Penjualan dan struk lama tidak berubah.',
-  deleteConfirm: 'Hapus',
+  deleteConfirm: 'Ya, hapus',
   deleted: '{{name}} dihapus',
 };
 

@@ -39,7 +39,7 @@ const id: typeof en = {
   partnerProgram: 'Program mitra',
   rate: 'Biaya QRIS',
   freeUpTo: 'Gratis hingga',
-  withdrawalFee: 'Biaya Tarik Dana',
+  withdrawalFee: 'Biaya penarikan',
   save: 'Simpan',
   saved: 'Profil tersimpan',
 };

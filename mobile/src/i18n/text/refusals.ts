@@ -115,7 +115,7 @@ const id: typeof en = {
   discount_too_large: 'Diskon melebihi subtotal.',
   tendered_too_low: 'Uang yang diterima kurang dari total.',
   nothing_to_pay: 'Pembayaran QRIS paling sedikit Rp1.',
-  unknown_cashier: 'Kasir pada penjualan ini tidak pernah terdaftar di toko ini.',
+  unknown_cashier: 'Kasir pada penjualan ini tidak pernah terdaftar di usaha ini.',
   sale_already_paid: 'Keranjang ini sudah dibayar sebelumnya. Jangan tagih lagi.',
 
   invoice_not_draft: 'Hanya draf yang bisa diubah atau dihapus.',
@@ -136,7 +136,7 @@ const id: typeof en = {
   check_too_soon: 'Status baru saja ditanyakan ke penyedia. Coba lagi satu menit lagi.',
 
   account_already_added: 'Rekening ini sudah ditambahkan.',
-  too_many_accounts: 'Satu toko paling banyak punya 20 rekening. Hapus salah satu dulu.',
+  too_many_accounts: 'Satu usaha paling banyak punya 20 rekening. Hapus salah satu dulu.',
   account_in_use: 'Penarikan ke rekening ini masih diproses. Hapus setelah selesai.',
   account_not_verified: 'Rekening ini belum terverifikasi. Pilih rekening lain.',
   fee_changed: 'Biaya penarikan berubah. Periksa, lalu coba lagi.',

@@ -9,7 +9,7 @@ const en = {
 
   invite: 'Invite a cashier',
   name: "Cashier's name",
-  nameHint: 'Shown on receipts and in reports.',
+  nameHint: 'Shown in transaction details and shifts.',
   phone: "Cashier's phone number",
   phoneHint: 'They sign in to this app with it, and are asked whether to join your shop.',
   email: 'Email (optional)',
@@ -48,7 +48,7 @@ const id: typeof en = {
 
   invite: 'Undang kasir',
   name: 'Nama kasir',
-  nameHint: 'Tampil di struk dan laporan.',
+  nameHint: 'Tampil di rincian transaksi dan shift.',
   phone: 'Nomor HP kasir',
   phoneHint: 'Kasir masuk ke aplikasi ini dengan nomor tersebut, lalu diajak bergabung.',
   email: 'Email (opsional)',

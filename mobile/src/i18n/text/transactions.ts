@@ -23,7 +23,7 @@ const id: typeof en = {
     qris_in: 'QRIS',
     invoice_in: 'Tagihan',
     cash_in: 'Tunai',
-    topup: 'Isi ulang',
+    topup: 'Pulsa & PPOB',
     withdrawal: 'Tarik Dana',
     fee: 'Biaya',
     refund: 'Pengembalian',
