@@ -1,3 +1,4 @@
+import type { FastifySchema } from 'fastify';
 import { sql } from 'kysely';
 import { createServer } from '../../server/src/createServer';
 import type { World } from '../support/world';
@@ -8,11 +9,11 @@ const OPERATORS_TABLES = ['cases', 'audit_log'];
 
 /** Every route that the server registers, as `GET /home`, with who may call it. */
 export async function registeredRoutes(world: World) {
-  const routes: { name: string; access?: string }[] = [];
+  const routes: { name: string; access?: string; schema?: FastifySchema }[] = [];
   const { http } = createServer(world.services);
-  http.addHook('onRoute', ({ method, url, config }) => {
+  http.addHook('onRoute', ({ method, url, config, schema }) => {
     const methods = [method].flat().filter((name) => name !== 'HEAD');
-    routes.push(...methods.map((name) => ({ name: `${name} ${url}`, access: config?.access })));
+    routes.push(...methods.map((name) => ({ name: `${name} ${url}`, access: config?.access, schema })));
   });
   await http.ready();
   await http.close();

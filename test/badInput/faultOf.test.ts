@@ -1,0 +1,16 @@
+import Fastify from 'fastify';
+import { expect, test } from 'vitest';
+import { faultOf } from './faultOf';
+
+const planted = Fastify()
+  .get('/throws', () => Promise.reject(new Error('Planted')))
+  .get('/hangs', () => new Promise(() => {}))
+  .get('/mute', (_request, reply) => reply.status(400).send());
+
+test.each([
+  ['/throws', 'fails', 10_000],
+  ['/hangs', 'hangs', 10],
+  ['/mute', 'refuses without a reason', 10_000],
+])('a bug planted in %s is caught', async (url, fault, patienceMs) => {
+  expect(await faultOf(planted.inject(url), patienceMs)).toBe(fault);
+});

@@ -1,0 +1,51 @@
+import { afterAll, expect, test } from 'vitest';
+import { auditLedger } from '../../server/src/ledger/auditLedger';
+import { furnishShop } from '../access/furnishShop';
+import { registeredRoutes } from '../access/walk';
+import { startWorld } from '../support/world';
+import { badValuesFor, pathsIn, valueAt, withValueAt } from './badValues';
+import { createCaller, type Parts } from './caller';
+import { faultOf } from './faultOf';
+import { prepareCalls } from './goodCalls';
+
+const VALUES_A_FIELD = Number(process.env.BAD_VALUES_A_FIELD ?? 6);
+
+const world = await startWorld();
+afterAll(world.stop);
+const shop = await world.openShop();
+await furnishShop(world, shop);
+const { callerOf, operator } = await createCaller(world, shop);
+const callsTo = await prepareCalls(world, shop, operator);
+
+// The operator's forms go last, since they suspend the shop and, at the very end, sign the operator out.
+const rank = ({ name }) => Number(name.startsWith('POST /back-office')) + Number(name === 'POST /back-office/sign-out');
+const routes = (await registeredRoutes(world)).sort((first, second) => rank(first) - rank(second));
+
+/** The first call that names something which exists. */
+async function firstFound(calls: Parts[], send) {
+  for (const call of calls) {
+    const { statusCode, body } = await send(call);
+    if (statusCode !== 404 && !body.includes('"unknown_cashier"')) return call;
+  }
+  return calls[0];
+}
+
+test.for(routes)('$name takes or clearly refuses a bad value in any one place', async (route) => {
+  const send = await callerOf(route.name);
+  const good = await firstFound(callsTo(route), send);
+  const paths = pathsIn(good).filter((path) => path.length > 1 || path[0] === 'body');
+
+  const faults = [];
+  for (const [seed, path] of paths.entries()) {
+    for (const value of badValuesFor(valueAt(good, path), VALUES_A_FIELD, seed + route.name.length)) {
+      const fault = await faultOf(send(withValueAt(good, path, value)));
+      if (fault !== null) faults.push(`${path.join('.')} = ${JSON.stringify(value)?.slice(0, 40)} ${fault}`);
+    }
+  }
+
+  expect(faults).toEqual([]);
+});
+
+test('the books balance after all of that', async () => {
+  expect(await auditLedger(world.db)).toEqual([]);
+});
