@@ -11,6 +11,7 @@ import { seedPayments } from './payments';
 import { seedPin } from './pin';
 import { seedProducts } from './products';
 import { seedSales } from './sales';
+import { seedShifts } from './shifts';
 import { seedShop } from './shop';
 import { seedSoundbox } from './soundbox';
 import { seedTopups } from './topups';
@@ -26,6 +27,7 @@ const parts: Record<string, (demo: Demo) => Promise<void>> = {
   pin: seedPin,
   products: seedProducts,
   sales: seedSales,
+  shifts: seedShifts,
   invoices: seedInvoices,
   payments: seedPayments,
   topups: seedTopups,
