@@ -2,7 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { positiveRupiahSchema, requiredTextSchema, textSchema, timeSchema } from '@qris/core/api/fields';
 import { z } from 'zod';
 import { hasValidRsaSignature, signWithRsa } from '../../server/src/adapters/snap/signature';
-import { NOTICE_PATH, type Notice, type Payment } from '../../server/src/ports/PaymentGateway';
+import { believableTime, NOTICE_PATH, type Notice, type Payment } from '../../server/src/ports/PaymentGateway';
 import type { IncomingCall } from '../../server/src/ports/Webhook';
 import type { SignedCall } from './postToServer';
 
@@ -52,7 +52,7 @@ export function toPayment(notice: z.infer<typeof lenientNoticeSchema>): Payment 
     orderReference: notice.orderRef ?? null,
     amount: notice.amount,
     issuer: notice.issuer ?? null,
-    paidAt: notice.paidAt ? new Date(notice.paidAt) : null,
+    paidAt: notice.paidAt ? believableTime(new Date(notice.paidAt)) : null,
   };
 }
 

@@ -1,4 +1,3 @@
-import { refusalSchema } from '@qris/core/api/refusals';
 import type { LightMyRequestResponse } from 'fastify';
 import { setTimeout } from 'node:timers/promises';
 
@@ -14,5 +13,5 @@ function isExplained(reply: LightMyRequestResponse): boolean {
   const type = String(reply.headers['content-type']);
   if (!type.includes('json')) return reply.body.includes('<h1');
   // The acquirer is answered in its own protocol.
-  return refusalSchema.safeParse(reply.json()).success || 'responseMessage' in reply.json();
+  return Boolean(reply.json().message ?? reply.json().responseMessage);
 }

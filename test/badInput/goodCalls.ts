@@ -5,7 +5,7 @@ import { addApplicant } from '../support/backOfficeTest';
 import { askForCode, makeInvoice } from '../support/invoices';
 import type { Shop } from '../support/shop';
 import type { World } from '../support/world';
-import { NEW_ID, type Parts } from './caller';
+import { NEW_ID, PIN_VERIFIER, type Parts } from './caller';
 
 /** Gives a function that lists calls to a route which may be good, one for each thing that the shop has. */
 export async function prepareCalls(world: World, shop: Shop, operator) {
@@ -22,6 +22,7 @@ export async function prepareCalls(world: World, shop: Shop, operator) {
   const furtherFields = {
     'POST /auth/otp/request': { phone: '081355550000' },
     'POST /auth/otp/verify': { phone: '081355550000', code: '123456' },
+    'POST /topups': { repeat: true, pinVerifier: PIN_VERIFIER },
     'POST /sales': { queue: { id: shop.id, position: 1 } },
     'POST /shifts': { movements: [movement], closing: { closedAt: now, counted: 1_000 } },
     [`POST ${NOTICE_PATH}`]: shop.notice({ rrn: NEW_ID, orderRef: 'QO-7F3A' }),
@@ -57,13 +58,13 @@ async function crawlBackOffice(world: World, shop: Shop, operator) {
   const pages = new Set(['/back-office/review']);
   for (const page of pages) {
     const { html } = await operator.get(page);
-    calls.push({ route: `GET ${page}`, fields: { cursor: '1' } });
+    calls.push({ route: `GET ${page}`, fields: { cursor: undefined } });
     for (const [, link] of html.matchAll(/href="(\/back-office[^"?#]*)/g)) pages.add(link);
     for (const [, form, content] of html.matchAll(/<form([^>]*)>(.*?)<\/form>/gs)) {
       const route = `${(attribute(form, 'method') ?? 'get').toUpperCase()} ${attribute(form, 'action') ?? page}`;
       const inputs = [...content.matchAll(/<\w+[^>]* name="(?!_csrf)[^>]*>/g)].map(([tag]) => [
         attribute(tag, 'name'),
-        attribute(tag, 'value') || '1',
+        attribute(tag, 'value') || 'Contoh',
       ]);
       calls.unshift({ route, fields: Object.fromEntries(inputs) });
     }

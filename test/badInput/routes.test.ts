@@ -17,22 +17,25 @@ await furnishShop(world, shop);
 const { callerOf, operator } = await createCaller(world, shop);
 const callsTo = await prepareCalls(world, shop, operator);
 
-// The operator's forms go last, since they suspend the shop and, at the very end, sign the operator out.
-const rank = ({ name }) => Number(name.startsWith('POST /back-office')) + Number(name === 'POST /back-office/sign-out');
+// Routes that take away what others need go after them.
+const LAST = [/DELETE|delete|deactivate|publish/, /POST \/back-office/, /back-office\/sign-out/];
+const rank = ({ name }) => LAST.findLastIndex((pattern) => pattern.test(name));
 const routes = (await registeredRoutes(world)).sort((first, second) => rank(first) - rank(second));
 
-/** The first call that names something which exists. */
-async function firstFound(calls: Parts[], send) {
-  for (const call of calls) {
-    const { statusCode, body } = await send(call);
-    if (statusCode !== 404 && !body.includes('"unknown_cashier"')) return call;
+/** The first call that succeeds or, failing that, the first that names something which exists. */
+async function bestOf(calls: Parts[], send) {
+  let found;
+  for (const call of new Map(calls.map((call) => [JSON.stringify(call), call])).values()) {
+    const { statusCode } = await send(call);
+    if (statusCode < 400) return call;
+    if (statusCode !== 404) found ??= call;
   }
-  return calls[0];
+  return found ?? calls[0];
 }
 
 test.for(routes)('$name takes or clearly refuses a bad value in any one place', async (route) => {
   const send = await callerOf(route.name);
-  const good = await firstFound(callsTo(route), send);
+  const good = await bestOf(callsTo(route), send);
   const paths = pathsIn(good).filter((path) => path.length > 1 || path[0] === 'body');
 
   const faults = [];

@@ -114,3 +114,8 @@ export interface PaymentGateway {
 
 /** Where the acquirer posts its notices. */
 export const NOTICE_PATH = '/v1.0/qr/qr-mpm-notify';
+
+/** A `paidAt` outside this century is a filler or a fault, and some can't be stored. The payment counts without it. */
+export function believableTime(time: Date | null): Date | null {
+  return time !== null && time.getUTCFullYear() >= 2000 && time.getUTCFullYear() < 2100 ? time : null;
+}

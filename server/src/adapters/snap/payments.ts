@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Payment } from '../../ports/PaymentGateway';
+import { believableTime, type Payment } from '../../ports/PaymentGateway';
 import { amountSchema, detailSchema, referenceSchema, timeDetailSchema } from './fields';
 
 /** The standard has no RRN, NMID or issuer. These are the names that providers give them, in `additionalInfo`. */
@@ -42,6 +42,6 @@ export function readPayment(fields: object, platformId: string | undefined): Pay
     orderReference: paid.originalPartnerReferenceNo,
     amount: paid.amount,
     issuer: extras.issuer ?? extras.issuerName ?? extras.brandName ?? extras.qris?.issuerName ?? null,
-    paidAt: paid.paidTime,
+    paidAt: believableTime(paid.paidTime),
   };
 }

@@ -130,3 +130,12 @@ test("a signed notice that can't be read is kept as one case", async ({ world, s
 
   expect(await world.cases()).toMatchObject([{ kind: 'unreadable_notice' }]);
 });
+
+test.for(['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59'])(
+  'a payment dated %s is credited',
+  async (paidAt, { world, shop }) => {
+    await world.gateway.sendNotice(shop.notice({ paidAt }));
+
+    expect(await shop.balance()).toBe(49_850);
+  },
+);
