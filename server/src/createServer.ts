@@ -31,7 +31,7 @@ import { followUpDueTopups } from './features/topups/followUpTopup';
 import { addReportWebhook } from './features/topups/reportWebhook';
 import { addTopupRoutes } from './features/topups/routes';
 import { addTransactionRoutes } from './features/transactions/routes';
-import { followUpDuePayouts } from './features/withdrawals/payouts';
+import { followUpDuePayouts } from './features/withdrawals/payoutChannel';
 import { addWithdrawalRoutes } from './features/withdrawals/routes';
 import { acceptWebSockets } from './http/acceptWebSockets';
 import type { Api } from './http/api';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParamsSchema, idSchema, nameSchema, positiveRupiahSchema, textSchema } from './fields';
+import { idParamsSchema, idSchema, pageQuerySchema, nameSchema, positiveRupiahSchema, textSchema } from './fields';
 import type { Route } from './route';
 
 export const MAX_PRODUCT_NAME_LENGTH = 80;
@@ -43,12 +43,7 @@ export const listProductsRoute = {
   config: { access: 'member' },
   schema: {
     summary: 'Products, in the order of their last change. After a cursor, deleted ones come too, as inactive.',
-    querystring: z.object({
-      cursor: z
-        .string()
-        .regex(/^\d{1,15}$/)
-        .optional(),
-    }),
+    querystring: pageQuerySchema,
     response: { 200: productPageSchema },
   },
 } satisfies Route;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idParamsSchema, idSchema, nameSchema, timeSchema } from './fields';
 import { pinSchema } from './pin';
 import type { Route } from './route';
+import { methodSchema } from './transactions';
 
 const MAX_REASON_LENGTH = 140;
 
@@ -22,7 +23,7 @@ const refundSchema = z.object({
   /** The `refund` row that this added. */
   refundTransactionId: idSchema,
   /** A cash refund is a void. It completes at once, and leaves the balance alone. */
-  method: z.enum(['qris', 'cash']),
+  method: methodSchema,
   /** The gross amount. The payment's fee is not given back. */
   amount: z.int(),
   reason: z.string(),

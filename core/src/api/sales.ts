@@ -3,11 +3,9 @@ import { MAX_LINES, MAX_QUANTITY } from '../rules/cart';
 import { idParamsSchema, idSchema, rupiahSchema, textSchema, timeSchema } from './fields';
 import { qrOrderSchema } from './qrOrders';
 import type { Route } from './route';
-import { transactionSchema } from './transactions';
+import { transactionSchema, methodSchema } from './transactions';
 
 const MAX_ITEM_NAME_LENGTH = 200;
-
-const methodSchema = z.enum(['qris', 'cash']);
 
 /** A line as it was rung up, whatever has happened to its product since. A typed amount has no product. */
 const saleItemSchema = z.object({
@@ -56,7 +54,7 @@ const saleSchema = z.object({
   /** What paid for it. It is marked extra if another charge of the same cart was paid first. */
   transaction: transactionSchema.nullable(),
   replacesSaleId: idSchema.nullable(),
-  /** The first charge of this cart to be paid, which may be this one. Null while the cart is unpaid. */
+  /** The first charge of this cart to be paid, which may be this one. Null while the cart is unpaid, or refunded. */
   paidSaleId: idSchema.nullable(),
   cashierUid: idSchema,
   createdAt: timeSchema,
@@ -68,7 +66,7 @@ export const createSaleRoute = {
   url: '/sales',
   config: { access: 'member' },
   schema: {
-    summary: 'Record a cash sale, or store a QRIS sale and make its code',
+    summary: 'Record a cash sale, or a QRIS sale with a new code or with a payment made to the sticker',
     body: saleRequestSchema,
     response: { 200: saleSchema },
   },

@@ -21,7 +21,7 @@ const shopEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('transaction'), transaction: transactionSchema }),
   /** An order changed: read it again. */
   z.object({ type: z.literal('qr_order'), id: idSchema }),
-  /** The shop's status, profile, pricing or staff changed: read them again. */
+  /** The shop's status, profile, pricing, staff, bank accounts or shifts changed: read them again. */
   z.object({ type: z.literal('merchant') }),
   /** A product was added, changed or deleted: fetch the changes. */
   z.object({ type: z.literal('products') }),

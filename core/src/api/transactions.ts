@@ -6,6 +6,8 @@ export const TRANSACTION_TYPES = ['qris_in', 'invoice_in', 'cash_in', 'topup', '
 const transactionTypeSchema = z.enum(TRANSACTION_TYPES);
 export type TransactionType = z.infer<typeof transactionTypeSchema>;
 
+export const methodSchema = z.enum(['qris', 'cash']);
+
 /** Money that came by QRIS. */
 export const QRIS_TYPES: readonly TransactionType[] = ['qris_in', 'invoice_in'];
 
@@ -26,7 +28,7 @@ export const transactionSchema = z.object({
   net: z.int().optional(),
   rateBasisPoints: z.int().optional(),
   rrn: z.string().nullable(),
-  /** Present for money out: what the provider knows it by. */
+  /** What the provider knows money out by. For a refund, the reference of what it undoes. */
   reference: z.string().optional(),
   payerIssuer: z.string().nullable(),
   /** What the money was for, such as a QR order. Null for a payment to the sticker. */
@@ -36,7 +38,7 @@ export const transactionSchema = z.object({
   /** Present on a sale or payment whose refund is under way or done. */
   refund: z.object({ id: idSchema, status: z.enum(['pending', 'success']) }).optional(),
   /** Present on a `refund` row. Cash is a void. */
-  refundMethod: z.enum(['qris', 'cash']).optional(),
+  refundMethod: methodSchema.optional(),
   note: z.string().nullable(),
   oddities: z.array(odditySchema),
   status: z.enum(['pending', 'success', 'failed']),
@@ -66,7 +68,7 @@ export const timeCursorSchema = z.string().regex(/^-?\d{1,14}_\d{1,15}$/);
 
 /** `qris` takes in invoices' payments. A refund has its payment's method, and other money out has none. */
 export const transactionFilterSchema = dateRangeSchema.safeExtend({
-  method: z.enum(['qris', 'cash']).optional(),
+  method: methodSchema.optional(),
   type: transactionTypeSchema.optional(),
 });
 export type TransactionFilter = z.infer<typeof transactionFilterSchema>;

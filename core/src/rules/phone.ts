@@ -1,12 +1,11 @@
-/** Spaces, brackets, dots, every kind of dash, and the invisible direction marks that contact apps copy. */
-const PUNCTUATION = /[\s().\-\u2010-\u2015\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+import { withoutSeparators } from './identity';
 
 /** An optional country code and trunk 0, then 8, a digit other than 0 or 4, and 7 to 10 more. */
 const MOBILE_NUMBER = /^(?:\+62|0062|62)?0?(8[1-35-9]\d{7,10})$/;
 
 /** Gives `+628…` for an Indonesian mobile number however it is written, and null for anything else. */
 export function normalizePhone(text: string): string | null {
-  const nationalNumber = MOBILE_NUMBER.exec(text.replace(PUNCTUATION, ''))?.[1];
+  const nationalNumber = MOBILE_NUMBER.exec(withoutSeparators(text).replace(/[()]/g, ''))?.[1];
   return nationalNumber === undefined ? null : `+62${nationalNumber}`;
 }
 

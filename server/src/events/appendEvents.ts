@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { rowsOf, type Write } from '../db/bulk';
 import type { Commit } from '../db/database';
 
-/** Its payload is the id of a merchant that has new events. */
+/** Its payload is the id of a shop, or of a soundbox, whose sockets should look again. */
 export const EVENTS_CHANNEL = 'shop_events';
 
 export type NewEvent = { merchantId: string; body: ShopEvent };

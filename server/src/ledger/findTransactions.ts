@@ -56,8 +56,14 @@ function withReferenceEnding(scope: Scope, ending: string): RawBuilder<unknown> 
     select *
     from (
       select * from transactions
-      where merchant_id = ${scope.merchantId} and right(${REFERENCE}, 4) = right(${ending}, 4)
+      where merchant_id = ${scope.merchantId} and ${referenceEndsWith(ending)}
       offset 0
     ) as found
-    where right(${REFERENCE}, ${ending.length}) = ${ending} and type = any(${scope.types}) and ${isWithin(scope)}`;
+    where type = any(${scope.types}) and ${isWithin(scope)}`;
+}
+
+/** `ending` is in lower case, with no separators. The first test is the one that an index serves. */
+export function referenceEndsWith(ending: string): RawBuilder<unknown> {
+  return sql`
+    right(${REFERENCE}, 4) = right(${ending}, 4) and right(translate(${REFERENCE}, ' .-', ''), ${ending.length}) = ${ending}`;
 }

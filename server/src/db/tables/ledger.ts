@@ -14,7 +14,7 @@ export type TransactionRow = {
   net: number;
   rateBasisPoints: number;
   rrn: string | null;
-  /** Ours at the provider, for money out. */
+  /** Ours at the provider, for money out. For a refund or a void, the original's. */
   reference: string | null;
   payerIssuer: string | null;
   sourceId: string | null;

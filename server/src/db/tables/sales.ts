@@ -17,7 +17,7 @@ export type SalesTable = {
   paymentId: string | null;
   /** What paid for it. */
   transactionId: string | null;
-  /** True for the first of a cart's sales to be paid. */
+  /** True for the first of a cart's sales to be paid, until it is refunded. */
   countsGoods: Generated<boolean>;
   cashierUid: string;
   createdAt: Date;

@@ -5,23 +5,20 @@ import dayjs from 'dayjs';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import type { TransactionRow } from '../../db/tables/ledger';
+import { referenceEndsWith } from '../../ledger/findTransactions';
 import { toTransaction } from '../../ledger/transactionView';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
 
 const MAX_MATCHES = 10;
 const MAX_LISTED = 50;
-const INDEXED_LENGTH = 4;
 
 export function endsWith(rrn: string | null, ending: string): boolean {
   return rrn !== null && withoutSeparators(rrn).toLowerCase().endsWith(ending);
 }
 
 export function findByReference(db: Database, member: Member, ending: string): Promise<Transaction[]> {
-  const condition = sql`
-    right(reference_of(coalesce(rrn, reference), sale_id), 4) = ${ending.slice(-INDEXED_LENGTH)}
-    and translate(lower(rrn), ' .-', '') like ${`%${ending}`}`;
-  return findNewest(db, member, condition, MAX_MATCHES);
+  return findNewest(db, member, referenceEndsWith(ending), MAX_MATCHES);
 }
 
 export function findByIds(db: Database, member: Member, ids: string[]): Promise<Transaction[]> {

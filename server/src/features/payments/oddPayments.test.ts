@@ -1,5 +1,7 @@
 import { describe, expect } from 'vitest';
+import { toPayment } from '../../../../dev/fakes/standInNotice';
 import { test } from '../../../../test/support/serverTest';
+import { recordPayments } from './recordPayments';
 
 describe('a payment for an order', () => {
   test('pays it, and nothing is odd', async ({ world, shop }) => {
@@ -185,4 +187,16 @@ test("an order's payment that a statement dates the evening before is the same p
   await world.gateway.sendNotice({ ...notice, paidAt: '2025-03-13T23:59:00+07:00' });
 
   expect(await world.cases()).toEqual([]);
+});
+
+test('one payment under two references, in one commit, is credited once and makes one case', async ({
+  world,
+  shop,
+}) => {
+  const payment = toPayment(shop.notice());
+
+  await recordPayments(world.services, [payment, { ...payment, reference: 'A-1' }, payment]);
+
+  expect(await shop.balance()).toBe(49_850);
+  expect(await world.cases()).toMatchObject([{ kind: 'possible_duplicate' }]);
 });

@@ -10,7 +10,7 @@ import { setAsideTwins } from './setAsideTwins';
 import { settleOrder } from './settleOrder';
 
 /**
- * The one way in for money, whether a notice, a poll or a statement told of it. In one commit, each payment is credited,
+ * Takes the acquirer's word of payments, from a notice, a poll or its history. In one commit, each payment is credited,
  * made a case, or found to be known already, so it is always safe to record a payment again.
  */
 export function recordPayments({ db, clock }: Services, payments: Payment[]): Promise<void> {

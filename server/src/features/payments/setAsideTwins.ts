@@ -6,7 +6,7 @@ import { openCase } from '../cases/openCase';
 import type { Arrival } from './findPayee';
 
 /**
- * A new reference with the shop, RRN, amount and day of a credited payment is nearly surely that payment under another
+ * A new reference with the shop, RRN, amount and day of an earlier payment is nearly surely that payment under another
  * name, so it becomes a case. Returns the other arrivals. The commit must hold their merchants' locks.
  */
 export async function setAsideTwins(commit: Commit, arrivals: Arrival[], now: Date): Promise<Arrival[]> {
@@ -15,16 +15,24 @@ export async function setAsideTwins(commit: Commit, arrivals: Arrival[], now: Da
     rrn,
     amount,
     shop: payee?.id,
+    position: arrivals.findIndex(({ payment }) => payment.reference === reference), // Repeats share the first's.
     day: jakartaDay(paidAt ?? now),
   }));
   const found = await sql<{ reference: string }>`
+    with arrived as (
+      select * from ${rowsOf(rows)} as given (reference text, rrn text, amount bigint, shop uuid, day date, position integer)
+    )
     select arrived.reference
-    from ${rowsOf(rows)} as arrived (reference text, rrn text, amount bigint, shop uuid, day date),
+    from arrived,
     lateral (
       select from transactions as credited
       where merchant_id = shop
         and right(reference_of(coalesce(credited.rrn, credited.reference), sale_id), 4) = right(lower(arrived.rrn), 4)
         and credited.rrn = arrived.rrn and gross = amount and (created_at at time zone 'Asia/Jakarta')::date = day
+      union all
+      select from arrived as earlier
+      where (earlier.shop, earlier.rrn, earlier.amount, earlier.day) = (arrived.shop, arrived.rrn, arrived.amount, arrived.day)
+        and earlier.position < arrived.position
       limit 1
     ) as twin
     where (select reference from payments where reference = arrived.reference) is null`.execute(commit);

@@ -1,7 +1,6 @@
 import type { Refund, RefundRequest } from '@qris/core/api/refunds';
 import type { Commit, Database } from '../../db/database';
 import type { TransactionRow } from '../../db/tables/ledger';
-import type { MerchantRow } from '../../db/tables/people';
 import type { RefundRow } from '../../db/tables/refunds';
 import { withMerchantLock } from '../../db/withMerchantLock';
 import { isRetry } from '../../isRetry';
@@ -9,12 +8,11 @@ import { isIncome } from '../../ledger/transactionView';
 import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
-import { requireActive } from '../merchant/merchant';
 import { makeFirstAttempt } from '../outgoing/deliver';
 import { endOutgoing } from '../outgoing/endOutgoing';
+import { requireMoneyMayLeave } from '../outgoing/requireMoneyMayLeave';
 import { isMadeUpReference } from '../payments/creditCase';
 import { confirmPin } from '../pin/confirmPin';
-import { refuseWhileMoneyHeld } from '../pin/refuseWhileMoneyHeld';
 import { bookRefund } from './bookRefund';
 import { findRefund, getRefund } from './getRefund';
 import { refundChannel } from './refundChannel';
@@ -61,10 +59,4 @@ async function readRefundable(commit: Commit, merchantId: string, id: string): P
     throw new Refusal('not_refundable');
   }
   return original;
-}
-
-async function requireMoneyMayLeave(commit: Commit, merchant: MerchantRow, amount: number, now: Date): Promise<void> {
-  requireActive(merchant);
-  await refuseWhileMoneyHeld(commit, merchant.id, now);
-  if (amount > merchant.balance) throw new Refusal('insufficient_balance', { shortfall: amount - merchant.balance });
 }

@@ -2,12 +2,12 @@ import type { SaleRequest } from '@qris/core/api/sales';
 import { randomUUID } from 'node:crypto';
 import type { Commit } from '../../db/database';
 import type { TransactionRow } from '../../db/tables/ledger';
-import type { MerchantRow } from '../../db/tables/people';
 import type { SaleRow } from '../../db/tables/sales';
 import { withMerchantLock } from '../../db/withMerchantLock';
 import { postTransactions } from '../../ledger/postTransactions';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
+import { believableTime } from './believableTime';
 import { cancelOtherCodes, isCartPaid } from './carts';
 import { insertSale, isSaleRetry } from './insertSale';
 import { paySale } from './paySale';
@@ -20,14 +20,10 @@ export function sellForCash({ db, clock }: Services, member: Member, request: Sa
     if (await isSaleRetry(commit, member, request)) return;
 
     const now = clock.now();
-    const sale = await insertSale(commit, member, request, believableTime(new Date(request.createdAt), merchant, now));
+    const sale = await insertSale(commit, member, request, believableTime(request.createdAt, merchant, now));
     if (sale.replacesSaleId) await cancelOtherCodes(commit, sale, now);
     await takeCash(commit, sale, now);
   });
-}
-
-function believableTime(claimed: Date, merchant: MerchantRow, now: Date): Date {
-  return claimed >= merchant.createdAt && claimed <= now ? claimed : now;
 }
 
 async function takeCash(commit: Commit, sale: SaleRow, now: Date): Promise<void> {

@@ -7,15 +7,14 @@ import { isRetry } from '../../isRetry';
 import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
+import { believableTime } from '../sales/believableTime';
 import { requireCashier } from '../staff/requireCashier';
-
-type Closing = Pick<ShiftRow, 'counted' | 'closedAt' | 'closedBy'>;
 
 /** Takes what is new in a phone's record of a shift. Nothing stored is ever changed, so records may come in any order. */
 export function recordShift({ db, clock }: Services, member: Member, record: ShiftRecord): Promise<void> {
-  return withMerchantLock(db, member.merchantId, async (commit) => {
+  return withMerchantLock(db, member.merchantId, async (commit, merchant) => {
     const now = clock.now();
-    const shift = await findOrOpenShift(commit, member, record, now);
+    const shift = await findOrOpenShift(commit, member, record, believableTime(record.openedAt, merchant, now));
     const newMovements = record.movements.filter((movement, index) =>
       isNew(movement, [...shift.movements, ...record.movements.slice(0, index)]),
     );
@@ -24,17 +23,25 @@ export function recordShift({ db, clock }: Services, member: Member, record: Shi
 
     const movements = [...shift.movements, ...newMovements];
     if (movements.length > MAX_MOVEMENTS) throw new Refusal('too_large');
-    const closing = shift.closedAt ? null : closingOf(record, shift, member, now);
     await commit
       .updateTable('shifts')
-      .set({ movements: JSON.stringify(movements), ...closing })
+      .set({ movements: JSON.stringify(movements) })
       .where('id', '=', shift.id)
       .execute();
+    if (record.closing && !shift.closedAt) {
+      const stated = believableTime(record.closing.closedAt, merchant, now);
+      const closing = {
+        counted: record.closing.counted,
+        closedAt: stated < shift.openedAt ? now : stated,
+        closedBy: member.uid,
+      };
+      await commit.updateTable('shifts').set(closing).where('id', '=', shift.id).execute();
+    }
     await appendEvent(commit, member.merchantId, { type: 'merchant' });
   });
 }
 
-async function findOrOpenShift(commit: Commit, member: Member, record: ShiftRecord, now: Date): Promise<ShiftRow> {
+async function findOrOpenShift(commit: Commit, member: Member, record: ShiftRecord, openedAt: Date): Promise<ShiftRow> {
   const { id, cashierUid, openingFloat } = record;
   const content = { id, merchantId: member.merchantId, cashierUid, openingFloat };
   const stored = await commit.selectFrom('shifts').selectAll().where('id', '=', id).executeTakeFirst();
@@ -43,7 +50,7 @@ async function findOrOpenShift(commit: Commit, member: Member, record: ShiftReco
   await requireCashier(commit, member, cashierUid);
   return commit
     .insertInto('shifts')
-    .values({ ...content, movements: '[]', openedAt: notAfter(now, record.openedAt) })
+    .values({ ...content, movements: '[]', openedAt })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
     .executeTakeFirstOrThrow(() => new Refusal('id_reused'));
@@ -64,17 +71,6 @@ function contradictsClosing(
   return newMovements.some(({ createdAt }) => new Date(createdAt) > closedAt);
 }
 
-function closingOf({ closing }: ShiftRecord, shift: ShiftRow, sender: Member, now: Date): Closing | null {
-  if (!closing) return null;
-  const stated = notAfter(now, closing.closedAt);
-  return { counted: closing.counted, closedAt: stated < shift.openedAt ? now : stated, closedBy: sender.uid };
-}
-
 function isNew(movement: CashMovement, known: CashMovement[]): boolean {
   return known.every(({ id }) => id !== movement.id);
-}
-
-/** As for a sale, a time in the future becomes the time of arrival. */
-function notAfter(now: Date, time: string): Date {
-  return new Date(Math.min(now.getTime(), Date.parse(time)));
 }

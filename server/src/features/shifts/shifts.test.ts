@@ -146,3 +146,12 @@ test('cash paid out before the owner closed the shift still arrives', async ({ w
 
   expect((await till.shift()).movements).toMatchObject([ICE]);
 });
+
+test('a shift from a phone whose clock has reset takes none of the sales before it', async ({ world, shop }) => {
+  await shop.owner.post('/sales', cashSale(world));
+  world.clock.advanceMinutes(60);
+
+  await shop.owner.post('/shifts', shiftRecord(world, shop.owner.uid, { openedAt: '2010-01-01T00:00:00Z' }));
+
+  expect((await shop.owner.get('/shifts')).body.items).toMatchObject([{ cashSales: { count: 0 } }]);
+});

@@ -72,6 +72,15 @@ test("a top-up that the biller doesn't know is sent again only after the gap bet
   expect(world.biller.books.purchases('success')).toHaveLength(1);
 });
 
+test("a suspended shop's top-up is not sent again", async ({ world, reseller }) => {
+  await debitOnly(world, reseller);
+  await reseller.update({ status: 'suspended' });
+
+  await world.advanceMinutes(1);
+
+  expect(world.biller.books.purchases('success')).toEqual([]);
+});
+
 test('a token that follows the success is kept', async ({ world, reseller }) => {
   const topup = await readTopup(world.db, (await buyPending(world, reseller)).id);
   await recordStatus(world.services, topup, { state: 'success', serialOrToken: null });

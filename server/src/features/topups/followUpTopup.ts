@@ -5,6 +5,7 @@ import { followUpDue } from '../../due-work/claims';
 import type { PurchaseStatus } from '../../ports/BillerCatalog';
 import type { Services } from '../../services';
 import { openCase } from '../cases/openCase';
+import { readMerchant } from '../merchant/merchant';
 import { endTopup } from './endTopup';
 import { recordStatus } from './recordStatus';
 import { nextCallAllowedAt, refundAt, releaseTopup } from './schedule';
@@ -37,7 +38,9 @@ export async function followUpTopup(services: Services, id: string): Promise<'an
 
 /** Makes one call. Null if it gets no answer, or a refusal, which may be of this call and not of the purchase. */
 async function poll({ db, clock, biller }: Services, topup: TopupRow, isLast: boolean): Promise<PurchaseStatus | null> {
-  const resend = topup.needsResending && !isLast;
+  // Suspending a shop is how an operator stops a thief, so nothing is sent again for a suspended one.
+  const mayResend = !isLast && (await readMerchant(db, topup.merchantId)).status === 'active';
+  const resend = topup.needsResending && mayResend;
   const update = db.updateTable('topups').where('id', '=', topup.id);
   await update.set({ lastCalledAt: clock.now(), needsResending: false }).execute();
 
@@ -47,7 +50,7 @@ async function poll({ db, clock, biller }: Services, topup: TopupRow, isLast: bo
   if (resend && topup.billId !== null && outcome.value.state === 'failed') return null;
   if (outcome.value.state !== 'not_found') return outcome.value;
 
-  await update.set({ needsResending: true }).execute();
+  await update.set({ needsResending: mayResend }).execute();
   return { state: 'pending' };
 }
 

@@ -11,8 +11,7 @@ import { postTransactions } from '../../ledger/postTransactions';
 import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
-import { requireActive } from '../merchant/merchant';
-import { refuseWhileMoneyHeld } from '../pin/refuseWhileMoneyHeld';
+import { requireMoneyMayLeave } from '../outgoing/requireMoneyMayLeave';
 import type { Description } from './describePurchase';
 import { findTopup } from './topups';
 
@@ -30,10 +29,7 @@ export function reserveTopup(
     if (await wasReserved(commit, owner, request)) return null;
 
     const now = clock.now();
-    requireActive(merchant);
-    await refuseWhileMoneyHeld(commit, merchantId, now);
-    if (purchase.cost > merchant.balance)
-      throw new Refusal('insufficient_balance', { shortfall: purchase.cost - merchant.balance });
+    await requireMoneyMayLeave(commit, merchant, purchase.cost, now);
     if (purchase.billId) await refuseUsedLookUp(commit, purchase.billId);
     if (!request.repeat) await refuseRepeat(commit, merchantId, purchase, now);
 

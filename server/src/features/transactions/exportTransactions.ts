@@ -11,7 +11,8 @@ import type { Member } from '../../sessions/sessions';
 import { csvWords, type CsvWords } from './csvWords';
 import { typesMatching } from './typesMatching';
 
-const ROWS_A_READ = 1_000;
+/** Small enough that a page's rows are gone before they reach the garbage collector's long-lived space. */
+const ROWS_A_READ = 200;
 /** Excel with Indonesian settings splits on semicolons. */
 const DELIMITERS: Record<Language, string> = { id: ';', en: ',' };
 /** What Excel would turn into a number or a date, dropping leading zeros and late digits. */

@@ -76,3 +76,9 @@ test('a withdrawal and its fee are found by its reference', async ({ world }) =>
 
   expect(body.items).toMatchObject([{ type: 'fee' }, { type: 'withdrawal' }]);
 });
+
+test('a reference with dashes is found when pasted whole', async ({ world, shop }) => {
+  await world.gateway.sendNotice(shop.notice({ rrn: 'be4f-3e44-d6ee' }));
+
+  expect((await shop.owner.get('/transactions?search=be4f-3e44-d6ee')).body.items).toHaveLength(1);
+});

@@ -6,7 +6,7 @@ import { openShopWithAccount } from '../../../../test/support/withdrawals';
 import type { World } from '../../../../test/support/world';
 import type { PaymentGateway } from '../../ports/PaymentGateway';
 import { decideOutgoing } from '../outgoing/decideOutgoing';
-import { followUpDuePayouts, payoutChannel } from './payouts';
+import { followUpDuePayouts, payoutChannel } from './payoutChannel';
 import { refundCompletedWithdrawal } from './refundCompletedWithdrawal';
 import { requestWithdrawal } from './requestWithdrawal';
 

@@ -1,7 +1,7 @@
 import type { Commit } from '../../db/database';
 import { Refusal } from '../../Refusal';
 import { endOutgoing, lockOutgoing } from '../outgoing/endOutgoing';
-import { payoutChannel } from './payouts';
+import { payoutChannel } from './payoutChannel';
 
 /** For a withdrawal that an operator completed, and the provider then failed. */
 export async function refundCompletedWithdrawal(

@@ -1,7 +1,6 @@
 import type { Withdrawal, WithdrawalRequest } from '@qris/core/api/withdrawals';
 import { withdrawalDebit } from '@qris/core/rules/withdrawal';
 import type { Database } from '../../db/database';
-import type { MerchantRow } from '../../db/tables/people';
 import type { BankAccountRow, WithdrawalRow } from '../../db/tables/withdrawals';
 import { withMerchantLock } from '../../db/withMerchantLock';
 import { isRetry } from '../../isRetry';
@@ -9,12 +8,11 @@ import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import type { Member } from '../../sessions/sessions';
 import { readOwnBankAccount } from '../bank-accounts/bankAccounts';
-import { requireActive } from '../merchant/merchant';
 import { makeFirstAttempt } from '../outgoing/deliver';
+import { requireMoneyMayLeave } from '../outgoing/requireMoneyMayLeave';
 import { confirmPin } from '../pin/confirmPin';
-import { refuseWhileMoneyHeld } from '../pin/refuseWhileMoneyHeld';
 import { debitWithdrawal } from './debitWithdrawal';
-import { payoutChannel } from './payouts';
+import { payoutChannel } from './payoutChannel';
 import { findWithdrawal, getWithdrawal } from './withdrawals';
 
 export async function requestWithdrawal(
@@ -45,28 +43,17 @@ function reserveWithdrawal(
     if (await wasRequested(commit, owner, request)) return null;
 
     const now = clock.now();
-    requireActive(merchant);
-    await refuseWhileMoneyHeld(commit, merchant.id, now);
+    const fee = merchant.withdrawalFee;
+    if (request.fee !== undefined && request.fee !== fee) throw new Refusal('fee_changed');
+    await requireMoneyMayLeave(commit, merchant, withdrawalDebit(request.amount, fee), now);
     const account = await readOwnBankAccount(commit, owner, request.bankAccountId);
     requireUsable(account);
-    requireAffordable(merchant, request);
 
-    return debitWithdrawal(
-      commit,
-      account,
-      { id: request.id, amount: request.amount, fee: merchant.withdrawalFee },
-      now,
-    );
+    return debitWithdrawal(commit, account, { id: request.id, amount: request.amount, fee }, now);
   });
 }
 
 function requireUsable(account: BankAccountRow): void {
   if (account.deleted) throw new Refusal('not_found');
   if (!account.verified) throw new Refusal('account_not_verified');
-}
-
-function requireAffordable({ balance, withdrawalFee }: MerchantRow, { amount, fee }: WithdrawalRequest): void {
-  if (fee !== undefined && fee !== withdrawalFee) throw new Refusal('fee_changed');
-  const shortfall = withdrawalDebit(amount, withdrawalFee) - balance;
-  if (shortfall > 0) throw new Refusal('insufficient_balance', { shortfall });
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import type { Database } from '../../../db/database';
 import type { CaseRow } from '../../../db/tables/payments';
-import { payoutChannel } from '../../../features/withdrawals/payouts';
+import { payoutChannel } from '../../../features/withdrawals/payoutChannel';
 import { refundCompletedWithdrawal } from '../../../features/withdrawals/refundCompletedWithdrawal';
 import { reasonFormSchema } from '../../merchants/ReasonField';
 import { accountDetailsSchema, describeAccount, linkMerchant } from '../caseFacts';
