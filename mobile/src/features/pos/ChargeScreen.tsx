@@ -1,7 +1,6 @@
 import { likelyTenders, totalOf } from '@qris/core/rules/cart';
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import Banknote from 'lucide-react-native/icons/banknote';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +53,7 @@ export function ChargeScreen({ navigation, route }: NativeStackScreenProps<Stack
       {failure !== null && <Banner tone="failed" message={failure} />}
       <Section title={t('pos.cash')}>
         <ButtonRow>
-          <Button tall variant="secondary" icon={Banknote} label={t('pos.exact')} onPress={() => cash.record(total)} />
+          <Button tall variant="secondary" label={t('pos.exact')} onPress={() => cash.record(total)} />
           {likelyTenders(total).map((tendered) => (
             <Button
               key={tendered}

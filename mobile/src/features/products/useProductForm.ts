@@ -1,6 +1,5 @@
 import { positiveRupiahSchema, typedRupiahSchema } from '@qris/core/api/fields';
 import { createProductRoute, productFieldsSchema, updateProductRoute, type Product } from '@qris/core/api/products';
-import { formatRupiah } from '@qris/core/rules/rupiah';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
 import { useCreateOrEdit } from '../../api/useCreateOrEdit';
@@ -36,5 +35,5 @@ export function useProductForm(product: Product | undefined): Form<ProductValues
 
 function valuesOf(product: Product | undefined): ProductValues {
   if (product === undefined) return { name: '', price: '', sku: '' };
-  return { name: product.name, price: formatRupiah(product.price), sku: product.sku ?? '' };
+  return { name: product.name, price: String(product.price), sku: product.sku ?? '' };
 }
