@@ -7,6 +7,7 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import type { Device } from '../device/Device';
+import { languageOf } from '../i18n/createI18n';
 
 const CHANNEL_ID = 'payments';
 
@@ -26,7 +27,7 @@ export function createNotifications(locale: string): Device['notifications'] {
 
   // The name appears in Android's own settings, so it follows the phone's language. On iOS this does nothing.
   const channelCreated = setNotificationChannelAsync(CHANNEL_ID, {
-    name: locale.startsWith('id') ? 'Pembayaran' : 'Payments',
+    name: languageOf(locale) === 'id' ? 'Pembayaran' : 'Payments',
     importance: AndroidImportance.HIGH,
     sound: CHIME_FILE,
   });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/useIsOffline';
 import type { Cart } from '../../store/cartsSlice';
 import { Banner } from '../../ui/Banner';
-import { amountsOf } from '../qr/receivedFor';
+import { amountsOf, keptPayments } from '../qr/receivedFor';
 import { useQrOrder } from '../qr/useQrOrder';
 import { useStickerSale } from './useStickerSale';
 
@@ -44,7 +44,7 @@ function EarlierPayment({ orderId }: { orderId: string }): ReactElement | null {
   const order = useQrOrder(orderId).data;
   const isOffline = useIsOffline();
 
-  if (order === undefined || order.payments.length === 0) {
+  if (order === undefined || keptPayments(order).length === 0) {
     return isOffline && !order?.confirmedUnpaid ? <Banner tone="waiting" message={t('pos.mayBePaid')} /> : null;
   }
   if (order.status !== 'paid') return <Banner tone="waiting" message={t('pos.partlyPaid', amountsOf(order))} />;

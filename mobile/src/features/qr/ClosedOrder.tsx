@@ -8,6 +8,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Outcome } from '../../ui/Outcome';
 import { Screen } from '../../ui/Screen';
 import { PartPayment } from './PartPayment';
+import { keptPayments } from './receivedFor';
 import { useOrderActions } from './useQrOrder';
 
 type Props = { order: QrOrder; onNewCode: () => void; onDone: () => void };
@@ -18,7 +19,7 @@ export function ClosedOrder({ order, onNewCode, onDone }: Props): ReactElement {
   const { attempt, failure } = useAttempt();
   const { check } = useOrderActions(order.id);
   const isExpired = order.status === 'expired';
-  const isUnpaid = order.confirmedUnpaid && order.payments.length === 0;
+  const isUnpaid = order.confirmedUnpaid && keptPayments(order).length === 0;
 
   return (
     <Screen

@@ -18,7 +18,7 @@ import { Text } from '../../ui/Text';
 import { space, useIsDark } from '../../ui/theme';
 import { useOpenReceipt } from '../receipt/useOpenReceipt';
 import { Oddities } from '../transactions/Oddities';
-import { amountsOf } from './receivedFor';
+import { amountsOf, keptPayments } from './receivedFor';
 
 /** Goods that were rung up after the paid code was shown. */
 export type StillOwed = { amount: number; onCharge: () => void };
@@ -81,7 +81,7 @@ export function PaidOrder({ order, payment, closesSale, stillOwed, onDone }: Pro
       </View>
       {stillOwed && <Banner tone="waiting" message={t('pos.stillOwed', { amount: formatRupiah(stillOwed.amount) })} />}
       <Oddities transaction={payment} />
-      {order.payments.length > 1 && <Banner tone="waiting" message={t('qr.paidMoreThanOnce', amountsOf(order))} />}
+      {keptPayments(order).length > 1 && <Banner tone="waiting" message={t('qr.paidMoreThanOnce', amountsOf(order))} />}
     </Screen>
   );
 }

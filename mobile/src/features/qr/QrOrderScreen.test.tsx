@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { advanceMinutes, openApp, phone, world } from '../../../test/app';
+import { refund } from '../../../../test/support/refunds';
+import { advanceMinutes, openApp, phone, shop, world } from '../../../test/app';
 import { charge } from '../../../test/charge';
-import { press, see } from '../../../test/user';
+import { press, see, untilGone } from '../../../test/user';
 
 let payload: string;
 
@@ -52,6 +53,18 @@ test('an underpayment is shown, and the code goes on waiting', async () => {
 
   expect(await see(/Rp20\.000 of Rp25\.000 received/)).toBeVisible();
   expect(screen.queryByText('Paid')).not.toBeOnTheScreen();
+});
+
+test('an underpayment that was refunded no longer counts as received', async () => {
+  await world.gateway.pay({ payload, amount: 20_000 });
+  await see(/of Rp25\.000 received/);
+  const [payment] = await shop.transactions();
+  await shop.paySticker(1_000);
+
+  await refund(shop, payment.id);
+
+  await untilGone(/of Rp25\.000 received/);
+  expect(screen.getByText('Check status')).toBeVisible();
 });
 
 test('an overpayment is Paid, for the amount that arrived', async () => {

@@ -31,11 +31,13 @@ export function useReceiptSource(id: string): ReceiptSource {
   const sale = useRouteQuery(getSaleRoute, { params: { id: saleId ?? id } }, { enabled: isOnServer });
   const basket = queued?.request ?? sale.data;
   const whyMissing = sale.isError ? 'failed' : 'loading';
+  // A void is final, so a row that shows one is newer than a saved sale that doesn't.
+  const serversCopy = transactionQuery.data?.refund ? transactionQuery.data : sale.data?.transaction;
 
   return {
     // Only the server's copy of a queued sale can tell that its cart was also paid by QRIS.
-    transaction: (queuedUnderId && sale.data?.transaction) ?? transaction,
-    isServersCopy: !queuedUnderId || Boolean(sale.data?.transaction),
+    transaction: (queuedUnderId && serversCopy) ?? transaction,
+    isServersCopy: !queuedUnderId || Boolean(serversCopy),
     transactionQuery,
     basket,
     missingBasket: saleId !== undefined && basket === undefined ? whyMissing : null,

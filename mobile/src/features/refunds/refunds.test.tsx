@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { PIN } from '../../../../test/support/pin';
+import { refund } from '../../../../test/support/refunds';
 import { cashSale } from '../../../../test/support/sales';
 import { openShopWithAccount } from '../../../../test/support/withdrawals';
 import { advanceMinutes, openApp, phone, world } from '../../../test/app';
 import { enterPin } from '../../../test/pin';
-import { press, see, type } from '../../../test/user';
+import { goBack, press, see, type } from '../../../test/user';
 
 /** A shop with a PIN and `balance`, which has then been paid 50,000. */
 async function paidShop(balance = 100_000) {
@@ -124,6 +125,25 @@ test('an extra payment offers its refund, with the reason filled in', async () =
   await press('Refund this payment');
 
   expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Paid twice');
+});
+
+test('offline, a payment that was refunded from another phone opens as refunded', async () => {
+  const shop = await paidShop();
+  await openApp(shop.owner);
+  await press('Transactions');
+  await press(/Rp50\.000/);
+  await press('View receipt');
+  await see('Thank you');
+  goBack();
+  await see('View receipt');
+  goBack();
+  await refund(shop, (await shop.transactions()).at(-1).id);
+  await see('Refunded');
+  phone.network.turnOff();
+
+  await press(/Refunded/);
+
+  expect(await see('View refund')).toBeVisible();
 });
 
 test('a cashier is offered no refund', async () => {

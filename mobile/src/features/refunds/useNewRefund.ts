@@ -33,14 +33,18 @@ export function useNewRefund({ id: transactionId, oddities }: Transaction): NewR
   async function send(pin: string): Promise<void> {
     const { values } = form;
     // Lets the screen close without asking about unsaved changes.
-    form.resetForm({ values });
-    const refund = await createOnce(values, (id) =>
-      api.call(requestRefundRoute, { body: { id, transactionId, pin, ...values } }),
-    );
-    queryClient.setQueryData(queryKeyOf(getRefundRoute, { params: { id: refund.id } }), refund);
-    void refetchTransaction();
-    setIsAskingPin(false);
-    if (navigation.isFocused()) navigation.dispatch(StackActions.replace('Refund', { id: refund.id }));
+    form.setSubmitting(true);
+    try {
+      const refund = await createOnce(values, (id) =>
+        api.call(requestRefundRoute, { body: { id, transactionId, pin, ...values } }),
+      );
+      queryClient.setQueryData(queryKeyOf(getRefundRoute, { params: { id: refund.id } }), refund);
+      void refetchTransaction();
+      setIsAskingPin(false);
+      if (navigation.isFocused()) navigation.dispatch(StackActions.replace('Refund', { id: refund.id }));
+    } finally {
+      form.setSubmitting(false);
+    }
   }
 
   return { form, isAskingPin, closePin: () => setIsAskingPin(false), send };

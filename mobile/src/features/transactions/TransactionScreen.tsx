@@ -33,9 +33,8 @@ export function TransactionScreen({ route }: NativeStackScreenProps<StackParams,
   const queued = useQueuedSale(id);
   const isOnServer = queued === undefined || queued.status === 'synced';
   const detail = useRouteQuery(getTransactionRoute, { params: { id } }, { enabled: isOnServer });
-  // A saved detail may be older than the row that was tapped. The copy that has got further is the newer.
-  const tapped = route.params.transaction;
-  const transaction = detail.data && progress[detail.data.status] >= progress[tapped.status] ? detail.data : tapped;
+  const isFresh = detail.isSuccess && detail.isFetchedAfterMount;
+  const transaction = isFresh ? detail.data : furtherOf(detail.data, route.params.transaction);
   const { type, gross, status } = transaction;
   const label = t(status === 'success' ? 'history.completed' : `transactions.status.${status}`);
 
@@ -63,6 +62,12 @@ export function TransactionScreen({ route }: NativeStackScreenProps<StackParams,
       <TransactionFacts transaction={transaction} cashier={detail.data?.cashier} />
     </Screen>
   );
+}
+
+/** A saved detail may be older than the row that was tapped. The copy that has got further is the newer. */
+function furtherOf(saved: Transaction | undefined, tapped: Transaction): Transaction {
+  if (saved === undefined || tapped.refund !== undefined) return tapped;
+  return progress[saved.status] >= progress[tapped.status] ? saved : tapped;
 }
 
 function Links({ transaction }: { transaction: Transaction }): ReactElement | null {

@@ -8,9 +8,13 @@ export function matches(transaction: Transaction, { from, to, method, type, sear
   const day = jakartaDay(transaction.createdAt);
   if (day < (from ?? day) || day > (to ?? day)) return false;
   if (type !== undefined && type !== transaction.type) return false;
-  if (method === 'cash' && transaction.type !== 'cash_in') return false;
-  if (method === 'qris' && !QRIS_TYPES.includes(transaction.type)) return false;
+  if (method !== undefined && method !== methodOf(transaction)) return false;
   return search === undefined || isFound(transaction, search);
+}
+
+function methodOf({ type, refundMethod }: Transaction): TransactionQuery['method'] {
+  if (type === 'cash_in') return 'cash';
+  return QRIS_TYPES.includes(type) ? 'qris' : refundMethod;
 }
 
 function isFound(transaction: Transaction, search: string): boolean {
