@@ -9,6 +9,15 @@ const CASHIER = '081200000002';
 
 const balanceSeenBy = async (owner) => (await owner.get('/merchant')).body.balance;
 
+// This one comes first, since the others share the shop and make payments of their own.
+test("the demo shop's soundbox says a new payment, and none of its history", async ({ development }) => {
+  const simulator = development.simulator();
+
+  await simulator.post('/notices', { rrn: '1', nmid: 'ID1020000000001', amount: 77_000 });
+
+  await expect.poll(async () => (await simulator.get('/soundbox')).body.said).toMatchObject([{ amount: 77_000 }]);
+});
+
 test('the sample notice adds 49,850 to the demo shop', async ({ development }) => {
   const owner = await development.signIn(OWNER);
   const before = await balanceSeenBy(owner);
@@ -68,12 +77,4 @@ test('a code made before a restart can be paid after it', async ({ development }
 
   const ownerAfter = await development.signIn(OWNER);
   expect((await ownerAfter.get(`/qr-orders/${order.id}`)).body.status).toBe('paid');
-});
-
-test("the demo shop's soundbox says a new payment, and none of its history", async ({ development }) => {
-  const simulator = development.simulator();
-
-  await simulator.post('/notices', { rrn: '1', nmid: 'ID1020000000001', amount: 77_000 });
-
-  await expect.poll(async () => (await simulator.get('/soundbox')).body.said).toMatchObject([{ amount: 77_000 }]);
 });

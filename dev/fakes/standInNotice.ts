@@ -2,6 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { positiveRupiahSchema, requiredTextSchema, textSchema, timeSchema } from '@qris/core/api/fields';
 import { z } from 'zod';
 import { hasValidRsaSignature, signWithRsa } from '../../server/src/adapters/snap/signature';
+import { readMessage } from '../../server/src/http/readMessage';
 import { believableTime, NOTICE_PATH, type Notice, type Payment } from '../../server/src/ports/PaymentGateway';
 import type { IncomingCall } from '../../server/src/ports/Webhook';
 import type { SignedCall } from './postToServer';
@@ -39,8 +40,8 @@ export function signStandInNotice(notice: object, sentAt: Date): SignedCall {
 export function readStandInNotice(call: IncomingCall): Notice {
   if (!hasValidRsaSignature(publicKey, call)) return { kind: 'bad_signature' };
 
-  const notice = lenientNoticeSchema.safeParse(readJson(call.body));
-  return notice.success ? { kind: 'payment', payment: toPayment(notice.data) } : { kind: 'malformed' };
+  const notice = readMessage(lenientNoticeSchema, call.body.toString());
+  return notice ? { kind: 'payment', payment: toPayment(notice) } : { kind: 'malformed' };
 }
 
 export function toPayment(notice: z.infer<typeof lenientNoticeSchema>): Payment {
@@ -54,13 +55,4 @@ export function toPayment(notice: z.infer<typeof lenientNoticeSchema>): Payment 
     issuer: notice.issuer ?? null,
     paidAt: notice.paidAt ? believableTime(new Date(notice.paidAt)) : null,
   };
-}
-
-/** Null if the bytes aren't JSON. */
-function readJson(body: Buffer): unknown {
-  try {
-    return JSON.parse(body.toString());
-  } catch {
-    return null;
-  }
 }

@@ -1,5 +1,4 @@
-import { phoneSchema, positiveRupiahSchema, requiredTextSchema } from '@qris/core/api/fields';
-import { parseRupiah } from '@qris/core/rules/rupiah';
+import { phoneSchema, positiveRupiahSchema, requiredTextSchema, typedRupiahSchema } from '@qris/core/api/fields';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -29,7 +28,7 @@ const applicationSchema = z.object({
 });
 const paySchema = z.object({
   payload: z.string(),
-  amount: z.preprocess(readTypedAmount, positiveRupiahSchema).optional(),
+  amount: z.coerce.string().pipe(typedRupiahSchema).pipe(positiveRupiahSchema).optional(),
   late: z.boolean().default(false),
   notify: z.boolean().default(true),
 });
@@ -98,14 +97,4 @@ async function relayNotice(world: OutsideWorld, notice: object, reply: FastifyRe
   const status = await world.gateway.sendNotice(notice);
   reply.code(status);
   return status === 200 ? notice : { code: 'notice_refused', message: `The server answered the notice with ${status}` };
-}
-
-/** The page sends an amount as it was typed, such as `50.000`. */
-function readTypedAmount(amount: unknown, context: z.RefinementCtx): unknown {
-  if (typeof amount !== 'string') return amount;
-
-  const parsed = parseRupiah(amount);
-  if (parsed.ok) return parsed.amount;
-  context.addIssue({ code: 'custom', message: parsed.problem });
-  return z.NEVER;
 }

@@ -41,6 +41,7 @@ export function createWhatsappSender(
           method: 'POST',
           headers: { authorization: `Bearer ${settings.WHATSAPP_TOKEN}`, 'content-type': 'application/json' },
           body: JSON.stringify(messageOf(settings, phone, code)),
+          redirect: 'error',
           signal: AbortSignal.timeout(PROVIDER_TIMEOUT_SECONDS * 1000),
         },
       );
@@ -55,7 +56,11 @@ export function createWhatsappSender(
       );
       return response.status >= 500 ? { kind: 'unknown' } : { kind: 'refused', message: 'Refused by WhatsApp' };
     } catch (error) {
-      log.error(error, 'WhatsApp gave no answer that could be read');
+      // An error's text can quote the reply, and so the number.
+      log.error(
+        { errorName: error instanceof Error ? error.name : null },
+        'WhatsApp gave no answer that could be read',
+      );
       return { kind: 'unknown' };
     }
   }

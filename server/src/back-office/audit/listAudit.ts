@@ -12,7 +12,7 @@ export type AuditLine = {
   detail: string;
 };
 
-type Filter = { merchantId?: string; cursor?: number };
+type Filter = { merchantId?: string; cursor?: string };
 
 /** Newest first. */
 export async function listAudit(db: Database, { merchantId, cursor }: Filter): Promise<Paged<AuditLine>> {
@@ -32,6 +32,6 @@ export async function listAudit(db: Database, { merchantId, cursor }: Filter): P
     .orderBy('auditLog.sequence', 'desc')
     .limit(PAGE_LIMIT);
   if (merchantId !== undefined) lines = lines.where('merchantId', '=', merchantId);
-  if (cursor !== undefined) lines = lines.where('auditLog.sequence', '<', cursor);
+  if (cursor !== undefined) lines = lines.where('auditLog.sequence', '<', Number(cursor));
   return toPage(await lines.execute(), (line) => line.sequence);
 }

@@ -1,5 +1,4 @@
-import { idSchema } from '@qris/core/api/fields';
-import { z } from 'zod';
+import { idSchema, pageQuerySchema } from '@qris/core/api/fields';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { forOperators } from '../access';
@@ -8,7 +7,7 @@ import { sendPage } from '../sendPage';
 import { AuditPage } from './AuditPage';
 import { listAudit } from './listAudit';
 
-const filterSchema = z.object({ merchantId: idSchema.optional(), cursor: z.coerce.number().int().optional() });
+const filterSchema = pageQuerySchema.extend({ merchantId: idSchema.optional() });
 
 export function addAuditRoutes(office: Api, { db }: Services): void {
   office.get(paths.audit, { config: forOperators, schema: { querystring: filterSchema } }, async ({ query }, reply) =>

@@ -1,10 +1,10 @@
 import { formatDayAndTime } from '@qris/core/rules/jakartaTime';
 import type { ReactElement, ReactNode } from 'react';
 import type { CaseRow } from '../../db/tables/payments';
-import { TextArea } from '../../web/fields';
 import { Chip, Facts, Section } from '../../web/parts';
 import { Form } from '../Form';
 import { Layout } from '../Layout';
+import { ReasonField } from '../ReasonField';
 import type { CaseGuide } from './CaseGuide';
 import { casePath } from './cases';
 import { caseGuides } from './kinds';
@@ -42,7 +42,7 @@ function Decide({ id, guide: { remedy, holdsMerchantUp } }: { id: string; guide:
         <Section title={remedy.title} hint={remedy.hint}>
           <Form action={`${casePath(id)}/remedy`}>
             {remedy.fields}
-            <TextArea label="Reason" name="reason" rows={2} required />
+            <ReasonField />
             <button className="main">{remedy.button}</button>
           </Form>
         </Section>
@@ -50,7 +50,7 @@ function Decide({ id, guide: { remedy, holdsMerchantUp } }: { id: string; guide:
       {!holdsMerchantUp && (
         <Section title="Close the case" hint="No money moves, and the case can't be reopened.">
           <Form action={`${casePath(id)}/close`}>
-            <TextArea label="Reason for closing" name="reason" rows={2} required />
+            <ReasonField label="Reason for closing" />
             <button>Close the case</button>
           </Form>
         </Section>

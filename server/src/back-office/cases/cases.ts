@@ -4,7 +4,7 @@ import { Refusal } from '../../Refusal';
 import { PAGE_LIMIT, toPage, type Paged } from '../../db/paging';
 import { paths } from '../paths';
 
-export type CaseList = { show: 'open' | 'closed'; cursor?: number };
+export type CaseList = { show: 'open' | 'closed'; cursor?: string };
 
 export function casePath(id: string): string {
   return `${paths.cases}/${id}`;
@@ -23,11 +23,11 @@ export async function listCases(db: Database, { show, cursor }: CaseList): Promi
   const cases = db.selectFrom('cases').selectAll().limit(PAGE_LIMIT);
   const open = cases
     .where('closedAt', 'is', null)
-    .where('sequence', '>', cursor ?? 0)
+    .where('sequence', '>', Number(cursor ?? 0))
     .orderBy('sequence');
   const closed = cases
     .where('closedAt', 'is not', null)
-    .where('sequence', '<', cursor ?? Number.MAX_SAFE_INTEGER)
+    .where('sequence', '<', Number(cursor ?? Number.MAX_SAFE_INTEGER))
     .orderBy('sequence', 'desc');
   const found = await (show === 'open' ? open : closed).execute();
   return toPage(found, (row) => row.sequence);

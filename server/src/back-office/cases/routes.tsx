@@ -1,11 +1,11 @@
-import { idParamsSchema } from '@qris/core/api/fields';
+import { idParamsSchema, pageQuerySchema } from '@qris/core/api/fields';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import type { Api } from '../../http/api';
 import { Refusal } from '../../Refusal';
 import type { Services } from '../../services';
 import { forOperators, operatorOf } from '../access';
-import { reasonFormSchema } from '../merchants/ReasonField';
+import { reasonFormSchema } from '../ReasonField';
 import { paths } from '../paths';
 import { sendPage } from '../sendPage';
 import { submitForm } from '../submitForm';
@@ -15,10 +15,7 @@ import { CasesPage } from './CasesPage';
 import { closeCase } from './closeCase';
 import { caseGuides } from './kinds';
 
-const listSchema = z.object({
-  show: z.enum(['open', 'closed']).default('open'),
-  cursor: z.coerce.number().int().optional(),
-});
+const listSchema = pageQuerySchema.extend({ show: z.enum(['open', 'closed']).default('open') });
 const oneCase = { config: forOperators, schema: { params: idParamsSchema } };
 
 export function addCaseRoutes(office: Api, services: Services): void {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Channel, Ending, Outgoing } from '../../features/outgoing/Channel';
 import { decideOutgoing } from '../../features/outgoing/decideOutgoing';
 import { Choice } from '../../web/fields';
-import { reasonFormSchema } from '../merchants/ReasonField';
+import { reasonFormSchema } from '../ReasonField';
 import type { Remedy } from './CaseGuide';
 
 const decisionSchema = reasonFormSchema.extend({ status: z.enum(['completed', 'failed'], problem('required')) });

@@ -6,7 +6,7 @@ import { Section } from '../../web/parts';
 import { Form } from '../Form';
 import { merchantPath } from '../paths';
 import { toPercent } from './rates';
-import { ReasonField } from './ReasonField';
+import { READ_BY_OWNER, ReasonField } from '../ReasonField';
 
 type Props = { merchant: MerchantRow };
 
@@ -38,7 +38,7 @@ export function SuspendForm({ merchant }: Props): ReactElement {
   return (
     <Section title="Suspend" hint="The shop can't make codes or take money out. Its printed sticker is still credited.">
       <Form action={`${merchantPath(merchant.id)}/suspend`}>
-        <ReasonField />
+        <ReasonField hint={READ_BY_OWNER} />
         <button>Suspend</button>
       </Form>
     </Section>

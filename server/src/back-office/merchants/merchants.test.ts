@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { test } from '../../../../test/support/backOfficeTest';
+import { asReseller } from '../../../../test/support/topups';
 
 const nextPath = (page) => /rel="next" href="([^"]+)"/.exec(page.html)?.[1].replaceAll('&amp;', '&');
 const searchFor = (operator, search) => operator.get(`/back-office/merchants?${new URLSearchParams({ search })}`);
@@ -52,6 +53,13 @@ describe('the ledger', () => {
 
     expect(text).toContain(`${rrn} acquirer → merchant Rp49.850 Rp49.850`);
     expect(text).toContain(`${rrn} acquirer → fees Rp150 Rp49.850`);
+  });
+
+  test("money out shows the provider's reference", async ({ world, operator }) => {
+    const shop = await asReseller(await world.openShop({ balance: 20_000 }));
+    const { reference } = await shop.buy();
+
+    expect((await operator.get(`/back-office/merchants/${shop.id}/ledger`)).text).toContain(reference);
   });
 
   test('the oldest lines are on the last page', async ({ operator, shop }) => {

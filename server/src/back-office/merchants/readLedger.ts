@@ -4,7 +4,7 @@ import type { TransactionRow, TransfersTable } from '../../db/tables/ledger';
 import { PAGE_LIMIT, toPage, type Paged } from '../../db/paging';
 import { writeTimeCursor, type TimeCursor } from '../../db/timeCursor';
 
-export type LedgerLine = Selectable<TransfersTable> & Pick<TransactionRow, 'type' | 'rrn'>;
+export type LedgerLine = Selectable<TransfersTable> & Pick<TransactionRow, 'type' | 'rrn' | 'reference' | 'saleId'>;
 
 /** A merchant's transfers, newest first. */
 export async function readLedger(db: Database, merchantId: string, after?: TimeCursor): Promise<Paged<LedgerLine>> {
@@ -12,7 +12,7 @@ export async function readLedger(db: Database, merchantId: string, after?: TimeC
     .selectFrom('transfers')
     .innerJoin('transactions', 'transactions.id', 'transfers.transactionId')
     .selectAll('transfers')
-    .select(['transactions.type', 'transactions.rrn'])
+    .select(['transactions.type', 'transactions.rrn', 'transactions.reference', 'transactions.saleId'])
     .where('transfers.merchantId', '=', merchantId)
     .orderBy('transfers.createdAt', 'desc')
     .orderBy('transfers.sequence', 'desc');

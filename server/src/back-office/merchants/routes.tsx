@@ -16,7 +16,7 @@ import { loadMerchantPage } from './MerchantPage';
 import { MAX_SEARCH_LENGTH, MerchantsPage } from './MerchantsPage';
 import { describePricing, typedPercentSchema } from './rates';
 import { readLedger } from './readLedger';
-import { reasonFormSchema } from './ReasonField';
+import { reasonFormSchema } from '../ReasonField';
 
 const searchSchema = {
   querystring: z.object({ search: textSchema(MAX_SEARCH_LENGTH).default(''), cursor: keyedCursorSchema(idSchema) }),

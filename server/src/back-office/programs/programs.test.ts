@@ -79,3 +79,11 @@ test("a city can't run as a formula", async ({ world, operator }) => {
 
   expect(city).toBe("'=1+1");
 });
+
+test("a city can't start a new cell where semicolons part them", async ({ world, operator }) => {
+  await world.openShop({ partnerProgram: 'JABAR', city: 'Bandung;=1+1' });
+
+  const [[city]] = await operator.report('city');
+
+  expect(city).toBe('Bandung =1+1');
+});

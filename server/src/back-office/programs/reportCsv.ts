@@ -13,5 +13,7 @@ const HEADINGS: Record<keyof ReportLine, string> = {
 
 /** Merchants type their own city, so it must not be able to run as a formula in the partner's spreadsheet. */
 export function reportCsv(lines: ReportLine[]): string {
-  return stringify(lines, { columns: HEADINGS, header: true, bom: true, escape_formulas: true });
+  // Indonesian Excel starts a new cell at a semicolon, even inside quotes that follow a comma.
+  const safeLines = lines.map((line) => ({ ...line, name: line.name.replaceAll(';', ' ') }));
+  return stringify(safeLines, { columns: HEADINGS, header: true, bom: true, escape_formulas: true });
 }

@@ -5,7 +5,7 @@ import { Checkbox, Choice, Field, TextArea } from '../../web/fields';
 import { Section } from '../../web/parts';
 import { Form } from '../Form';
 import { describeRate } from '../merchants/rates';
-import { ReasonField } from '../merchants/ReasonField';
+import { READ_BY_OWNER, ReasonField } from '../ReasonField';
 import { merchantPath } from '../paths';
 
 const rateOptions = Object.fromEntries(
@@ -37,7 +37,7 @@ export function ReviewForms({ merchant }: { merchant: MerchantRow }): ReactEleme
       </Section>
       <Section title="Send back">
         <Form action={`${merchantPath(merchant.id)}/send-back`}>
-          <ReasonField />
+          <ReasonField hint={READ_BY_OWNER} />
           <button>Send back</button>
         </Form>
       </Section>

@@ -9,7 +9,7 @@ import { FormProblem } from '../../web/rejection';
 import { forOperators } from '../access';
 import { addMerchantForm } from '../merchants/addMerchantForm';
 import { describePricing } from '../merchants/rates';
-import { reasonFormSchema } from '../merchants/ReasonField';
+import { reasonFormSchema } from '../ReasonField';
 import { paths } from '../paths';
 import { sendPage } from '../sendPage';
 import { keyedCursorSchema } from '../../db/timeCursor';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { TextArea } from '../../web/fields';
 import { Section } from '../../web/parts';
 import { Form } from '../Form';
 import { Layout } from '../Layout';
+import { ReasonField } from '../ReasonField';
 import { resetPath, type ListedDevice } from './listDevices';
 
 export function ResetPage({ device: { serial, businessName } }: { device: ListedDevice }): ReactElement {
@@ -13,7 +13,7 @@ export function ResetPage({ device: { serial, businessName } }: { device: Listed
         hint="For a device that is lost, or whose secret is. It is unlinked, and stays offline until it has the new secret."
       >
         <Form action={resetPath(serial)}>
-          <TextArea label="Reason" name="reason" rows={2} required />
+          <ReasonField />
           <button className="main">Reset the device</button>
         </Form>
       </Section>

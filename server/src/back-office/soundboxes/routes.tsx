@@ -7,7 +7,7 @@ import { resetSoundbox } from '../../features/soundboxes/resetSoundbox';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { forOperators, operatorOf } from '../access';
-import { reasonFormSchema } from '../merchants/ReasonField';
+import { reasonFormSchema } from '../ReasonField';
 import { paths } from '../paths';
 import { sendPage } from '../sendPage';
 import { submitForm } from '../submitForm';

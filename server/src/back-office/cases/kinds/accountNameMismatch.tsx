@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { decideBankAccount } from '../../../features/bank-accounts/decideBankAccount';
 import { Choice } from '../../../web/fields';
 import { MerchantLink } from '../../MerchantLink';
-import { reasonFormSchema } from '../../merchants/ReasonField';
+import { reasonFormSchema } from '../../ReasonField';
 import { accountDetailsSchema, describeAccount, merchantOf } from '../caseFacts';
 import type { CaseGuide, Remedy } from '../CaseGuide';
 

@@ -5,7 +5,7 @@ import type { Database } from '../../../db/database';
 import type { CaseRow } from '../../../db/tables/payments';
 import { payoutChannel } from '../../../features/withdrawals/payoutChannel';
 import { refundCompletedWithdrawal } from '../../../features/withdrawals/refundCompletedWithdrawal';
-import { reasonFormSchema } from '../../merchants/ReasonField';
+import { reasonFormSchema } from '../../ReasonField';
 import { accountDetailsSchema, describeAccount, linkMerchant } from '../caseFacts';
 import type { CaseGuide, Remedy } from '../CaseGuide';
 import { settleRemedy } from '../settleRemedy';

@@ -6,7 +6,7 @@ import type { Database } from '../../../db/database';
 import type { CaseRow } from '../../../db/tables/payments';
 import { refundReversedTopup } from '../../../features/topups/refundReversedTopup';
 import { readTopup } from '../../../features/topups/topups';
-import { reasonFormSchema } from '../../merchants/ReasonField';
+import { reasonFormSchema } from '../../ReasonField';
 import { linkMerchant } from '../caseFacts';
 import type { CaseGuide, Remedy } from '../CaseGuide';
 
