@@ -1,6 +1,6 @@
 import { decideOutgoing } from '../../../server/src/features/outgoing/decideOutgoing';
 import { refundChannel } from '../../../server/src/features/refunds/refundChannel';
-import { payoutChannel } from '../../../server/src/features/withdrawals/payouts';
+import { payoutChannel } from '../../../server/src/features/withdrawals/payoutChannel';
 import type { Row } from './Model';
 import { creditWhatWasFound } from './payments';
 import type { Outgoing, Run } from './Run';
