@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
 import { ConfirmCall } from '../../api/ConfirmCall';
+import { LastUpdated } from '../../api/LastUpdated';
 import { UnloadedScreen } from '../../api/UnloadedScreen';
 import type { StackParams } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/store';
@@ -35,6 +36,7 @@ export function CloseShiftScreen({
 
   return (
     <Screen footer={<Button label={t('shifts.close')} onPress={() => setIsAsking(true)} />}>
+      <LastUpdated query={query} />
       <Figure label={t('shifts.countPrompt')} value={counted} />
       <Keypad value={counted} onChange={setCounted} />
       {isAsking && (

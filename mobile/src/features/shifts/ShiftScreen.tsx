@@ -1,5 +1,7 @@
 import { MAX_MOVEMENTS, type CashMovement } from '@qris/core/api/shifts';
 import { expectedCash } from '@qris/core/rules/drawer';
+import { formatPhone } from '@qris/core/rules/phone';
+import { formatRupiah } from '@qris/core/rules/rupiah';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
@@ -15,6 +17,7 @@ import { useTimeText } from '../../api/useTimeText';
 import { useDevice } from '../../device/DeviceContext';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { StackParams } from '../../navigation/routes';
+import { useSession } from '../../session/useSession';
 import { Amount } from '../../ui/Amount';
 import { Badge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
@@ -57,6 +60,9 @@ export function ShiftScreen({ route, navigation }: NativeStackScreenProps<StackP
         {shiftFacts(t, language, shift).map((fact) => (
           <Fact key={fact.label} {...fact} />
         ))}
+        {shift.countedHere !== undefined && shift.countedHere !== shift.closing?.counted && (
+          <Fact label={t('shifts.countedHere')} value={formatRupiah(shift.countedHere)} />
+        )}
       </View>
       {shift.movements.length > 0 && <Movements movements={shift.movements} />}
     </Screen>
@@ -100,10 +106,12 @@ function ShareSummary({ shift }: { shift: ShiftView }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { shareText } = useDevice();
-  const heading = [t('shifts.summary'), useMerchant().data?.businessName, shift.cashierName]
-    .filter(Boolean)
-    .join(' · ');
+  const { uid, phone } = useSession();
+  const isUnnamed = shift.cashierName === undefined && shift.cashierUid === uid;
+  const cashier = isUnnamed ? formatPhone(phone) : cashierText(t, shift);
+  const heading = [t('shifts.summary'), useMerchant().data?.businessName, cashier].filter(Boolean).join(' · ');
   const lines = shiftFacts(t, language, shift).map(({ label, value }) => `${label}: ${value}`);
+  if (shift.syncStatus === 'waiting') lines.push('', t('shifts.provisional'));
   return (
     <Button icon={Share2} label={t('shifts.share')} onPress={() => shareText([heading, '', ...lines].join('\n'))} />
   );

@@ -1,7 +1,8 @@
-import { recordShiftRoute } from '@qris/core/api/shifts';
+import { recordShiftRoute, type ShiftRecord } from '@qris/core/api/shifts';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useApi } from '../../api/ApiContext';
+import type { Api } from '../../api/createApi';
 import { isFinalRefusal } from '../../api/errors';
 import type { LocalShift } from '../../offline/localShifts';
 import { useAppDispatch, useAppSelector } from '../../store/store';
@@ -30,18 +31,25 @@ function Send({ shift }: { shift: LocalShift }): null {
   const dispatch = useAppDispatch();
 
   async function send(): Promise<null> {
-    try {
-      await api.call(recordShiftRoute, { body: shift.record });
-      await dispatch(settleShift(shift, { status: 'synced' }));
-    } catch (error) {
-      if (!isFinalRefusal(error)) throw error;
-      await dispatch(settleShift(shift, { status: 'refused' }));
-    }
+    const wasTaken = await offer(api, shift.record);
+    // Another phone's count may have come first. The cash moved before it must still be recorded.
+    if (!wasTaken && shift.record.closing !== null) await offer(api, { ...shift.record, closing: null });
+    await dispatch(settleShift(shift, { status: wasTaken ? 'synced' : 'refused' }));
     return null;
   }
 
   useQuery({ queryKey: ['send shift', shift.record], queryFn: send, gcTime: 0, meta: { isSaved: false } });
   return null;
+}
+
+async function offer(api: Api, record: ShiftRecord): Promise<boolean> {
+  try {
+    await api.call(recordShiftRoute, { body: record });
+    return true;
+  } catch (error) {
+    if (isFinalRefusal(error)) return false;
+    throw error;
+  }
 }
 
 /** With a recent copy saved, the drawer can still be counted if the signal goes. */

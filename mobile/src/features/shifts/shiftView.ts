@@ -6,7 +6,7 @@ import { isUncounted } from '../saleQueue/useUncountedSales';
 
 /** `cashierName` is undefined until the server has told it, and `syncStatus` if this phone never changed it. */
 export type ShiftView = ShiftRecord &
-  Pick<Shift, 'cashSales'> & { cashierName?: string; syncStatus?: LocalShift['status'] };
+  Pick<Shift, 'cashSales'> & { cashierName?: string; syncStatus?: LocalShift['status']; countedHere?: number };
 
 /** A shift from all that is known of it: the server's copy, this phone's, and the sales that the server hasn't counted. */
 export function shiftView(
@@ -24,13 +24,16 @@ export function shiftView(
     ...record,
     cashSales: { count: counted.count + uncounted.length, total },
     syncStatus: local?.status,
+    countedHere: local?.record.closing?.counted,
   };
 }
 
 /** Every shift that either side knows, newest first. */
 export function shiftViews(served: Shift[], local: LocalShift[], sales: QueuedSale[]): ShiftView[] {
   const servedById = new Map(served.map((shift) => [shift.id, shift]));
-  const localById = new Map(local.map((shift) => [shift.record.id, shift]));
+  // The phone doesn't keep an old shift's sales, so only the server can say how it came out.
+  const unfinished = local.filter(({ status, record }) => status !== 'synced' || record.closing === null);
+  const localById = new Map(unfinished.map((shift) => [shift.record.id, shift]));
   return [...new Set([...servedById.keys(), ...localById.keys()])]
     .flatMap((id) => shiftView(servedById.get(id), localById.get(id), sales) ?? [])
     .sort((first, second) => Date.parse(second.openedAt) - Date.parse(first.openedAt));

@@ -130,3 +130,20 @@ test('cash noted offline, on a shift that another phone has closed, is shown as 
   expect(await see(/wasn't accepted/)).toBeVisible();
   expect(await see('Share summary')).toBeVisible();
 });
+
+test("cash paid out offline is recorded, even when another phone's count came first", async () => {
+  const shift = await recordOnAnotherPhone();
+  await openApp();
+  await press('Shifts');
+  await press('Go to my shift');
+  phone.network.turnOff();
+  await payOut(20_000, 'Gas');
+  await closeShift(80_000);
+  world.clock.advanceMinutes(10);
+  await recordOnAnotherPhone({ ...shift, closing: { counted: 80_500, closedAt: world.clock.now().toISOString() } });
+
+  phone.network.turnOn();
+
+  expect(await see('Rp500 over')).toBeVisible();
+  expect(await seeFact('Counted on this phone: Rp80.000')).toBeVisible();
+});
