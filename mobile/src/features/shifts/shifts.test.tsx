@@ -43,7 +43,7 @@ async function recordOnAnotherPhone(fields = {}) {
     closing: null,
   };
   await succeeding(shop.owner.post('/shifts', { ...usual, ...fields }));
-  return usual;
+  return { ...usual, ...fields };
 }
 
 test('a closed shift shows what was expected, what was counted and the difference, and can be shared', async () => {
@@ -131,9 +131,10 @@ test('cash noted offline, on a shift that another phone has closed, is shown as 
   expect(await see('Share summary')).toBeVisible();
 });
 
-test("cash paid out offline is recorded, even when another phone's count came first", async () => {
-  const shift = await recordOnAnotherPhone();
-  await openApp();
+test("cash paid out offline is recorded, even when the owner's count came first", async () => {
+  const cashier = await shop.addCashier();
+  const shift = await recordOnAnotherPhone({ cashierUid: cashier.uid });
+  await openApp(cashier);
   await press('Shifts');
   await press('Go to my shift');
   phone.network.turnOff();
