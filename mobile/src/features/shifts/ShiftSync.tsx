@@ -6,14 +6,16 @@ import type { Api } from '../../api/createApi';
 import { isFinalRefusal } from '../../api/errors';
 import type { LocalShift } from '../../offline/localShifts';
 import { useAppDispatch, useAppSelector } from '../../store/store';
-import { selectShopShifts, settleShift } from './shiftThunks';
+import { selectShopShifts, selectVisibleShifts, settleShift } from './shiftThunks';
 import { useServedShift } from './useShift';
 
 /** Draws nothing. It sends this phone's changes to shifts, oldest first, and keeps its open shifts up to date. */
 export function ShiftSync(): ReactElement {
   const shifts = useAppSelector(selectShopShifts);
   const next = shifts.find(({ status }) => status === 'waiting');
-  const open = shifts.filter(({ status, record }) => status !== 'waiting' && record.closing === null);
+  const open = useAppSelector(selectVisibleShifts).filter(
+    ({ status, record }) => status !== 'waiting' && record.closing === null,
+  );
 
   return (
     <>

@@ -20,19 +20,17 @@ import { Screen } from '../../ui/Screen';
 import { selectShopSales } from '../saleQueue/selectors';
 import { SyncBadge } from '../saleQueue/SyncBadge';
 import { cashierText, outcomeOf } from './shiftText';
-import { selectShopShifts } from './shiftThunks';
+import { selectVisibleShifts } from './shiftThunks';
 import { shiftViews, type ShiftView } from './shiftView';
 
 export function ShiftsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const replyCache = useReplyCache();
-  const { uid, member } = useSession();
+  const { uid } = useSession();
   const query = { queueId: useAppSelector((state) => state.saleQueue.id) };
   const list = usePagedList(listShiftsRoute, { query });
-  const local = useAppSelector(selectShopShifts).filter(
-    ({ record }) => member?.role === 'owner' || record.cashierUid === uid,
-  );
+  const local = useAppSelector(selectVisibleShifts);
   const shifts = shiftViews(list.data ?? [], local, useAppSelector(selectShopSales));
   const mine = shifts.find(({ cashierUid, closing }) => cashierUid === uid && closing === null);
 

@@ -10,6 +10,13 @@ export const selectShopShifts = createSelector(
   (shifts, merchantId) => shifts.filter((shift) => shift.merchantId === merchantId),
 );
 
+/** A cashier may read only their own. */
+export const selectVisibleShifts = createSelector(
+  [selectShopShifts, (state: AppState) => state.session.current],
+  (shifts, session) =>
+    shifts.filter(({ record }) => session?.member?.role === 'owner' || record.cashierUid === session?.uid),
+);
+
 export function restoreShifts(): AppThunk {
   return async (dispatch, _getState, { device }) => {
     dispatch(shiftsRestored(await loadLocalShifts(device.database)));
