@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Clock } from '../../../server/src/ports/Clock';
+import { bundleServer } from './bundleServer';
 
 const ANSWER_WITHIN_MS = 60_000;
 const RETRY_PAUSE_MS = 20;
@@ -10,6 +11,7 @@ export type Servers = Awaited<ReturnType<typeof startServers>>;
 
 /** Two server processes on one database, which callers reach by turns. */
 export async function startServers(setup: object, clock: Clock) {
+  const bundle = await bundleServer();
   const clockOffsetMs = () => clock.now().getTime() - Date.now();
   const counts = { retries: 0, unplannedExits: 0 };
   let turn = 0;
@@ -17,11 +19,10 @@ export async function startServers(setup: object, clock: Clock) {
   async function startOne() {
     const env = {
       ...process.env,
-      TSX_TSCONFIG_PATH: 'tsconfig.base.json',
       SERVER_SETUP: JSON.stringify(setup),
       CLOCK_OFFSET_MS: String(clockOffsetMs()),
     };
-    const child = fork(new URL('serverProcess.ts', import.meta.url), { env, execArgv: ['--import', 'tsx'] });
+    const child = fork(bundle.path, { env, execArgv: [] });
     const exited = once(child, 'exit').then(() => {
       if (!child.killed) counts.unplannedExits++;
     });
@@ -64,7 +65,7 @@ export async function startServers(setup: object, clock: Clock) {
       for (const { child } of running) child.send(clockOffsetMs());
       await Promise.all(running.map((server) => server.nextMessage()));
     },
-    stop: () => Promise.all(running.map((server) => server.kill())),
+    stop: () => Promise.all(running.map((server) => server.kill())).then(bundle.remove),
   };
 }
 
