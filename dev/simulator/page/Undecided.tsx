@@ -12,15 +12,13 @@ export function Undecided({ world: { gateway, biller } }: { world: OutsideWorld 
     action: '/codes/settle',
     done: 'Settled. The server learns of it when it next asks.',
   }));
-  const refunds = gateway.refunds
-    .list('pending')
-    .map(({ reference, amount, paymentReference }) => ({
-      reference,
-      amount,
-      detail: `Refund of RRN ${paymentReference}`,
-      action: '/refunds/settle',
-      done: 'Settled. A failed refund only reads as still paid, so it ends as a case.',
-    }));
+  const refunds = gateway.refunds.list('pending').map(({ reference, amount, paymentReference }) => ({
+    reference,
+    amount,
+    detail: `Refund of RRN ${paymentReference}`,
+    action: '/refunds/settle',
+    done: 'Settled. A failed refund only reads as still paid, so it ends as a case.',
+  }));
   const payouts = gateway.banks.payouts('pending').map(({ reference, amount, bankCode, accountNumber }) => ({
     reference,
     amount,
