@@ -1,13 +1,10 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from './Text';
 import { space, useColors, type ColorName } from './theme';
 
 type Props = {
   children: ReactNode;
-  /** For a screen with no navigation header. */
-  title?: string;
   /** Drawn from edge to edge, above the content. */
   head?: ReactNode;
   /** Stays at the bottom, and above the keyboard. */
@@ -23,7 +20,6 @@ type Props = {
 
 export function Screen({
   children,
-  title,
   head,
   footer,
   edges = ['bottom'],
@@ -47,16 +43,6 @@ export function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const top = (
-    <>
-      {head}
-      {title !== undefined && (
-        <Text variant="title" role="heading" style={styles.title}>
-          {title}
-        </Text>
-      )}
-    </>
-  );
 
   return (
     <View
@@ -73,12 +59,12 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
           >
-            {top}
+            {head}
             <View style={styles.content}>{children}</View>
           </ScrollView>
         ) : (
           <View style={styles.fill}>
-            {top}
+            {head}
             {children}
           </View>
         )}
@@ -93,7 +79,6 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  title: { paddingHorizontal: space.margin, paddingTop: space.lg },
   content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.margin, paddingVertical: space.lg },
   footer: {
     borderTopWidth: 1,

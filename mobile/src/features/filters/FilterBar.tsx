@@ -1,4 +1,4 @@
-import { INCOME_TYPES, TRANSACTION_TYPES } from '@qris/core/api/transactions';
+import { INCOME_TYPES, methodSchema, TRANSACTION_TYPES } from '@qris/core/api/transactions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +8,6 @@ import { space } from '../../ui/theme';
 import { DatesPill } from './DatesPill';
 import { FilterPill } from './FilterPill';
 import type { Filter } from './useFilter';
-
-const METHODS = ['qris', 'cash'] as const;
 
 export function FilterBar({ filter, allowsAnyDate }: { filter: Filter; allowsAnyDate?: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +20,7 @@ export function FilterBar({ filter, allowsAnyDate }: { filter: Filter; allowsAny
       <OneOrAll
         name={t('filters.method')}
         allLabel={t('filters.methods.all')}
-        choices={METHODS.map((value) => ({ value, label: t(`filters.methods.${value}`) }))}
+        choices={methodSchema.options.map((value) => ({ value, label: t(`filters.methods.${value}`) }))}
         value={choice.method}
         onChange={(method) => choose({ ...choice, method })}
       />

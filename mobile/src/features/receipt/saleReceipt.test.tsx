@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openApp, phone, restartApp, shop, world } from '../../../test/app';
-import { eventually, press, see } from '../../../test/user';
+import { eventually, goBack, press, see } from '../../../test/user';
 import { appendSale } from '../../offline/queuedSales';
 
 function twoCoffees() {
@@ -15,6 +15,13 @@ function twoCoffees() {
 async function sellForCashOnAnotherPhone() {
   await shop.owner.post('/sales', { ...twoCoffees(), method: 'cash', tendered: 20_000 });
   await openApp();
+}
+
+async function openWithUnsentSale() {
+  await openApp();
+  phone.network.turnOff();
+  await appendSale(phone.database, shop.id, { ...twoCoffees(), tendered: 20_000, cashierUid: shop.owner.uid });
+  restartApp();
 }
 
 test('the shared text of a cash sale lists its items, discount and change', async () => {
@@ -62,10 +69,7 @@ test('a QRIS sale is itemised', async () => {
 });
 
 test('a sale that is waiting to be sent has its whole receipt offline', async () => {
-  await openApp();
-  phone.network.turnOff();
-  await appendSale(phone.database, shop.id, { ...twoCoffees(), tendered: 20_000, cashierUid: shop.owner.uid });
-  restartApp();
+  await openWithUnsentSale();
 
   await press(/Rp18\.000/);
 
@@ -73,4 +77,17 @@ test('a sale that is waiting to be sent has its whole receipt offline', async ()
   expect(screen.getByLabelText('Change: Rp2.000')).toBeVisible();
   expect(screen.getByText(/can be voided once it has synced/)).toBeVisible();
   expect(await see(/^Saved on this phone/)).toBeVisible();
+});
+
+test("an unsent sale's detail offers no void, even after its receipt was opened", async () => {
+  await openWithUnsentSale();
+  await press('Transactions');
+  await press(/Rp18\.000/);
+  await press('View receipt');
+  await see('Thank you');
+
+  goBack();
+  await see('View receipt');
+
+  expect(screen.getByText(/can be voided once it has synced/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { PIN } from '../../../../test/support/pin';
+import { PIN, WRONG_PIN } from '../../../../test/support/pin';
 import { refund } from '../../../../test/support/refunds';
 import { cashSale } from '../../../../test/support/sales';
 import { openShopWithAccount } from '../../../../test/support/withdrawals';
@@ -144,6 +144,18 @@ test('offline, a payment that was refunded from another phone opens as refunded'
   await press(/Refunded/);
 
   expect(await see('View refund')).toBeVisible();
+});
+
+test('after a wrong PIN, going back asks before dropping the reason', async () => {
+  await startRefund(await paidShop());
+  await press('Continue');
+  await enterPin(/^Refund Rp/, WRONG_PIN);
+  await see(/^Wrong PIN/);
+  await press('Close');
+
+  goBack();
+
+  expect(await see('Discard your changes?')).toBeVisible();
 });
 
 test('a cashier is offered no refund', async () => {

@@ -1,4 +1,5 @@
 import type { Report } from '@qris/core/api/reports';
+import { methodSchema } from '@qris/core/api/transactions';
 import { formatRupiah } from '@qris/core/rules/rupiah';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +9,6 @@ import { Fact } from '../../ui/Fact';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-
-const METHODS = ['qris', 'cash'] as const;
 
 export function IncomeTotals({ report: { income } }: { report: Report }): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +43,7 @@ export function IncomeByMethod({ report: { incomeByMethod } }: { report: Report 
   const { t } = useTranslation();
   return (
     <Section title={t('reports.byMethod')}>
-      {METHODS.map((method) => (
+      {methodSchema.options.map((method) => (
         <View key={method} accessible role="summary">
           <ListRow
             title={t(`filters.methods.${method}`)}
