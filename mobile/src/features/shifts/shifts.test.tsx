@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { succeeding } from '../../../../test/support/client';
-import { openApp, phone, shop, world } from '../../../test/app';
+import { openApp, phone, restartApp, shop, untilLive, world } from '../../../test/app';
 import { typeAmount } from '../../../test/charge';
 import { cashSale, restartOfflineWith } from '../../../test/queuedSales';
 import { eventually, press, see, type } from '../../../test/user';
+import { saveLocalShift } from '../../offline/localShifts';
 
 const seeFact = (fact: string) => screen.findByLabelText(fact);
 const shiftsOnServer = async () => (await shop.owner.get('/shifts')).body.items;
@@ -147,4 +148,17 @@ test("cash paid out offline is recorded, even when the owner's count came first"
 
   expect(await see('Rp500 over')).toBeVisible();
   expect(await seeFact('Counted on this phone: Rp80.000')).toBeVisible();
+});
+
+test("a cashier's app doesn't ask after a shift that someone else left open on the phone", async () => {
+  const record = await recordOnAnotherPhone();
+  await openApp(await shop.addCashier());
+  await saveLocalShift(phone.database, { merchantId: shop.id, record, status: 'synced' });
+  let hasAsked = false;
+  phone.network.whenPhoneSends(`/shifts/${record.id}`, () => (hasAsked = true));
+
+  restartApp();
+  await untilLive();
+
+  expect(hasAsked).toBe(false);
 });
