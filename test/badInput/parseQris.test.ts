@@ -27,11 +27,30 @@ const spoiledCode = fc
     return text + qrisChecksum(text);
   });
 
+const texts = fc.sample(fc.oneof(anyText, spoiledCode), { seed: 1, numRuns: 3_000 });
+
+function mishandledBy(read: typeof parseQris) {
+  return texts.filter((text) => {
+    try {
+      const reading = read(text);
+      return !reading.ok && !(reading.refusal in qrisRefusals);
+    } catch {
+      return true;
+    }
+  });
+}
+
 test('any text is read, or refused for a named reason', () => {
-  const readings = fc.sample(fc.oneof(anyText, spoiledCode), { seed: 1, numRuns: 3_000 }).map(parseQris);
+  expect(mishandledBy(parseQris)).toEqual([]);
+});
 
-  const outcomes = new Set(readings.map((reading) => (reading.ok ? 'read' : reading.refusal)));
+test('some of the spoiled codes are read to their end', () => {
+  expect(texts.some((text) => parseQris(text).ok)).toBe(true);
+});
 
-  expect(outcomes).toContain('read');
-  expect(['read', ...Object.keys(qrisRefusals)]).toEqual(expect.arrayContaining([...outcomes]));
+test.each([
+  ['throws on text that is not Latin', (text) => parseQris(atob(btoa(text)))],
+  ['refuses without a reason', (text) => ({ ...parseQris(text), refusal: undefined })],
+])('a planted reader that %s is caught', (_bug, read) => {
+  expect(mishandledBy(read)).not.toEqual([]);
 });
