@@ -27,8 +27,8 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
   const navigation = useContext(NavigationContext);
   const ways = (
     <>
-      <Button label={t('common.tryAgain')} onPress={resetErrorBoundary} />
       {navigation?.canGoBack() && <Button variant="secondary" label={t('crash.goBack')} onPress={navigation.goBack} />}
+      <Button label={t('common.tryAgain')} onPress={resetErrorBoundary} />
     </>
   );
   return (

@@ -7,9 +7,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { radius, space, TOUCH_TARGET, typeScale, useColors } from './theme';
 
-type Props = { label: string; value: string; onChangeText: (text: string) => void };
+type Props = { label: string; placeholder?: string; value: string; onChangeText: (text: string) => void };
 
-export function SearchField({ label, value, onChangeText }: Props): ReactElement {
+export function SearchField({ label, placeholder = label, value, onChangeText }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -17,7 +17,7 @@ export function SearchField({ label, value, onChangeText }: Props): ReactElement
       <Icon icon={Search} color="muted" size={20} />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.muted}
         cursorColor={colors.brand}
         value={value}

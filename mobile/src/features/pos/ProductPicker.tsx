@@ -28,7 +28,12 @@ export function ProductPicker(): ReactElement {
     <>
       <View style={styles.tools}>
         <View style={styles.search}>
-          <SearchField label={t('products.search')} value={search} onChangeText={setSearch} />
+          <SearchField
+            label={t('products.search')}
+            placeholder={t('pos.search')}
+            value={search}
+            onChangeText={setSearch}
+          />
         </View>
         <UnsyncedCount />
         <TypedLineButton />

@@ -24,7 +24,6 @@ type Props = {
   order: QrOrder;
   /** Only the server declares a code expired, so the end of the countdown is the cue to ask it. */
   onTimeUp: () => unknown;
-  /** These take the place of Cancel and Share, which move below the code so that it stays in view. */
   footerButtons?: ReactElement;
 };
 
@@ -51,13 +50,6 @@ export function OpenOrder({ order, onTimeUp, footerButtons }: Props): ReactEleme
     setCheckedAt(new Date(now));
   }
 
-  const cancelAndShare = (
-    <ButtonRow>
-      <CancelButton onConfirm={() => attempt(cancel)} />
-      {showsCode && <Button variant="secondary" label={t('common.shareImage')} onPress={() => attempt(sharePicture)} />}
-    </ButtonRow>
-  );
-
   return (
     <Screen
       footer={
@@ -68,8 +60,11 @@ export function OpenOrder({ order, onTimeUp, footerButtons }: Props): ReactEleme
               {t('qr.stillUnpaid', { time: formatTime(checkedAt, language) })}
             </Text>
           )}
-          {footerButtons ?? cancelAndShare}
-          <Button label={t('qr.check')} onPress={() => attempt(checkNow)} />
+          {footerButtons}
+          <ButtonRow>
+            <CancelButton onConfirm={() => attempt(cancel)} />
+            <Button label={t('qr.check')} onPress={() => attempt(checkNow)} />
+          </ButtonRow>
         </>
       }
     >
@@ -80,7 +75,7 @@ export function OpenOrder({ order, onTimeUp, footerButtons }: Props): ReactEleme
       ) : (
         <OrderCode ref={subjectRef} order={order} secondsLeft={secondsLeft} />
       )}
-      {footerButtons && cancelAndShare}
+      {showsCode && <Button variant="plain" label={t('common.shareImage')} onPress={() => attempt(sharePicture)} />}
     </Screen>
   );
 }

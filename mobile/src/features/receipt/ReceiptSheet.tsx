@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Amount } from '../../ui/Amount';
 import { Badge } from '../../ui/Badge';
 import { Fact } from '../../ui/Fact';
@@ -11,8 +11,12 @@ import { space } from '../../ui/theme';
 import { ReceiptBasket } from './ReceiptBasket';
 import type { Receipt } from './receiptOf';
 
+/** The narrowest screen on which a token fits one line in the title's size. */
+const LARGE_TOKEN_WIDTH = 360;
+
 export function ReceiptSheet({ receipt, ref }: { receipt: Receipt; ref: Ref<View> }): ReactElement {
   const { t } = useTranslation();
+  const tokenVariant = useWindowDimensions().width < LARGE_TOKEN_WIDTH ? 'figure' : 'title';
   return (
     <Printable ref={ref}>
       <View style={styles.sheet}>
@@ -34,7 +38,7 @@ export function ReceiptSheet({ receipt, ref }: { receipt: Receipt; ref: Ref<View
             <Text color="muted" centered>
               {t('topupStatus.token')}
             </Text>
-            <Text variant="title" centered selectable>
+            <Text variant={tokenVariant} centered selectable>
               {receipt.token}
             </Text>
           </View>

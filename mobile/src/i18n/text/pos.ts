@@ -1,6 +1,7 @@
 const en = {
   tab: 'POS',
   open: 'Open POS',
+  search: 'Search',
   typeAmount: 'Type an amount',
   sellWithoutProduct: 'Sell without a product',
   typedLineName: 'What it is for (optional)',
@@ -63,6 +64,7 @@ const en = {
 const id: typeof en = {
   tab: 'Kasir',
   open: 'Buka Kasir',
+  search: 'Cari',
   typeAmount: 'Ketik nominal',
   sellWithoutProduct: 'Jual tanpa produk',
   typedLineName: 'Keterangan (opsional)',
