@@ -2,6 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 import { openApp, shop, world } from '../../mobile/test/app';
 import { press, see, untilGone } from '../../mobile/test/user';
 import { cashSale } from '../support/sales';
+// Compiling the chart's libraries is slow on a cold cache. Here it counts against no test's time limit.
+import '../../mobile/src/features/reports/IncomeChart';
 
 describe('Report totals', () => {
   beforeEach(async () => {

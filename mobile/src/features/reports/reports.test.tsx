@@ -5,6 +5,8 @@ import { asReseller } from '../../../../test/support/topups';
 import { openApp, phone, shop, world } from '../../../test/app';
 import { openPos, ringUpAmount, takeCash } from '../../../test/pos';
 import { eventually, goBack, press, see } from '../../../test/user';
+// Compiling the chart's libraries is slow on a cold cache. Here it counts against no test's time limit.
+import './IncomeChart';
 
 function payOn(paidAt: string, amount: number) {
   return world.gateway.sendNotice(shop.notice({ paidAt, amount }));
