@@ -5,7 +5,7 @@ import type { World } from './world';
 /** A new operator, looking at the oldest case. */
 export async function openFirstCase(world: World) {
   const operator = await signInToBackOffice(world);
-  const [first] = await world.cases();
+  const [first] = (await world.cases()).filter(({ closedAt }) => closedAt === null);
   const path = `/back-office/cases/${first?.id}`;
   const settle = (typed = {}) => operator.submit(`${path}/remedy`, { reason: 'The acquirer confirmed it', ...typed });
   return {

@@ -49,7 +49,17 @@ async function checkProviders(run: Run) {
   assert.deepEqual(ours('qris_in', 'invoice_in'), theirs(run.world.gateway.books.latestPayments()));
   assert.deepEqual(ours('withdrawal'), theirs(bookedAtProvider(run, 'withdrawals', 'success')));
   assert.deepEqual(ours('refund'), theirs(bookedAtProvider(run, 'refunds', 'success')));
-  assert.deepEqual(ours('topup'), theirs(bookedAtProvider(run, 'topups', 'success')));
+  assert.deepEqual(ours('topup'), theirs(await deliveredTopups(run)));
+}
+
+/** One that was refunded at 24 hours with no word from the biller is left out, but only if the operator was told. */
+async function deliveredTopups(run: Run) {
+  const cases = (await run.world.cases()).filter(({ kind }) => kind === 'topup_unconfirmed');
+  const topups = await run.world.db.selectFrom('topups').select(['id', 'reference']).execute();
+  const reported = topups
+    .filter(({ id }) => cases.some(({ subject }) => subject === id))
+    .map(({ reference }) => reference);
+  return bookedAtProvider(run, 'topups', 'success').filter(({ reference }) => !reported.includes(reference));
 }
 
 async function checkAudit({ world }: Run) {

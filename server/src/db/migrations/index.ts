@@ -29,6 +29,7 @@ import { shifts } from './028-shifts';
 import { missingPayments } from './029-missing-payments';
 import { stickerSales } from './030-sticker-sales';
 import { shiftClosers } from './031-shift-closers';
+import { unconfirmedTopups } from './032-unconfirmed-topups';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -63,4 +64,5 @@ export const migrations: Record<string, string> = {
   '029-missing-payments': missingPayments,
   '030-sticker-sales': stickerSales,
   '031-shift-closers': shiftClosers,
+  '032-unconfirmed-topups': unconfirmedTopups,
 };

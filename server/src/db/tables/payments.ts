@@ -52,7 +52,7 @@ export type CaseKind =
   | 'refund_unknown'
   | 'refund_completed_after_failure'
   | 'account_name_mismatch'
-  | 'bill_unconfirmed'
+  | 'topup_unconfirmed'
   | 'topup_succeeded_after_refund'
   | 'topup_failed_after_success';
 

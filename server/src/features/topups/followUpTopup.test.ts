@@ -178,7 +178,10 @@ describe('after 24 hours', () => {
     await world.biller.settle(reference, 'success');
 
     expect(await reseller.balance()).toBe(100_000);
-    expect(await world.cases()).toMatchObject([{ kind: 'topup_succeeded_after_refund' }]);
+    expect(await world.cases()).toMatchObject([
+      { kind: 'topup_unconfirmed', closedAt: expect.any(Date) },
+      { kind: 'topup_succeeded_after_refund', closedAt: null },
+    ]);
   });
 });
 
@@ -226,4 +229,14 @@ test('a top-up that is months old is refunded without asking, since asking could
 
   const topup = await world.db.selectFrom('topups').select('status').where('id', '=', id).executeTakeFirst();
   expect(topup).toEqual({ status: 'failed' });
+});
+
+test('a delivered top-up that is refunded while the biller is down becomes a case', async ({ world, reseller }) => {
+  world.biller.setNextOutcome('topup', 'succeed_then_timeout');
+  const { id } = await reseller.buy();
+  world.biller.goDown();
+
+  await world.advanceMinutes(24 * 60);
+
+  expect(await world.cases()).toMatchObject([{ kind: 'topup_unconfirmed', subject: id, closedAt: null }]);
 });

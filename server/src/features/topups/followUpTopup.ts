@@ -54,14 +54,14 @@ async function poll({ db, clock, biller }: Services, topup: TopupRow, isLast: bo
   return { state: 'pending' };
 }
 
+/** It may have been delivered all the same, and its report lost, so the operator is asked to find out. */
 function refundIfPending({ db, clock }: Services, topup: TopupRow): Promise<void> {
   return withMerchantLock(db, topup.merchantId, async (commit) => {
     const current = await readTopup(commit, topup.id);
     if (current.status !== 'pending') return;
     await endTopup(commit, current, { status: 'failed' }, clock.now());
-    if (topup.billId === null) return;
 
     const about = { subject: topup.id, merchantId: topup.merchantId, details: { topupId: topup.id } };
-    await openCase(commit, { kind: 'bill_unconfirmed', ...about }, clock.now());
+    await openCase(commit, { kind: 'topup_unconfirmed', ...about }, clock.now());
   });
 }

@@ -82,5 +82,5 @@ test('a bill that is refunded with no answer goes to the operator', async ({ wor
 
   await world.advanceMinutes(24 * 60);
 
-  expect(await world.cases()).toMatchObject([{ kind: 'bill_unconfirmed' }]);
+  expect(await world.cases()).toMatchObject([{ kind: 'topup_unconfirmed' }]);
 });

@@ -5,6 +5,7 @@ import { appendEvent } from '../../events/appendEvents';
 import { eventFor } from '../../ledger/postTransactions';
 import type { PurchaseStatus } from '../../ports/BillerCatalog';
 import type { Services } from '../../services';
+import { closeSettledCase } from '../cases/closeSettledCase';
 import { openCase } from '../cases/openCase';
 import { endTopup } from './endTopup';
 import { readTopup } from './topups';
@@ -18,6 +19,10 @@ export async function recordStatus({ db, clock }: Services, topup: TopupRow, sta
 
   await withMerchantLock(db, topup.merchantId, async (commit) => {
     const current = await readTopup(commit, topup.id);
+    if (current.status === 'failed') {
+      const reason = `The biller has since reported: ${status.state}`;
+      await closeSettledCase(commit, { kind: 'topup_unconfirmed', subject: topup.id, reason }, clock.now());
+    }
     if (current.status === status.state) {
       if (status.state === 'success' && status.serialOrToken) await keepSerial(commit, current, status.serialOrToken);
       return;

@@ -6,7 +6,7 @@ import { paymentNotInHistory } from './paymentNotInHistory';
 import { payoutCompletedAfterRefund, payoutFailedAfterCompletion, payoutUnknown } from './payouts';
 import { referenceReused } from './referenceReused';
 import { refundCompletedAfterFailure, refundUnknown } from './refunds';
-import { billUnconfirmed, topupFailedAfterSuccess, topupSucceededAfterRefund } from './topupChanged';
+import { topupUnconfirmed, topupFailedAfterSuccess, topupSucceededAfterRefund } from './topupChanged';
 import { unreadableNotice } from './unreadableNotice';
 
 export const caseGuides: Record<CaseKind, CaseGuide> = {
@@ -22,7 +22,7 @@ export const caseGuides: Record<CaseKind, CaseGuide> = {
   refund_unknown: refundUnknown,
   refund_completed_after_failure: refundCompletedAfterFailure,
   account_name_mismatch: accountNameMismatch,
-  bill_unconfirmed: billUnconfirmed,
+  topup_unconfirmed: topupUnconfirmed,
   topup_succeeded_after_refund: topupSucceededAfterRefund,
   topup_failed_after_success: topupFailedAfterSuccess,
 };

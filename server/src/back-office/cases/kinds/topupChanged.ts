@@ -40,9 +40,9 @@ export const topupFailedAfterSuccess: CaseGuide = {
   remedy: refund,
 };
 
-export const billUnconfirmed: CaseGuide = {
-  title: 'Bill refunded without an answer',
-  advice: "The merchant's refund stands. Ask the biller whether it was paid, and say so when you close the case.",
+export const topupUnconfirmed: CaseGuide = {
+  title: 'Top-up refunded without an answer',
+  advice: "The merchant's refund stands. Ask the biller whether it was delivered, and say so when you close the case.",
   summary,
   evidence,
   remedy: null,
