@@ -13,7 +13,7 @@ function invite() {
   );
 }
 
-beforeEach(renderApp);
+beforeEach(() => renderApp());
 
 test('an invited number is asked to join before Onboarding', async () => {
   await invite();
