@@ -64,7 +64,14 @@ test('the changes say where the money came from and went', async ({ world }) => 
 
   const { body } = await shop.owner.get('/statement');
 
-  expect(body.changes).toEqual({ payments: 149_850, returns: 0, withdrawals: -50_000, fees: -5_000, topups: -10_200 });
+  expect(body.changes).toEqual({
+    payments: 149_850,
+    returns: 0,
+    withdrawals: -50_000,
+    fees: -5_000,
+    topups: -10_200,
+    refunds: 0,
+  });
 });
 
 test('a withdrawal that fails on the next day leaves on one day and returns on the other', async ({ world }) => {
