@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { PIN, WRONG_PIN } from '../../../../test/support/pin';
 import { openShopWithAccount } from '../../../../test/support/withdrawals';
 import { openApp, phone, shop as shopWithoutPin, world } from '../../../test/app';
-import { chooseNewPin, enterPin } from '../../../test/pin';
+import { chooseNewPin, enterPin, untilPromptIsOffline } from '../../../test/pin';
 import { press, see, type, untilGone } from '../../../test/user';
 
 async function openBankAccounts({ owner } = shopWithoutPin) {
@@ -77,7 +77,7 @@ describe('adding an account', () => {
     await press('Yes, add this account');
     phone.network.whenPhoneSends('POST /bank-accounts ', () => phone.network.loseReplies());
     await enterPin(/^Add the account of/, PIN);
-    await see(/You're offline/);
+    await untilPromptIsOffline();
     phone.network.turnOn();
 
     await enterPin(/^Add the account of/, PIN);

@@ -4,7 +4,7 @@ import { refund } from '../../../../test/support/refunds';
 import { cashSale } from '../../../../test/support/sales';
 import { openShopWithAccount } from '../../../../test/support/withdrawals';
 import { advanceMinutes, openApp, phone, world } from '../../../test/app';
-import { enterPin } from '../../../test/pin';
+import { enterPin, untilPromptIsOffline } from '../../../test/pin';
 import { goBack, press, see, type } from '../../../test/user';
 
 /** A shop with a PIN and `balance`, which has then been paid 50,000. */
@@ -82,7 +82,7 @@ test('a refund whose reply was lost is sent once', async () => {
   await startRefund(shop);
   phone.network.whenPhoneSends('POST /refunds', () => phone.network.loseReplies());
   await confirm();
-  await screen.findAllByText("You're offline");
+  await untilPromptIsOffline();
   phone.network.turnOn();
 
   await enterPin(/^Refund Rp/, PIN);
