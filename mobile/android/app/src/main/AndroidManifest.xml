@@ -61,9 +61,13 @@
             android:name="expo.modules.notifications.default_notification_color"
             android:resource="@color/brand" />
 
+        <!--
+            expo-speech is silent for good once the activity is destroyed, so a change of settings must not recreate it.
+            Density is left out, since views that are already drawn would keep their old sizes.
+        -->
         <activity
             android:name=".MainActivity"
-            android:configChanges="keyboard|keyboardHidden|mcc|mnc|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:configChanges="assetsPaths|colorMode|fontScale|fontWeightAdjustment|grammaticalGender|keyboard|keyboardHidden|layoutDirection|locale|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
             android:screenOrientation="portrait"
