@@ -41,6 +41,8 @@ export async function createBrowserDevice(): Promise<Device> {
     shareImage: async (uri) => download('shared.png', uri),
     shareCsv: async (uri) => download('shared.csv', uri),
     downloadFile,
+    // A tab keeps its files in memory alone.
+    removeFiles: async () => {},
     gallery: {
       requestPermission: async () => true,
       save: async (uri) => download('saved.png', uri),

@@ -21,7 +21,7 @@ export class TestPhone implements Device {
   readonly sharedImages: string[] = [];
   readonly sharedCsvs: { fileName: string; text: string }[] = [];
   readonly spoken: string[] = [];
-  private readonly files = new Map<string, string>();
+  readonly files = new Map<string, string>();
   readonly savedImages: string[] = [];
   readonly keychainEntries = new Map<string, string>();
   private wasAskedToNotify = false;
@@ -55,10 +55,16 @@ export class TestPhone implements Device {
   toast = (title: string) => void this.toasts.push(title);
   chime = async () => void (this.chimes += 1);
   speak = (words: string) => void this.spoken.push(words);
-  captureView = async () => `file:///cache/${randomUUID()}.png`;
+  removeFiles = async () => this.files.clear();
   shareText = async (text: string) => void this.sharedTexts.push(text);
   shareImage = async (uri: string) => void this.sharedImages.push(uri);
   shareCsv = async (uri: string) => void this.sharedCsvs.push({ fileName: uri, text: String(this.files.get(uri)) });
+
+  captureView = async () => {
+    const uri = `file:///cache/${randomUUID()}.png`;
+    this.files.set(uri, 'A picture');
+    return uri;
+  };
 
   downloadFile: Device['downloadFile'] = async ({ url, headers, fileName, onProgress, signal }) => {
     const response = await fetch(url, { headers, signal });

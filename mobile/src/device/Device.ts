@@ -23,6 +23,8 @@ export type Device = {
   captureView: (view: View) => Promise<string>;
   /** Streams a GET to a file, and gives its URI. Rejects on a status other than 2xx, a broken connection or an abort. */
   downloadFile: (download: Download) => Promise<string>;
+  /** Deletes every file that `captureView` and `downloadFile` have made, even before a restart. */
+  removeFiles: () => Promise<void>;
   /** These open the system's share sheet. Closing it without sharing is not an error. */
   shareText: (text: string) => Promise<void>;
   shareImage: (uri: string) => Promise<void>;

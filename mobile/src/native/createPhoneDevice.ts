@@ -1,14 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 import type { Device } from '../device/Device';
 import { systemClock } from '../device/systemClock';
 import { camera } from './camera';
 import { loadChime } from './chime';
 import { openDatabase } from './database';
 import { DayPicker } from './DayPicker';
-import { downloadFile } from './downloadFile';
+import { captureView, downloadFile, removeFiles } from './files';
 import { watchConnection, watchForeground } from './flags';
 import { gallery } from './gallery';
 import { keepAwake } from './keepAwake';
@@ -33,14 +32,14 @@ export function createPhoneDevice({ serverUrl, sentryDsn }: { serverUrl: string;
     chime: loadChime(),
     speak,
     notifications: createNotifications(locale),
-    // iOS's default way of capturing gives a blank picture of a large view, and reports success.
-    captureView: (view) => captureRef(view, { format: 'png', result: 'tmpfile', useRenderInContext: true }),
+    captureView,
+    downloadFile,
+    removeFiles,
     shareText: async (message) => {
       await Share.share({ message });
     },
     shareImage: (uri) => shareAsync(uri, { mimeType: 'image/png' }),
     shareCsv: (uri) => shareAsync(uri, { mimeType: 'text/csv' }),
-    downloadFile,
     gallery,
     camera,
     DayPicker,

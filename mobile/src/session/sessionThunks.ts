@@ -44,6 +44,10 @@ export function endSession(end: SessionEnd): AppThunk {
       return;
     }
     dispatch(sessionEnded(end));
-    await Promise.all([removeEntries(device.keychain), replyCache.clear()]);
+    await Promise.all([
+      removeEntries(device.keychain),
+      replyCache.clear(),
+      device.removeFiles().catch((error) => device.monitor.reportCrash(error)),
+    ]);
   };
 }

@@ -1,0 +1,42 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import type { View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import type { Download } from '../device/Device';
+
+const downloads = new Directory(Paths.cache, 'downloads');
+const pictures = new Directory(Paths.cache, 'pictures');
+
+export async function downloadFile({ url, headers, fileName, onProgress, signal }: Download): Promise<string> {
+  // Only the latest download is kept, since each holds the shop's figures.
+  remove(downloads);
+  downloads.create();
+
+  const file = new File(downloads, fileName);
+  await File.downloadFileAsync(url, file, {
+    headers,
+    signal,
+    onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+  });
+  return file.uri;
+}
+
+/** The file is written here, since the library would put it in a folder of its own choosing, out of `removeFiles`' reach. */
+export async function captureView(view: View): Promise<string> {
+  // iOS's default way of capturing gives a blank picture of a large view, and reports success.
+  const picture = await captureRef(view, { format: 'png', result: 'base64', useRenderInContext: true });
+  if (!pictures.exists) pictures.create();
+
+  const file = new File(pictures, `${randomUUID()}.png`);
+  file.write(picture, { encoding: 'base64' });
+  return file.uri;
+}
+
+export async function removeFiles(): Promise<void> {
+  remove(downloads);
+  remove(pictures);
+}
+
+function remove(folder: Directory): void {
+  if (folder.exists) folder.delete();
+}
