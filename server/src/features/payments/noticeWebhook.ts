@@ -7,25 +7,16 @@ import { recordPayments } from './recordPayments';
 import { shareCommits } from './shareCommits';
 
 export function addNoticeWebhook(api: Api, services: Services): void {
-  const record = createRecorder(services);
+  const record = shareCommits((payments: Payment[]) => recordPayments(services, payments));
 
   addWebhook(api, NOTICE_PATH, async (call) => {
     const notice = services.gateway.readNotice(call);
     if (notice.kind === 'malformed') await keepUnreadable(services, call.body);
-    if (notice.kind === 'payment') await record(notice.payment);
+    if (notice.kind === 'payment') await record(notice.payment, shopNamedBy(notice.payment));
     return services.gateway.replyToNotice(notice);
   });
 }
 
-/**
- * Two commits can be under way, so that PostgreSQL works on one while this process prepares the other. A shop's
- * payments always join the same line, so the two don't wait for each other's locks.
- */
-function createRecorder(services: Services): (payment: Payment) => Promise<void> {
-  const commit = (payments: Payment[]): Promise<void> => recordPayments(services, payments);
-  const [joinEven, joinOdd] = [shareCommits(commit), shareCommits(commit)];
-  return (payment) => {
-    const shopNumber = payment.nmid ?? payment.acquirerMerchantId ?? '';
-    return /[13579]$/.test(shopNumber) ? joinOdd(payment) : joinEven(payment);
-  };
+function shopNamedBy(payment: Payment): string | null {
+  return payment.nmid ?? payment.acquirerMerchantId;
 }

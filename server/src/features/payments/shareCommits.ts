@@ -1,26 +1,44 @@
 import pMap from 'p-map';
 import { Refusal } from '../../Refusal';
 
+/** PostgreSQL works on one commit while this process gets the next one ready. */
+const COMMITS_AT_ONCE = 2;
 const MAX_BATCH = 200;
 /** Past this the database is not keeping up. The acquirer is told to send the notice again later. */
 const MAX_WAITING = 5_000;
 /** Few enough that retries waiting on one lock leave most of the pool's connections free. */
 const RETRIES_AT_ONCE = 3;
 
-type Waiting<Item> = { item: Item; resolve: () => void; reject: (error: unknown) => void };
+type Waiting<Item> = { item: Item; shop: string | null; resolve: () => void; reject: (error: unknown) => void };
 
 /**
- * Lets items that arrive while a commit is under way share the next one. There is no timer: a lone item goes at once.
+ * Lets items that arrive while commits are under way share the next one. There is no timer: a lone item goes at once.
+ * A shop is in one commit at a time, so that commits don't wait for each other's locks.
  * The function returned resolves when its item is committed. `commit` must be safe to repeat.
  */
-export function shareCommits<Item>(commit: (items: Item[]) => Promise<unknown>): (item: Item) => Promise<void> {
-  const waiting: Waiting<Item>[] = [];
-  let committing = false;
+export function shareCommits<Item>(
+  commit: (items: Item[]) => Promise<unknown>,
+): (item: Item, shop: string | null) => Promise<void> {
+  const waiting = new Set<Waiting<Item>>();
+  const busyShops = new Set<string | null>();
+  let commitsUnderWay = 0;
 
-  async function commitAllWaiting(): Promise<void> {
-    committing = true;
-    while (waiting.length > 0) await commitBatch(waiting.splice(0, MAX_BATCH));
-    committing = false;
+  async function commitWaiting(): Promise<void> {
+    commitsUnderWay++;
+    for (let batch = takeBatch(); batch.length > 0; batch = takeBatch()) {
+      await commitBatch(batch);
+      batch.forEach(({ shop }) => busyShops.delete(shop));
+    }
+    commitsUnderWay--;
+  }
+
+  function takeBatch(): Waiting<Item>[] {
+    const batch = [...waiting].filter(({ shop }) => !busyShops.has(shop)).slice(0, MAX_BATCH);
+    for (const entry of batch) {
+      waiting.delete(entry);
+      busyShops.add(entry.shop);
+    }
+    return batch;
   }
 
   async function commitBatch(batch: Waiting<Item>[]): Promise<void> {
@@ -34,10 +52,10 @@ export function shareCommits<Item>(commit: (items: Item[]) => Promise<unknown>):
     }
   }
 
-  return (item) =>
+  return (item, shop) =>
     new Promise((resolve, reject) => {
-      if (waiting.length >= MAX_WAITING) throw new Refusal('too_many_requests');
-      waiting.push({ item, resolve, reject });
-      if (!committing) void commitAllWaiting();
+      if (waiting.size >= MAX_WAITING) throw new Refusal('too_many_requests');
+      waiting.add({ item, shop, resolve, reject });
+      if (commitsUnderWay < COMMITS_AT_ONCE && !busyShops.has(shop)) void commitWaiting();
     });
 }
