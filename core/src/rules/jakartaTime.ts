@@ -12,7 +12,7 @@ const CLOCK_FORMATS: Record<Language, string> = { id: 'HH.mm', en: 'HH:mm' };
 
 /** The day in Jakarta on which a moment falls, as `2025-03-01`. */
 export function jakartaDay(time: Date | string): string {
-  return onJakartaClock(time).format('YYYY-MM-DD');
+  return onJakartaClock(time).toISOString().slice(0, 10);
 }
 
 /** The moment at which a day, given as `2025-03-01`, begins in Jakarta. */

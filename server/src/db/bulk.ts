@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Commit } from './database';
+import { preparedSql } from './prepared';
 
 /** An INSERT or UPDATE that has not been run yet. */
 export type Write = RawBuilder<unknown>;
@@ -12,5 +13,5 @@ export function rowsOf(rows: readonly object[]): RawBuilder<unknown> {
 /** Runs writes in one round trip. Each sees the database as it stood before any of them. */
 export async function writeTogether(commit: Commit, writes: Write[]): Promise<void> {
   const steps = writes.map((write, index) => sql`${sql.raw(`step_${index}`)} as (${write})`);
-  await sql`with ${sql.join(steps)} select`.execute(commit);
+  await preparedSql`with ${sql.join(steps)} select`.execute(commit);
 }

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
+import { poolForKysely } from './poolForKysely';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -39,7 +40,7 @@ export function openDatabase(url: string, log: FastifyBaseLogger): Database {
   pool.on('error', () => log.debug('Dropped an idle database connection'));
 
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: poolForKysely(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

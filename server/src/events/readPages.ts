@@ -1,7 +1,7 @@
 import type { Role } from '@qris/core/api/auth';
 import type { StreamMessage } from '@qris/core/api/stream';
-import { sql } from 'kysely';
 import { rowsOf } from '../db/bulk';
+import { preparedSql } from '../db/prepared';
 import type { Services } from '../services';
 import { sessionCutoff, type Member } from '../sessions/sessions';
 import { eventAsSeenBy } from './eventView';
@@ -20,7 +20,7 @@ type PageRow = { role: Role | null; cursor: number; events: StreamMessage['event
 export async function readPages({ db, clock }: Services, readers: Reader[]): Promise<(StreamMessage | null)[]> {
   const now = clock.now();
   const wanted = readers.map(({ member, cursor }, position) => ({ ...member, cursor, position }));
-  const { rows } = await sql<PageRow>`
+  const { rows } = await preparedSql<PageRow>`
     select
       reader.cursor,
       (

@@ -39,10 +39,12 @@ export function moveMoney(transfers: Transfer[], now: Date): Write[] {
     from ${rowsOf(rows)} as added (
       "merchantId" uuid, "transactionId" uuid, "fromAccount" text, "toAccount" text, amount bigint, "changeSoFar" bigint
     )`;
+  // Each `select` hides its list's length from PostgreSQL, which would otherwise plan the whole write afresh each time.
   const updateBalances = sql`
     update merchants
     set balance = balance + change, balance_changed_at = greatest(balance_changed_at, ${now})
-    from unnest(${[...changes.keys()]}::uuid[], ${[...changes.values()]}::bigint[]) as changes (merchant_id, change)
+    from unnest((select ${[...changes.keys()]}::uuid[]), (select ${[...changes.values()]}::bigint[]))
+      as changes (merchant_id, change)
     where id = merchant_id`;
 
   const writes = [insertTransfers, updateBalances];

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { rowsOf } from '../../db/bulk';
 import type { Commit, Database } from '../../db/database';
+import { preparedSql } from '../../db/prepared';
 import type { PaymentsTable } from '../../db/tables/payments';
 import { openCase } from '../cases/openCase';
 import type { Arrival } from './findPayee';
@@ -21,7 +22,7 @@ export async function takeReferences(
 ): Promise<{ firsts: Entry[]; repeats: Entry[] }> {
   const entries = arrivals.map((arrival) => ({ ...arrival, transactionId: randomUUID() }));
   const rows = entries.map((entry, position) => ({ ...toRow(entry), position }));
-  const inserted = await sql<{ reference: string }>`
+  const inserted = await preparedSql<{ reference: string }>`
     insert into payments (reference, nmid, acquirer_merchant_id, qr_order_id, amount, paid_at, transaction_id, received_at)
     select reference, nmid, "acquirerMerchantId", "qrOrderId", amount, "paidAt", "transactionId", ${now}
     from ${rowsOf(rows)} as arrived (

@@ -1,7 +1,7 @@
 import { jakartaDay } from '@qris/core/rules/jakartaTime';
-import { sql } from 'kysely';
 import { rowsOf } from '../../db/bulk';
 import type { Commit } from '../../db/database';
+import { preparedSql } from '../../db/prepared';
 import { openCase } from '../cases/openCase';
 import type { Arrival } from './findPayee';
 
@@ -18,7 +18,7 @@ export async function setAsideTwins(commit: Commit, arrivals: Arrival[], now: Da
     position: arrivals.findIndex(({ payment }) => payment.reference === reference), // Repeats share the first's.
     day: jakartaDay(paidAt ?? now),
   }));
-  const found = await sql<{ reference: string }>`
+  const found = await preparedSql<{ reference: string }>`
     with arrived as (
       select * from ${rowsOf(rows)} as given (reference text, rrn text, amount bigint, shop uuid, day date, position integer)
     )

@@ -12,7 +12,7 @@ import { csvWords, type CsvWords } from './csvWords';
 import { typesMatching } from './typesMatching';
 
 /** Small enough that a page's rows are gone before they reach the garbage collector's long-lived space. */
-const ROWS_A_READ = 100;
+const ROWS_A_READ = 250;
 /** Excel with Indonesian settings splits on semicolons. */
 const DELIMITERS: Record<Language, string> = { id: ';', en: ',' };
 /** What Excel would turn into a number or a date, dropping leading zeros and late digits. */
