@@ -26,5 +26,7 @@ export type Channel<Row extends Outgoing> = {
   settle(commit: Commit, row: Row, status: 'success' | 'failed', now: Date): Promise<void>;
   /** For one with no result, and for each result of the provider's that can contradict an operator's. */
   caseKinds: { stuck: CaseKind; completed: CaseKind; failed?: CaseKind };
+  /** What the provider's result speaks of. Rows that share it make one case between them, when it contradicts them. */
+  subjectOfResult(row: Row): string;
   caseDetails(row: Row): object;
 };

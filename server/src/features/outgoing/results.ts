@@ -53,7 +53,8 @@ export function recordEnding<Row extends Outgoing>(
 
     const kind = channel.caseKinds[ending.status];
     if (kind && row.status !== ending.status) {
-      await openCase(commit, { kind, subject: id, merchantId: row.merchantId, details: channel.caseDetails(row) }, now);
+      const subject = channel.subjectOfResult(row);
+      await openCase(commit, { kind, subject, merchantId: row.merchantId, details: channel.caseDetails(row) }, now);
     }
     return release(commit, channel.table, id, null);
   });

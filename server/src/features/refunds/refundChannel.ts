@@ -20,6 +20,7 @@ export const refundChannel: Channel<RefundRow> = {
   secondsBeforeQuery: () => SECONDS_BEFORE_QUERY,
   settle,
   caseKinds: { stuck: 'refund_unknown', completed: 'refund_completed_after_failure' },
+  subjectOfResult: (refund) => refund.transactionId,
   caseDetails: ({ reference, amount, transactionId }) => ({ reference, amount, transactionId }),
 };
 

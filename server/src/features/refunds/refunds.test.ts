@@ -139,6 +139,35 @@ test('a refund found to be made after an operator failed it becomes a case', asy
   expect(await world.cases()).toMatchObject([{ kind: 'refund_completed_after_failure' }]);
 });
 
+test('a payment found refunded after two failed refunds of it is one case', async ({ world, shop, payment }) => {
+  world.gateway.goDown();
+  await operatorFails(world, (await refund(shop, payment.id)).body.id);
+  world.gateway.comeBack();
+  world.gateway.setNextOutcome('refund', 'succeed_then_timeout');
+  await operatorFails(world, (await refund(shop, payment.id)).body.id);
+
+  await world.advanceMinutes(1);
+
+  expect(await world.cases()).toMatchObject([{ kind: 'refund_completed_after_failure' }]);
+});
+
+test("a payment found refunded after its refund was failed can't be refunded again", async ({
+  world,
+  shop,
+  payment,
+}) => {
+  world.gateway.setNextOutcome('refund', 'succeed_then_timeout');
+  await operatorFails(world, (await refund(shop, payment.id)).body.id);
+  await world.advanceMinutes(1);
+  world.gateway.setNextOutcome('refund', 'timeout');
+
+  const { body } = await refund(shop, payment.id);
+  await world.advanceMinutes(1);
+
+  expect(await shop.balance()).toBe(99_700);
+  expect(body.code).toBe('already_refunded');
+});
+
 test('a second refund is not mistaken for the one that an operator failed', async ({ world, shop, payment }) => {
   world.gateway.goDown();
   await operatorFails(world, (await refund(shop, payment.id)).body.id);

@@ -1,4 +1,5 @@
 import type { Refund, RefundRequest } from '@qris/core/api/refunds';
+import { sql } from 'kysely';
 import type { Commit, Database } from '../../db/database';
 import type { TransactionRow } from '../../db/tables/ledger';
 import type { RefundRow } from '../../db/tables/refunds';
@@ -53,10 +54,21 @@ async function readRefundable(commit: Commit, merchantId: string, id: string): P
   const original = await commit.selectFrom('transactions').selectAll().where('id', '=', id).executeTakeFirst();
   if (original?.merchantId !== merchantId) throw new Refusal('not_found');
   if (!isIncome(original.type)) throw new Refusal('not_refundable');
-  if (original.refundId) throw new Refusal('already_refunded');
+  if (original.refundId || (await wasFoundRefunded(commit, id))) throw new Refusal('already_refunded');
   // Under the acquirer's own reference, the money could go to the other payer who shares it.
   if (original.paymentReference && (await isMadeUpReference(commit, original.paymentReference))) {
     throw new Refusal('not_refundable');
   }
   return original;
+}
+
+/** The operator is recovering that money. Another refund would be taken for completed, and cost the shop twice. */
+async function wasFoundRefunded(commit: Commit, transactionId: string): Promise<boolean> {
+  const theCase = await commit
+    .selectFrom('cases')
+    .select('id')
+    .where('kind', '=', 'refund_completed_after_failure')
+    .where(sql`details ->> 'transactionId'`, '=', transactionId)
+    .executeTakeFirst();
+  return theCase !== undefined;
 }

@@ -18,6 +18,7 @@ export const payoutChannel: Channel<WithdrawalRow> = {
     completed: 'payout_completed_after_refund',
     failed: 'payout_failed_after_completion',
   },
+  subjectOfResult: (withdrawal) => withdrawal.id,
   caseDetails: (withdrawal) => ({ ...toPayout(withdrawal), fee: withdrawal.fee }),
 };
 
