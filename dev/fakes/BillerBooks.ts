@@ -104,6 +104,13 @@ export class BillerBooks {
     });
   }
 
+  /** Fails a purchase that it had called a success, as when the mobile operator reverses it. */
+  takeBack(reference: string): void {
+    const purchase = this.booked.get(reference);
+    if (purchase?.status.state !== 'success') throw new Declined('No delivered top-up has this reference');
+    this.booked.set(reference, { ...purchase, status: { state: 'failed', message: 'Transaksi Dibatalkan' } });
+  }
+
   statusOf(reference: string): PurchaseStatus | undefined {
     return this.booked.get(reference)?.status;
   }

@@ -1,41 +1,30 @@
 import assert from 'node:assert/strict';
 import { chooseNumber } from '../../../dev/demo/chance';
-import type { PlannedOutcome } from '../../../dev/fakes/OutcomePlan';
-import type { StandInNotice } from '../../../dev/fakes/standInNotice';
+import type { Shop } from '../../support/shop';
 import type { openShopWithAccount } from '../../support/withdrawals';
 import type { World } from '../../support/world';
-import { Model, type Order, type Row } from './Model';
+import type { Model, Row } from './model/Model';
 
-/** `down` means that the call never arrives. */
-export type Fault = PlannedOutcome | 'down';
-const FAULTS: Fault[] = ['refuse', 'timeout', 'succeed_then_timeout', 'down'];
 /** Things are picked from among the latest, so that several operations often meet on one. */
 const RECENT = 6;
 
-/** Money that has reached the acquirer. It has a row once it is credited. */
-export type Payment = { notice: StandInNotice; order?: Order; row?: Row };
-/** Money that has left the balance, and whose end the server doesn't know yet. */
-export type Outgoing = {
-  table: 'withdrawals' | 'refunds' | 'topups';
-  id: string;
-  reference: string;
-  minutesOld: number;
-  end: (status: Row['status']) => void;
-};
-
-/** One seed's shop, its model, and what is under way between them. */
+/** One seed's shop and its model, with the seed's dice and the ways to call the server. */
 export class Run {
-  readonly model = new Model();
-  readonly payments: Payment[] = [];
-  readonly outgoing = new Set<Outgoing>();
   readonly counts: Record<string, number> = {};
+  /** Those that carry an id, and so may be sent again at any time. */
+  readonly acceptedRequests: { url: string; payload: object }[] = [];
+  readonly loggedErrors: string[] = [];
   pinVerifier: string | null = null;
   private draws = 0;
 
   constructor(
-    readonly world: World,
-    readonly shop: Awaited<ReturnType<typeof openShopWithAccount>>,
     private readonly seed: number,
+    readonly world: World,
+    readonly model: Model,
+    readonly shop: Awaited<ReturnType<typeof openShopWithAccount>>,
+    /** Some notices name this shop by mistake. It is owed nothing. */
+    readonly neighbour: Shop,
+    private readonly sendForm: (path: string, form: object) => Promise<number>,
   ) {}
 
   between(least: number, most: number) {
@@ -46,27 +35,27 @@ export class Run {
     return this.between(1, times) === 1;
   }
 
+  pick<const Item>(items: Item[]) {
+    return items[this.between(0, items.length - 1)];
+  }
+
   pickRecent<Item>(items: Item[]) {
-    return items.length === 0 ? undefined : items.at(-this.between(1, Math.min(items.length, RECENT)));
+    return items.length === 0 ? undefined : this.pick(items.slice(-RECENT));
   }
 
-  /** In the order of paying, which unlike the order of crediting doesn't hang on a race between polls. */
-  creditedRows() {
-    return this.payments.flatMap(({ row }) => row ?? []);
-  }
-
-  count(what: string, times = 1) {
-    this.counts[what] = (this.counts[what] ?? 0) + times;
+  count(what: string) {
+    this.counts[what] = (this.counts[what] ?? 0) + 1;
   }
 
   /** Calls as the owner, and checks the reply. Now and then the reply is lost, and the same request is sent again. */
   async post(url: string, payload: object | undefined, expected: Record<string, unknown>) {
     if (this.oneIn(10)) {
       await this.call('POST', url, payload);
-      this.count('requests repeated');
+      this.count('requests repeated at once');
     }
     const reply = await this.call('POST', url, payload);
     this.checkReply(reply, expected);
+    if (payload && 'id' in payload && !expected.code) this.acceptedRequests.push({ url, payload });
     return reply;
   }
 
@@ -75,34 +64,22 @@ export class Run {
     for (const [field, value] of Object.entries({ code: undefined, ...expected })) {
       assert.equal(reply[field], value, `A reply's ${field} is ${reply[field]}, and the model's is ${value}`);
     }
-    if (expected.code) this.count('refusals foreseen');
+    if (expected.code) this.count(`refusals foreseen: ${expected.code}`);
   }
 
-  async call(method: 'GET' | 'POST', url: string, payload?: object) {
-    const headers = { authorization: `Bearer ${this.shop.owner.token}` };
+  async call(method: 'GET' | 'POST', url: string, payload?: object, { token } = this.shop.owner) {
+    const headers = { authorization: `Bearer ${token}` };
     return (await this.world.server.http.inject({ method, url, headers, payload })).json();
+  }
+
+  /** Sends a form as the operator. One that is accepted redirects. */
+  async submit(path: string, form: object, expectedStatus = 303) {
+    this.checkReply({ status: await this.sendForm(path, form) }, { status: expectedStatus });
   }
 
   /** The server's id for a row. Both keep their rows in the same order. */
   async idOf(row: Row) {
     const inOrder = this.world.db.selectFrom('transactions').select('id').orderBy('sequence');
     return (await inOrder.offset(this.model.rows.indexOf(row)).limit(1).executeTakeFirstOrThrow()).id;
-  }
-
-  /** Runs `work` with a provider that fails this kind of call half of the time. */
-  async withFault(call: 'qr' | 'cancel' | 'payout' | 'refund' | 'topup', work: (fault: Fault) => Promise<unknown>) {
-    const provider = call === 'topup' ? this.world.biller : this.world.gateway;
-    const fault = this.oneIn(2) ? 'succeed' : FAULTS[this.between(0, FAULTS.length - 1)];
-    if (fault !== 'succeed') this.count(`provider faults planned: ${fault}`);
-
-    // A biller that is wholly down gives no price list either, so then no purchase would be tried.
-    const { purchase } = this.world.biller;
-    if (fault === 'down' && call === 'topup') this.world.biller.purchase = async () => ({ kind: 'unknown' });
-    else if (fault === 'down') provider.goDown();
-    else provider.setNextOutcome(call, fault);
-    await work(fault);
-    this.world.biller.purchase = purchase;
-    provider.comeBack();
-    provider.setNextOutcome(call, 'succeed');
   }
 }

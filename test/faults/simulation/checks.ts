@@ -1,69 +1,179 @@
 import assert from 'node:assert/strict';
 import { auditLedger } from '../../../server/src/ledger/auditLedger';
-import { bookedAtProvider } from './outsideWorld';
+import { dayOf } from './model/calendar';
+import { CASE_KINDS } from './model/Outgoing';
+import type { Row } from './model/Row';
+import { bookedAtProvider } from './providers';
 import type { Run } from './Run';
 
+const INCOME = ['qris_in', 'invoice_in', 'cash_in'];
+const REFUNDS = ['refund', 'void'];
+/** An acquirer that is down for over an hour earns this. */
+const EXPECTED_ERROR = "Reconciliation couldn't read the acquirer's history";
+
+/** These hold between any two operations, but take too long to run after each. */
+export const bookChecks = [
+  checkTransactions,
+  checkInvoices,
+  checkGoods,
+  checkShifts,
+  checkHome,
+  checkReport,
+  checkStatement,
+  checkCases,
+  checkAudit,
+  checkLog,
+];
+
 /** After every operation. Its reply was checked as it came, by `Run`. */
-export async function checkBalance({ world, model }: Run) {
-  const { balance } = await world.db.selectFrom('merchants').select('balance').executeTakeFirstOrThrow();
-  assert.equal(balance, model.balance(), `The balance is ${balance}, and the model's is ${model.balance()}`);
+export async function checkBalance({ world, model, shop }: Run) {
+  for (const { id, balance } of await world.db.selectFrom('merchants').select(['id', 'balance']).execute()) {
+    const expected = id === shop.id ? model.balance() : 0;
+    assert.equal(balance, expected, `A balance is ${balance}, and the model's is ${expected}`);
+  }
 }
 
-/** Once everything has settled. */
-export const finalChecks = [checkTransactions, checkInvoices, checkGoods, checkIncome, checkProviders, checkAudit];
+/** Once everything has settled. Their books may differ from ours only where the operator has been told so. */
+export async function checkProviders(run: Run) {
+  const { db, gateway } = run.world;
+  const { paymentCases, outgoingCases } = run.model;
+  const unanswered = [CASE_KINDS.withdrawals.unanswered, CASE_KINDS.refunds.unanswered];
+  const disputed = [
+    ...paymentCases.all.map(({ subject }) => subject.notice.rrn),
+    ...outgoingCases.all.filter(({ kind }) => !unanswered.includes(kind)).map(({ subject }) => subject.reference),
+  ];
+  const linesOf = (entries: { reference: string; amount: number }[]) =>
+    entries
+      .filter(({ reference }) => !disputed.includes(reference))
+      .map(({ reference, amount }) => `${reference} ${amount}`)
+      .sort();
 
-async function checkTransactions({ shop, model }: Run) {
-  const describe = ({ type, gross, fee, status, oddities }) => [type, gross, fee, status, ...oddities].join(' ');
-  assert.deepEqual((await shop.transactions()).map(describe), model.rows.map(describe));
+  const standing = (table) => db.selectFrom(table).where('status', '<>', 'failed');
+  const ours = await standing('transactions')
+    .select(['rrn as reference', 'gross as amount'])
+    .where('type', 'in', ['qris_in', 'invoice_in'])
+    .unionAll(standing('withdrawals').select(['reference', 'amount']))
+    .unionAll(standing('refunds').select(['reference', 'amount']).where('method', '=', 'qris'))
+    .unionAll(standing('topups').select(['reference', 'cost as amount']))
+    .execute();
+  const theirs = [
+    ...gateway.books.latestPayments().map(({ rrn, amount }) => ({ reference: rrn, amount })),
+    ...bookedAtProvider(run, 'withdrawals', 'success'),
+    ...bookedAtProvider(run, 'refunds', 'success'),
+    ...bookedAtProvider(run, 'topups', 'success').map(({ reference, cost }) => ({ reference, amount: cost })),
+  ];
+  assert.deepEqual(linesOf(ours), linesOf(theirs));
 }
 
-async function checkInvoices({ world, model }: Run) {
-  const invoices = await world.db.selectFrom('invoices').selectAll().orderBy('number').execute();
+export async function checkTransactions({ shop, model }: Run) {
+  const describe = ({ type, gross, fee, status, oddities }, time: Date) =>
+    [dayOf(time), type, gross, fee, status, ...oddities].join(' ');
   assert.deepEqual(
-    invoices.map(({ usesCount, status }) => [usesCount, status === 'open']),
-    model.invoices.map(({ uses, isOpen }) => [uses, isOpen]),
+    (await shop.transactions()).map((stored) => describe(stored, stored.createdAt)),
+    model.rows.map((row) => describe(row, row.time)),
   );
 }
 
-async function checkGoods(run: Run) {
+export async function checkInvoices(run: Run) {
+  const { invoices } = run.model;
+  assert.deepEqual(
+    (await readOldestFirst(run, '/invoices')).map(({ status, usesCount, dueDate }) => [status, usesCount, dueDate]),
+    invoices.map((invoice) => [invoice.statusOn(run.model.today()), invoice.uses, invoice.nextDueDate()]),
+  );
+}
+
+export async function checkGoods(run: Run) {
   const { items } = await run.call('GET', '/reports/best-sellers');
   const paidCarts = run.model.carts.filter((cart) => cart.isPaid);
   assert.equal(sumOf(items, 'quantity'), sumOf(paidCarts, 'quantity'));
 }
 
-async function checkIncome(run: Run) {
-  const rows = run.model.rows.filter(({ type }) => type.endsWith('_in'));
-  const [gross, fee] = [sumOf(rows, 'gross'), sumOf(rows, 'fee')];
-  assert.deepEqual((await run.call('GET', '/reports')).income, { count: rows.length, gross, fee, net: gross - fee });
+export async function checkShifts(run: Run) {
+  const sales = run.model.shifts.map((shift) => run.model.cashSalesOf(shift));
+  assert.deepEqual(
+    (await readOldestFirst(run, '/shifts')).map(({ cashSales }) => cashSales),
+    sales.map((rows) => ({ count: rows.length, total: sumOf(rows, 'gross') })),
+  );
 }
 
-async function checkProviders(run: Run) {
-  const standing = (await run.shop.transactions()).filter(({ status }) => status !== 'failed');
-  const ours = (...types: string[]) =>
-    standing
-      .filter(({ type }) => types.includes(type))
-      .map(({ gross }) => gross)
-      .sort();
-  const theirs = (booked: { amount: number }[]) => booked.map(({ amount }) => amount).sort();
-
-  assert.deepEqual(ours('qris_in', 'invoice_in'), theirs(run.world.gateway.books.latestPayments()));
-  assert.deepEqual(ours('withdrawal'), theirs(bookedAtProvider(run, 'withdrawals', 'success')));
-  assert.deepEqual(ours('refund'), theirs(bookedAtProvider(run, 'refunds', 'success')));
-  assert.deepEqual(ours('topup'), theirs(await deliveredTopups(run)));
+export async function checkHome(run: Run) {
+  const day = run.model.today();
+  const { count, gross, refunded } = figuresOfDay(run, day);
+  assert.deepEqual((await run.call('GET', '/home')).today, { day, total: gross - refunded, refunded, count });
 }
 
-/** One that was refunded at 24 hours with no word from the biller is left out, but only if the operator was told. */
-async function deliveredTopups(run: Run) {
-  const cases = (await run.world.cases()).filter(({ kind }) => kind === 'topup_unconfirmed');
-  const topups = await run.world.db.selectFrom('topups').select(['id', 'reference']).execute();
-  const reported = topups
-    .filter(({ id }) => cases.some(({ subject }) => subject === id))
-    .map(({ reference }) => reference);
-  return bookedAtProvider(run, 'topups', 'success').filter(({ reference }) => !reported.includes(reference));
+export async function checkReport(run: Run) {
+  const { income, refunds, buckets, moneyOut, topupProfit } = await run.call('GET', '/reports');
+  const days = new Set(succeeded(run, ...INCOME, ...REFUNDS).map(({ time }) => dayOf(time)));
+  assert.deepEqual(
+    { income, refunds, buckets, ...moneyOut, topupProfit },
+    {
+      income: totalsOf(succeeded(run, ...INCOME)),
+      refunds: totalsOf(succeeded(run, ...REFUNDS)),
+      buckets: [...days].sort().map((day) => ({ start: day, ...figuresOfDay(run, day) })),
+      withdrawals: totalsOf(succeeded(run, 'withdrawal')),
+      fees: totalsOf(succeeded(run, 'fee')),
+      topups: totalsOf(succeeded(run, 'topup')),
+      topupProfit: sumOf(succeeded(run, 'topup'), 'profit'),
+    },
+  );
 }
 
-async function checkAudit({ world }: Run) {
+/** Money out that failed shows as leaving, and again as returning. */
+export async function checkStatement(run: Run) {
+  const { changes, closingBalance } = await run.call('GET', '/statement');
+  const grossOf = (isWanted: (row: Row) => boolean) => sumOf(run.model.rows.filter(isWanted), 'gross');
+  const takenBy = (wanted: string) => 0 - grossOf(({ type }) => type === wanted);
+  assert.deepEqual(
+    { ...changes, closingBalance },
+    {
+      payments: totalsOf(succeeded(run, 'qris_in', 'invoice_in')).net,
+      withdrawals: takenBy('withdrawal'),
+      fees: takenBy('fee'),
+      topups: takenBy('topup'),
+      refunds: takenBy('refund'),
+      returns: grossOf(({ status }) => status === 'failed'),
+      closingBalance: run.model.balance(),
+    },
+  );
+}
+
+export async function checkCases({ world, model }: Run) {
+  const describe = (kind: string, isOpen: boolean) => `${kind}, ${isOpen ? 'open' : 'closed'}`;
+  assert.deepEqual(
+    (await world.cases()).map(({ kind, closedAt }) => describe(kind, closedAt === null)).sort(),
+    [...model.paymentCases.all, ...model.outgoingCases.all].map(({ kind, isOpen }) => describe(kind, isOpen)).sort(),
+  );
+}
+
+export async function checkAudit({ world }: Run) {
   assert.deepEqual(await auditLedger(world.db), []);
+}
+
+/** Timed work has no caller, so the log is the only place where its failures show. */
+export function checkLog({ loggedErrors }: Run) {
+  const unexpected = loggedErrors.filter((entry) => !entry.includes(EXPECTED_ERROR));
+  assert.deepEqual(unexpected, []);
+}
+
+async function readOldestFirst(run: Run, path: string, cursor?: string) {
+  const { items, nextCursor } = await run.call('GET', cursor ? `${path}?cursor=${cursor}` : path);
+  const older = nextCursor ? await readOldestFirst(run, path, nextCursor) : [];
+  return [...older, ...items.reverse()];
+}
+
+function figuresOfDay(run: Run, day: string) {
+  const ofDay = (types: string[]) => succeeded(run, ...types).filter(({ time }) => dayOf(time) === day);
+  return { ...totalsOf(ofDay(INCOME)), refunded: sumOf(ofDay(REFUNDS), 'gross') };
+}
+
+function succeeded({ model }: Run, ...types: string[]) {
+  return model.rows.filter(({ type, status }) => types.includes(type) && status === 'success');
+}
+
+function totalsOf(rows: Row[]) {
+  const [gross, fee] = [sumOf(rows, 'gross'), sumOf(rows, 'fee')];
+  return { count: rows.length, gross, fee, net: gross - fee };
 }
 
 function sumOf<Field extends string>(items: Record<Field, number>[], field: Field) {

@@ -1,52 +1,31 @@
+import assert from 'node:assert/strict';
+import { format } from 'node:util';
 import { openShopWithAccount } from '../../support/withdrawals';
 import { startWorld, type World } from '../../support/world';
-import { checkBalance, finalChecks } from './checks';
-import { askForInvoiceCode, deactivateInvoice, makeInvoice } from './invoices';
-import { RATE, WITHDRAWAL_FEE } from './Model';
-import { buyTopup, payBill, refundOrVoid, withdraw } from './moneyOut';
-import { failAsOperator, passTime, settleAtProvider, settleEverything } from './outsideWorld';
-import { cancelCode, deliverOldNotice, makeCode, payCode, payInRush, paySticker, RUSH_SIZE } from './payments';
+import { bookChecks, checkBalance, checkProviders } from './checks';
+import { Model } from './model/Model';
+import { deal } from './operations/deck';
+import { settleAtProvider } from './operations/endings';
+import { settleAsOperator } from './operations/operator';
+import { A_DAY, advance, reconcile } from './operations/time';
 import { Run } from './Run';
-import { attachPayment, sellByQris, sellForCash } from './sales';
+import { signInOperator } from './signInOperator';
 
-/** Acts on the server and on the model alike. It gives false if there was nothing to act on. */
-type Operation = (run: Run) => unknown;
+const OPERATIONS_BETWEEN_BOOK_CHECKS = 500;
 
-const WEIGHTS: [Operation, number][] = [
-  [paySticker, 12],
-  [payInRush, 4],
-  [payCode, 20],
-  [deliverOldNotice, 12],
-  [makeCode, 4],
-  [cancelCode, 2],
-  [sellForCash, 7],
-  [sellByQris, 6],
-  [attachPayment, 3],
-  [makeInvoice, 2],
-  [askForInvoiceCode, 7],
-  [deactivateInvoice, 1],
-  [withdraw, 3],
-  [buyTopup, 3],
-  [payBill, 1],
-  [refundOrVoid, 3],
-  [settleAtProvider, 3],
-  [failAsOperator, 1],
-  [passTime, 2],
-];
-const DECK = WEIGHTS.flatMap(([operation, weight]) => Array.from({ length: weight }, () => operation));
-
+/** Gives counts of what happened. */
 export async function simulateInNewWorld(seed: number, operationCount: number) {
   const world = await startWorld();
-  return simulate(world, seed, operationCount).finally(world.stop);
+  const { counts } = await simulate(world, seed, operationCount).finally(world.stop);
+  return counts;
 }
 
-/** Plays a seed's operations on a new shop, in a world that has no other. Gives counts of what happened. */
+/** Plays a seed's operations in a world that has no shop yet, and lets all that they began come to its end. */
 export async function simulate(world: World, seed: number, operationCount: number) {
-  const pricing = { rateBasisPoints: RATE.basisPoints, rateFreeUpTo: RATE.freeUpTo, withdrawalFee: WITHDRAWAL_FEE };
-  const run = new Run(world, await openShopWithAccount(world, { ...pricing, balance: 0 }), seed);
+  const run = await startRun(world, seed);
   let done = 0;
 
-  async function take(step: Operation) {
+  async function take(step: (run: Run) => unknown) {
     try {
       return await step(run);
     } catch (cause) {
@@ -54,19 +33,51 @@ export async function simulate(world: World, seed: number, operationCount: numbe
     }
   }
 
-  while (done < operationCount) {
-    const operation = DECK[run.between(0, DECK.length - 1)];
+  for (const operation of deal(run)) {
+    if (done === operationCount) break;
     if ((await take(operation)) === false) continue;
-    const size = operation === payInRush ? RUSH_SIZE : 1;
-    run.count(`operations: ${operation.name}`, size);
-    done += size;
+    done += 1;
+    run.count('operations');
+    run.count(`operations: ${operation.name}`);
     await take(checkBalance);
+    if (done % OPERATIONS_BETWEEN_BOOK_CHECKS === 0) for (const check of bookChecks) await take(check);
   }
-  for (const step of [settleEverything, checkBalance, ...finalChecks]) await take(step);
+  for (const step of [settleEverything, checkBalance, ...bookChecks, checkProviders]) await take(step);
 
-  for (const { type, status, oddities } of run.model.rows) {
+  countOutcomes(run);
+  return run;
+}
+
+async function startRun(world: World, seed: number) {
+  const model = new Model(() => world.clock.now());
+  const shop = await openShopWithAccount(world, { ...model.pricing, balance: 0 });
+  const run = new Run(seed, world, model, shop, await world.openShop(), await signInOperator(world));
+  world.services.log.error = (...parts) => run.loggedErrors.push(format(...parts));
+  return run;
+}
+
+/** Providers decide all that is left, the server has a day to learn of it, and the operator decides the rest. */
+async function settleEverything(run: Run) {
+  await repeatUntilNoneLeft(run, settleAtProvider);
+  await reconcile(run);
+  await advance(run, A_DAY);
+  await repeatUntilNoneLeft(run, settleAsOperator);
+  assert.ok(!run.model.rows.some(({ status }) => status === 'pending'), 'Some money is still on its way');
+}
+
+async function repeatUntilNoneLeft(run: Run, operation: (run: Run) => Promise<unknown>) {
+  if ((await operation(run)) !== false) await repeatUntilNoneLeft(run, operation);
+}
+
+function countOutcomes(run: Run) {
+  const { rows, invoices, paymentCases, outgoingCases } = run.model;
+  for (const { type, status, oddities } of rows) {
     run.count(`rows: ${type}, ${status}`);
     oddities.forEach((oddity) => run.count(`rows marked ${oddity}`));
   }
-  return { operations: done, ...run.counts };
+  for (const invoice of invoices) {
+    run.count(`invoices: ${invoice.statusOn(run.model.today())}`);
+    if (invoice.nextDueDate() !== invoice.terms.dueDate) run.count(`invoices moved on: ${invoice.terms.recurrence}`);
+  }
+  for (const { kind } of [...paymentCases.all, ...outgoingCases.all]) run.count(`cases: ${kind}`);
 }

@@ -9,7 +9,7 @@ const MAX_PROCESSES = 6;
 export async function simulateSeeds(seeds: number[], operationCount: number) {
   const waiting = [...seeds];
   const totals: Record<string, number> = {};
-  const processCount = Math.min(availableParallelism() + 1, MAX_PROCESSES);
+  const processCount = Math.min(availableParallelism() + 1, MAX_PROCESSES, seeds.length);
   const workers = Array.from({ length: processCount }, () => fork(new URL('soakWorker.ts', import.meta.url)));
 
   async function keepBusy(worker: (typeof workers)[number]) {
@@ -17,7 +17,10 @@ export async function simulateSeeds(seeds: number[], operationCount: number) {
     for (let seed = waiting.shift(); seed !== undefined; seed = waiting.shift()) {
       worker.send({ seed, operationCount });
       const [counts] = await Promise.race([once(worker, 'message'), exited]);
-      if (!counts) throw new Error(`The simulation failed at seed ${seed}`);
+      if (!counts) {
+        const replay = `npm run soak -- --seed ${seed} --operations ${operationCount} --kills 0`;
+        throw new Error(`The simulation failed at seed ${seed}. To play it again: ${replay}`);
+      }
       for (const name of Object.keys(counts)) totals[name] = (totals[name] ?? 0) + counts[name];
     }
   }

@@ -1,59 +1,79 @@
+import { AssertionError } from 'node:assert';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
-import { startWorld } from '../../support/world';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { startWorld, type World } from '../../support/world';
+import * as checks from './checks';
+import { CARDS } from './operations/deck';
+import { sellForCash } from './operations/sales';
+import type { Run } from './Run';
 import { simulate, simulateInNewWorld } from './simulate';
 
-/** `bug` is a statement that a trigger runs on each row written to `table`. */
-async function simulateWithBug({ table, bug }: { table: string; bug: string }) {
-  const world = await startWorld();
-  try {
-    await sql
-      .raw(
-        `create function planted_bug() returns trigger language plpgsql as $$ begin ${bug}; return new; end $$;
-        create trigger planted_bug before insert or update on ${table} for each row execute function planted_bug()`,
-      )
-      .execute(world.db);
-    return await simulate(world, 1, 300);
-  } finally {
-    await sql`drop function planted_bug cascade`.execute(world.db);
-    await world.stop();
-  }
+/** About one seed in ten gives every operation something to act on this soon. A change to the deck may need another. */
+const THOROUGH_SEED = 12;
+
+async function execute({ db }: World, statement: string) {
+  await sql.raw(statement).execute(db);
 }
 
-test('the server agrees with the model through 2,000 operations, which end in every kind of row', async () => {
-  const counts = await simulateInNewWorld(1, 2_000);
+describe('after 200 operations on which the server and the model agree', () => {
+  let world: World;
+  let run: Run;
 
-  const rowKinds = Object.keys(counts).filter((name) => name.startsWith('rows'));
-  expect(rowKinds.sort()).toEqual([
-    ...['extra', 'late', 'overpaid', 'underpaid'].map((oddity) => `rows marked ${oddity}`),
-    'rows: cash_in, success',
-    'rows: fee, failed',
-    'rows: fee, success',
-    'rows: invoice_in, success',
-    'rows: qris_in, success',
-    'rows: refund, failed',
-    'rows: refund, success',
-    'rows: topup, failed',
-    'rows: topup, success',
-    'rows: void, success',
-    'rows: withdrawal, failed',
-    'rows: withdrawal, success',
-  ]);
-}, 180_000);
+  beforeAll(async () => {
+    world = await startWorld();
+    run = await simulate(world, THOROUGH_SEED, 200);
+    await sellForCash(run); // A run ends on a day with no trade, which would leave Home nothing to get wrong.
+  });
+  afterAll(() => world.stop());
 
-test('a seed plays out the same way again', async () => {
-  expect(await simulateInNewWorld(2, 300)).toEqual(await simulateInNewWorld(2, 300));
+  test('every kind of operation has happened', () => {
+    const names = [...CARDS.keys()].map(({ name }) => name);
+
+    expect(names.filter((name) => !run.counts[`operations: ${name}`])).toEqual([]);
+  });
+
+  test.each([
+    ['checkBalance', 'merchants', 'balance = balance + 1', 'balance = balance - 1'],
+    ['checkTransactions', 'transactions', "oddities = oddities || '{late}'", 'oddities = trim_array(oddities, 1)'],
+    ['checkInvoices', 'invoices', 'first_due_date = first_due_date + 1', 'first_due_date = first_due_date - 1'],
+    ['checkGoods', 'daily_goods', 'quantity = quantity + 1', 'quantity = quantity - 1'],
+    ['checkShifts', 'shifts', "opened_at = opened_at + '-24 hours'", "opened_at = opened_at + '24 hours'"],
+    ['checkHome', 'daily_totals', 'count = count + 1', 'count = count - 1'],
+    ['checkReport', 'daily_totals', 'count = count + 1', 'count = count - 1'],
+    ['checkStatement', 'daily_money_out', 'returned = returned + 1', 'returned = returned - 1'],
+    ['checkCases', 'cases', 'kind = upper(kind)', 'kind = lower(kind)'],
+    ['checkAudit', 'payments', 'amount = amount + 1', 'amount = amount - 1'],
+    ['checkProviders', 'withdrawals', 'amount = amount + 1', 'amount = amount - 1'],
+  ])('%s finds damage to %s', async (check, table, damage, repair) => {
+    await checks[check](run);
+
+    await execute(world, `update ${table} set ${damage}`);
+    onTestFinished(() => execute(world, `update ${table} set ${repair}`));
+
+    await expect(checks[check](run)).rejects.toThrow(AssertionError);
+  });
+
+  test('checkLog finds timed work that fails', async () => {
+    await execute(world, 'alter table topups rename to lost_topups');
+    onTestFinished(() => execute(world, 'alter table lost_topups rename to topups'));
+
+    await world.runDueWork();
+
+    expect(() => checks.checkLog(run)).toThrow(AssertionError);
+  });
 });
 
-test.each([
-  { finder: 'sellForCash', table: 'sales', bug: "if new.method = 'cash' then new.total := new.total - 1; end if" },
-  { finder: 'checkBalance', table: 'merchants', bug: 'new.rate_basis_points := 69' },
-  { finder: 'checkTransactions', table: 'transactions', bug: "new.oddities := array_remove(new.oddities, 'late')" },
-  { finder: 'checkInvoices', table: 'invoices', bug: "if new.status = 'inactive' then new.uses_count := -1; end if" },
-  { finder: 'checkGoods', table: 'daily_goods', bug: 'new.quantity := new.quantity + 1' },
-  { finder: 'checkIncome', table: 'daily_totals', bug: 'new.count := new.count + 1' },
-  { finder: 'checkProviders', table: 'history_references', bug: 'new.missing_payment := null' },
-  { finder: 'checkAudit', table: 'transfers', bug: 'new.balance_after := new.balance_after + 1' },
-])('$finder finds a bug planted in $table, and names the seed', async ({ finder, ...planted }) => {
-  await expect(simulateWithBug(planted)).rejects.toThrow(`Seed 1 failed in ${finder}`);
+test('a wrong reply ends a run, with its seed', async () => {
+  const world = await startWorld();
+  onTestFinished(world.stop);
+  world.gateway.replyToNotice = () => ({ status: 500, headers: {}, body: {} });
+
+  await expect(simulate(world, 17, 200)).rejects.toMatchObject({
+    message: expect.stringContaining('Seed 17 failed in pay'),
+    cause: { actual: 500 },
+  });
+});
+
+test('a seed plays out the same way again', async () => {
+  expect(await simulateInNewWorld(2, 25)).toEqual(await simulateInNewWorld(2, 25));
 });
