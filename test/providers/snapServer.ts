@@ -21,9 +21,8 @@ const ourPem = ours.privateKey.export({ type: 'pkcs8', format: 'pem' });
  * A SNAP provider on loopback, for both acquiring and payouts, which keeps its books in a FakeGateway.
  * Midtrans's own client works out the token and call signatures that it expects.
  */
-export async function startSnapServer(clock = new FakeClock()) {
+export async function startSnapServer(clock = new FakeClock(), http = fastify({ forceCloseConnections: true })) {
   const fake = new FakeGateway({ clock });
-  const http = fastify({ forceCloseConnections: true });
   const tokens = new Set<string>();
   const externalIds = new Set<string>();
   const calls: { path: string; headers: object; body: object }[] = [];

@@ -49,8 +49,7 @@ const transactionSchema = z.object({
 const failure = (rc: string, message: string) => ({ status: 'Gagal', rc, message });
 
 /** Speaks Digiflazz's buyer API. It sells DATA10 and one bill, and a purchase succeeds at once. */
-export async function startDigiflazzServer() {
-  const server = Fastify({ forceCloseConnections: true });
+export async function startDigiflazzServer(server = Fastify({ forceCloseConnections: true })) {
   const prepaidRows: object[] = [DATA10_ROW];
   const priceListReadings: unknown[] = [];
   const lookedUp = new Set<string>();

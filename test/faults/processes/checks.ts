@@ -1,40 +1,95 @@
 import { QRIS_TYPES } from '@qris/core/api/transactions';
 import { deepStrictEqual, ok } from 'node:assert';
-import { eventAsSeenBy } from '../../../server/src/events/eventView';
-import { auditLedger } from '../../../server/src/ledger/auditLedger';
 import type { Stage } from './openStage';
+import { KINDS } from './operations';
 
-export async function checkAudit({ db }: Stage) {
-  const discrepancies = await auditLedger(db);
-  ok(discrepancies.length === 0, `The audit fails: ${JSON.stringify(discrepancies)}`);
+const LEAST_OF_EACH_KIND_A_KILL = 2;
+const TYPES_HIDDEN_FROM_A_CASHIER = ['withdrawal', 'fee', 'topup'];
+
+/** What must hold after a run. Each throws if it doesn't. */
+export const checks = {
+  'every acknowledged operation is there exactly once': checkAcknowledged,
+  'each socket has had all the events that it may see, in order': checkStreams,
+  'the owner was told of each transaction once': checkOwnersWereTold,
+  'the audit held in every snapshot': checkAudits,
+  'nothing is pending': checkNothingPending,
+  "the providers' books equal ours": checkProviders,
+  'no server ended by itself': checkServersLived,
+  'each kind of operation has succeeded many times': checkEveryKindSucceeded,
+};
+
+/** These providers never fail anything, and callers never give up, so what succeeded is just what was acknowledged. */
+async function checkAcknowledged({ db, acknowledged }: Stage) {
+  const booked = await db.selectFrom('transactions').selectAll().execute();
+  requireSame('transactions', {
+    booked: booked.filter(isDoneOperation).map(lineOf),
+    acknowledged: acknowledged.map(lineOf),
+  });
 }
 
-/** These providers never fail anything, so whatever was acknowledged must end in success. */
-export async function checkAcknowledged({ db, acknowledged }: Stage) {
-  const succeeded = await db.selectFrom('transactions').selectAll().where('status', '=', 'success').execute();
-  const booked = new Map<string, number[]>();
-  for (const { type, rrn, sourceId, gross } of succeeded) {
-    const key = `${type} ${rrn ?? sourceId}`;
-    booked.set(key, [...(booked.get(key) ?? []), gross]);
-  }
-  for (const { key, gross } of acknowledged) {
-    deepStrictEqual(booked.get(key), [gross], `${key} was acknowledged, but is not there exactly once`);
-  }
-}
-
-export async function checkStreams({ db, shops }: Stage) {
-  for (const shop of shops) {
-    const events = await db
-      .selectFrom('events')
-      .selectAll()
-      .where('merchantId', '=', shop.id)
-      .orderBy('number')
-      .execute();
-    for (const [role, stream] of Object.entries(shop.streams)) {
-      const visible = events.filter(({ body }) => eventAsSeenBy(role, body)).map(({ number }) => number);
-      deepStrictEqual(stream.numbers, visible, `A socket of the ${role} didn't get each of its events, in order`);
+async function checkStreams({ db, shops }: Stage) {
+  for (const { id, streams } of shops) {
+    const events = await db.selectFrom('events').selectAll().where('merchantId', '=', id).orderBy('number').execute();
+    const visible = { owner: events, cashier: events.filter(({ body }) => mayCashierSee(body)) };
+    for (const role of ['owner', 'cashier']) {
+      const [heard, due] = [streams[role].events, visible[role]].map((list) => list.map(({ number }) => number));
+      deepStrictEqual(heard, due, `A socket of the ${role} didn't get just its own events, in order`);
     }
   }
+}
+
+/** The check above would pass if an event had never been stored. */
+async function checkOwnersWereTold({ shops, acknowledged }: Stage) {
+  const heard = shops.flatMap(({ streams }) => streams.owner.events.flatMap(({ event }) => event.transaction ?? []));
+  requireSame('events', { heard: heard.filter(isDoneOperation).map(lineOf), acknowledged: acknowledged.map(lineOf) });
+}
+
+async function checkAudits({ audits }: Stage) {
+  const failed = audits.filter((discrepancies) => discrepancies.length > 0);
+  ok(failed.length === 0, `${failed.length} of ${audits.length} audits failed: ${JSON.stringify(failed[0])}`);
+}
+
+async function checkNothingPending(stage: Stage) {
+  const count = await countPending(stage);
+  ok(count === 0, `${count} transactions and orders are still pending`);
+}
+
+async function checkProviders({ db, snap: { fake }, digiflazz }: Stage) {
+  const ended = (table, status) => db.selectFrom(table).selectAll().where('status', '=', status).execute();
+  const line = ({ reference, amount }) => `${reference} ${amount}`;
+  const credits = await db.selectFrom('transactions').selectAll().where('type', 'in', QRIS_TYPES).execute();
+
+  requireSame('payments', {
+    ours: credits.map(({ rrn, gross }) => `${rrn} ${gross}`),
+    theirs: fake.books.latestPayments().map(({ rrn, amount }) => `${rrn} ${amount}`),
+  });
+  requireSame('payouts', {
+    ours: (await ended('withdrawals', 'completed')).map(line),
+    theirs: fake.banks.payouts('completed').map(line),
+  });
+  requireSame('refunds', {
+    ours: (await ended('refunds', 'completed')).map(line),
+    theirs: fake.refunds.list('completed').map(line),
+  });
+  requireSame('top-ups', {
+    ours: (await ended('topups', 'success')).map(({ reference }) => reference),
+    theirs: [...digiflazz.purchases],
+  });
+}
+
+async function checkServersLived({ servers }: Stage) {
+  ok(servers.counts.unplannedExits === 0, 'A server ended by itself');
+}
+
+async function checkEveryKindSucceeded(stage: Stage, { kills }: { kills: number }) {
+  for (const [kind, count] of Object.entries(countKinds(stage))) {
+    ok(count >= kills * LEAST_OF_EACH_KIND_A_KILL, `Only ${count} ${kind} succeeded`);
+  }
+}
+
+export function countKinds({ acknowledged }: Stage) {
+  const countOf = (wanted: string) => acknowledged.filter(({ kind }) => kind === wanted).length;
+  return Object.fromEntries(KINDS.map((kind) => [kind, countOf(kind)]));
 }
 
 export async function countPending({ db }: Stage) {
@@ -43,34 +98,23 @@ export async function countPending({ db }: Stage) {
   return (await money.unionAll(orders).execute()).length;
 }
 
-export async function checkNothingPending(stage: Stage) {
-  const count = await countPending(stage);
-  ok(count === 0, `${count} transactions and orders are still pending`);
+/** Restates the server's rule, so that a mistake there shows. */
+function mayCashierSee(event) {
+  return event.type !== 'invoice' && !TYPES_HIDDEN_FROM_A_CASHIER.includes(event.transaction?.type);
 }
 
-export async function checkProviders({ db, snap: { fake }, digiflazz }: Stage) {
-  const ours = (table, status) => db.selectFrom(table).selectAll().where('status', '=', status).execute();
-  const line = ({ reference, amount }) => `${reference} ${amount}`;
-  const credits = await db
-    .selectFrom('transactions')
-    .select(['rrn', 'gross'])
-    .where('type', 'in', QRIS_TYPES)
-    .execute();
-
-  requireSame(
-    'payments',
-    credits.map(({ rrn, gross }) => `${rrn} ${gross}`),
-    fake.books.latestPayments().map(({ rrn, amount }) => `${rrn} ${amount}`),
-  );
-  requireSame('payouts', (await ours('withdrawals', 'completed')).map(line), fake.banks.payouts('completed').map(line));
-  requireSame('refunds', (await ours('refunds', 'completed')).map(line), fake.refunds.list('completed').map(line));
-  requireSame(
-    'top-ups',
-    (await ours('topups', 'success')).map(({ reference }) => reference),
-    [...digiflazz.purchases],
-  );
+/** A fee is a part of its withdrawal. */
+function isDoneOperation({ type, status }) {
+  return status === 'success' && type !== 'fee';
 }
 
-function requireSame(what: string, ours: string[], theirs: string[]) {
-  deepStrictEqual(ours.sort(), theirs.sort(), `Our ${ours.length} ${what} differ from the provider's ${theirs.length}`);
+function lineOf({ type, rrn, sourceId, gross }) {
+  return `${type} ${rrn ?? sourceId} ${gross}`;
+}
+
+/** Two named lists must hold the same lines, as often each, in any order. */
+function requireSame(what: string, lists: Record<string, string[]>) {
+  const [first, second] = Object.values(lists).map((lines) => lines.toSorted());
+  const sizes = Object.entries(lists).map(([name, lines]) => `${lines.length} ${name}`);
+  deepStrictEqual(first, second, `The ${what} differ: ${sizes.join(', ')}`);
 }

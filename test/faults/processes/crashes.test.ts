@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { checkAcknowledged, checkAudit, checkNothingPending, checkProviders, checkStreams } from './checks';
+import { checks } from './checks';
 import { openStage } from './openStage';
-import { checkEveryKindSucceeded, crashUnderLoad } from './runCrashes';
+import { crashUnderLoad } from './runCrashes';
 
-const PLAN = { seed: 1, kills: 3 };
+/** One kill at each of the three chosen moments, under a light load. */
+const PLAN = { seed: 1, kills: 3, callerPauseMs: 200 };
 let stage;
 
 beforeAll(async () => {
@@ -14,67 +15,66 @@ beforeAll(async () => {
 afterAll(() => stage?.stop());
 
 describe('after servers were killed under load, and their connections cut', () => {
-  test.each([
-    ['every acknowledged operation is there exactly once', checkAcknowledged],
-    ['each socket has had all of its events, in order', checkStreams],
-    ['the audit holds', checkAudit],
-    ['nothing is pending', checkNothingPending],
-    ["the providers' books equal ours", checkProviders],
-  ])('%s', async (_claim, check) => {
-    await expect(check(stage)).resolves.toBeUndefined();
-  });
-
-  test('each kind of operation has succeeded many times', () => {
-    expect(() => checkEveryKindSucceeded(stage, PLAN)).not.toThrow();
+  test.each(Object.entries(checks))('%s', async (_claim, check) => {
+    await expect(check(stage, PLAN)).resolves.toBeUndefined();
   });
 });
 
-describe('the checks notice a planted bug', () => {
-  /** The stage as this statement would leave it. The change is rolled back when the test ends. */
+describe('the checks notice the damage left by', () => {
+  const check = (claim: string, changes: object) => checks[claim]({ ...stage, ...changes }, PLAN);
+
+  /** The database as this statement would leave it. The change is rolled back when the test ends. */
   async function damagedBy(statement) {
     const commit = await stage.db.startTransaction().execute();
     onTestFinished(() => commit.rollback().execute());
     await statement.execute(commit);
-    return { ...stage, db: commit };
+    return commit;
   }
 
   test('a retry that booked a sale twice', async () => {
-    const damaged = await damagedBy(sql`
+    const db = await damagedBy(sql`
       insert into transactions overriding system value
       select (jsonb_populate_record(sale, jsonb_build_object('id', md5('a second row')))).*
       from transactions as sale where type = 'cash_in' limit 1`);
 
-    await expect(checkAcknowledged(damaged)).rejects.toThrow('not there exactly once');
+    await expect(check('every acknowledged operation is there exactly once', { db })).rejects.toThrow('differ');
   });
 
   test('an event that reached no socket', async () => {
-    const damaged = await damagedBy(sql`insert into events values (${stage.shops[0].id}, 0, '{"type": "merchant"}')`);
+    const db = await damagedBy(sql`insert into events values (${stage.shops[0].id}, 0, '{"type": "merchant"}')`);
 
-    await expect(checkStreams(damaged)).rejects.toThrow("didn't get each of its events");
+    await expect(check('each socket has had all the events that it may see, in order', { db })).rejects.toThrow(
+      'socket',
+    );
+  });
+
+  test('a transaction with no event', async () => {
+    const acknowledged = [...stage.acknowledged, { type: 'qris_in', rrn: '1', gross: 1 }];
+
+    await expect(check('the owner was told of each transaction once', { acknowledged })).rejects.toThrow('differ');
+  });
+
+  test('a balance that was wrong for a moment', async () => {
+    const audits = [[], [{ problem: 'The balance is not the sum of the transfers' }], []];
+
+    await expect(check('the audit held in every snapshot', { audits })).rejects.toThrow('1 of 3 audits failed');
   });
 
   test('top-ups that were never followed up', async () => {
-    const damaged = await damagedBy(sql`update transactions set status = 'pending' where type = 'topup'`);
+    const db = await damagedBy(sql`update transactions set status = 'pending' where type = 'topup'`);
 
-    await expect(checkNothingPending(damaged)).rejects.toThrow('still pending');
+    await expect(check('nothing is pending', { db })).rejects.toThrow('still pending');
   });
 
   test('payouts that the bank paid and we call failed', async () => {
-    const damaged = await damagedBy(sql`update withdrawals set status = 'failed', fail_reason = 'Timed out'`);
+    const db = await damagedBy(sql`update withdrawals set status = 'failed', fail_reason = 'Timed out'`);
 
-    await expect(checkProviders(damaged)).rejects.toThrow('payouts differ');
+    await expect(check("the providers' books equal ours", { db })).rejects.toThrow('payouts differ');
   });
 
-  test('a balance that changed with no transfer', async () => {
-    await sql`update merchants set balance = balance + 1`.execute(stage.db);
-    onTestFinished(() => sql`update merchants set balance = balance - 1`.execute(stage.db));
+  test('codes that were never made', async () => {
+    const acknowledged = stage.acknowledged.filter(({ kind }) => kind !== 'codePayments');
 
-    await expect(checkAudit(stage)).rejects.toThrow('The audit fails');
-  });
-
-  test('refunds that were all refused', () => {
-    const acknowledged = stage.acknowledged.filter(({ kind }) => kind !== 'refunds');
-
-    expect(() => checkEveryKindSucceeded({ ...stage, acknowledged }, PLAN)).toThrow('Only 0 refunds');
+    await expect(check('each kind of operation has succeeded many times', { acknowledged })).rejects.toThrow('Only 0');
   });
 });

@@ -6,7 +6,7 @@ const RECONNECT_MS = 50;
 
 /** A phone that hears a shop's events from the first on, and resumes from its cursor on whichever server is up. */
 export function followStream(servers: Servers, token: string) {
-  const stream = { numbers: [], cursor: 0, stop };
+  const stream = { events: [], cursor: 0, stop };
   let socket: WebSocket;
   let isStopped = false;
 
@@ -16,7 +16,7 @@ export function followStream(servers: Servers, token: string) {
     socket.on('open', () => socket.send(JSON.stringify({ token, cursor: stream.cursor })));
     socket.on('message', (data) => {
       const { events, cursor } = JSON.parse(String(data));
-      stream.numbers.push(...events.map(({ number }) => number));
+      stream.events.push(...events);
       stream.cursor = cursor;
     });
     socket.on('error', () => socket.terminate());

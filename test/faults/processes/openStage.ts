@@ -12,6 +12,7 @@ import { createMigratedDatabase, dropDatabase } from '../../support/testDatabase
 import { asReseller } from '../../support/topups';
 import { ACCOUNT_HOLDER, BANK_ACCOUNT } from '../../support/withdrawals';
 import { followStream } from './followStream';
+import { ProviderLine } from './ProviderLine';
 import { startServers, type Servers } from './startServers';
 
 const SHOP_COUNT = 3;
@@ -28,7 +29,9 @@ export async function openStage() {
 
   // Far from the night's reconciliation, which would make up for a lost payment.
   const clock = new FakeClock(new Date('2025-03-14T08:00:00+07:00'));
-  const [snap, digiflazz] = await Promise.all([startSnapServer(clock), startDigiflazzServer()]);
+  const providerLine = new ProviderLine();
+  const snap = await startSnapServer(clock, providerLine.createHttp());
+  const digiflazz = await startDigiflazzServer(providerLine.createHttp());
   const settings = { databaseUrl, publicUrl: 'http://127.0.0.1', secret: randomUUID(), proxyCount: 0 };
   const servers = await startServers({ settings, providers: { ...snap.env, ...digiflazz.env } }, clock);
 
@@ -41,10 +44,13 @@ export async function openStage() {
     clock,
     snap,
     digiflazz,
+    providerLine,
     servers,
     shops,
-    /** What a server has said yes to, as `{kind, key, gross}`. */
+    /** The transactions that a server has said yes to, each with the `kind` of its operation. */
     acknowledged: [],
+    /** What each audit of a snapshot found wrong. */
+    audits: [],
     cutConnections: () =>
       sql`
         select pg_terminate_backend(pid) from pg_stat_activity
@@ -59,12 +65,14 @@ export async function openStage() {
 }
 
 async function openBusyShop(surroundings, servers: Servers) {
-  const shop = await asReseller(await openShop(surroundings, { ownerName: ACCOUNT_HOLDER }));
+  const shop = await asReseller(await openShop(surroundings, { ownerName: ACCOUNT_HOLDER, withdrawalFee: 2_500 }));
   const cashier = await shop.addCashier();
   return {
     ...shop,
     account: await succeeding(shop.owner.post('/bank-accounts', { id: randomUUID(), ...BANK_ACCOUNT })),
     invoice: await makeInvoice(shop, { type: 'reusable' }),
+    /** Its payments by code that nobody has asked to refund yet. */
+    refundableRrns: [],
     streams: { owner: followStream(servers, shop.owner.token), cashier: followStream(servers, cashier.token) },
   };
 }

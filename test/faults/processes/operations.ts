@@ -6,86 +6,90 @@ import { paidFields } from '../../providers/snapServices';
 import { PIN } from '../../support/pin';
 import { cashSale, qrisSale } from '../../support/sales';
 import type { Stage } from './openStage';
+import { postUntilAnswered } from './postUntilAnswered';
+
+/** Far more than the money out that follows it, so that no shop runs short. */
+const STICKER_AMOUNT = 5_000_000;
 
 /**
- * Each gives the transaction that the server has acknowledged, by its type and its RRN or source. It gives null if the
- * server refused, or if a code was still being prepared, so that there was nothing to pay.
+ * Each gives the transaction that the server has acknowledged. It gives null if the code was still being prepared, so
+ * that there was nothing to pay, or if there was nothing to refund.
  */
-export const operations = {
-  stickerPayments: (stage: Stage, shop) => pay(stage, { payload: shop.staticQrPayload, amount: 80_000 }),
-
-  async codePayments(stage: Stage, shop) {
-    return pay(stage, await create(stage, shop, '/qr-orders', { amount: 25_000 }));
+const operations = {
+  async stickerPayments(stage: Stage, shop, post) {
+    return pay(stage, post, { payload: shop.staticQrPayload, amount: STICKER_AMOUNT });
   },
 
-  async qrisSales(stage: Stage, shop) {
-    return pay(stage, (await create(stage, shop, '/sales', qrisSale(stage)))?.qrOrder);
+  async codePayments(stage: Stage, shop, post) {
+    const payment = await pay(stage, post, await create(shop, post, '/qr-orders', { amount: 25_000 }));
+    if (payment) shop.refundableRrns.push(payment.rrn);
+    return payment;
   },
 
-  async invoicePayments(stage: Stage, shop) {
+  async qrisSales(stage: Stage, shop, post) {
+    return pay(stage, post, (await create(shop, post, '/sales', qrisSale(stage))).qrOrder);
+  },
+
+  async invoicePayments(stage: Stage, shop, post) {
     const orderId = randomUUID();
-    await stage.servers.post(new URL(shop.invoice.link).pathname, { body: new URLSearchParams({ orderId }) });
-    return pay(stage, await readOrder(stage.db, orderId), 'invoice_in');
+    await post(new URL(shop.invoice.link).pathname, { body: new URLSearchParams({ orderId }) });
+    return pay(stage, post, await readOrder(stage.db, orderId), 'invoice_in');
   },
 
-  async cashSales(stage: Stage, shop) {
-    const sale = await create(stage, shop, '/sales', cashSale(stage));
-    return sale && { key: `cash_in ${sale.id}`, gross: sale.total };
+  async cashSales(stage: Stage, shop, post) {
+    const sale = await create(shop, post, '/sales', cashSale(stage));
+    return { type: 'cash_in', sourceId: sale.id, gross: sale.total };
   },
 
-  async topups(stage: Stage, shop) {
-    const topup = await create(stage, shop, '/topups', shop.topupRequest({ repeat: true }));
-    return topup && { key: `topup ${topup.id}`, gross: topup.cost };
+  async topups(_stage: Stage, shop, post) {
+    const topup = await create(shop, post, '/topups', shop.topupRequest({ repeat: true }));
+    return { type: 'topup', sourceId: topup.id, gross: topup.cost };
   },
 
-  async withdrawals(stage: Stage, shop) {
-    const withdrawal = await create(stage, shop, '/withdrawals', {
-      bankAccountId: shop.account.id,
-      amount: 30_000,
-      pin: PIN,
-    });
-    return withdrawal && { key: `withdrawal ${withdrawal.id}`, gross: withdrawal.amount };
+  async withdrawals(_stage: Stage, shop, post) {
+    const request = { bankAccountId: shop.account.id, amount: 30_000, pin: PIN };
+    const withdrawal = await create(shop, post, '/withdrawals', request);
+    return { type: 'withdrawal', sourceId: withdrawal.id, gross: withdrawal.amount };
   },
 
-  async refunds(stage: Stage, shop) {
-    const payment = await stage.db
-      .selectFrom('transactions')
-      .select('id')
-      .where('merchantId', '=', shop.id)
-      .where('type', '=', 'qris_in')
-      .orderBy('createdAt', 'desc')
-      .limit(1)
-      .executeTakeFirst();
+  async refunds({ db }: Stage, shop, post) {
+    const rrn = shop.refundableRrns.pop() ?? null;
+    const payment = await db.selectFrom('transactions').select('id').where('rrn', '=', rrn).executeTakeFirst();
     if (!payment) return null;
 
-    const refund = await create(stage, shop, '/refunds', {
-      transactionId: payment.id,
-      reason: 'Salah bayar',
-      pin: PIN,
-    });
-    return refund && { key: `refund ${refund.id}`, gross: refund.amount };
+    const refund = await create(shop, post, '/refunds', { transactionId: payment.id, reason: 'Salah bayar', pin: PIN });
+    return { type: 'refund', sourceId: refund.id, gross: refund.amount };
   },
 };
 
-/** Any other refusal would be the faults' doing. */
-const FAIR_REFUSALS = ['insufficient_balance', 'already_refunded'];
+export const KINDS = Object.keys(operations);
 
-async function create({ servers }: Stage, shop, path: string, fields: object) {
-  const { status, text } = await servers.post(path, {
-    headers: { authorization: `Bearer ${shop.owner.token}`, 'content-type': 'application/json' },
-    body: JSON.stringify({ id: randomUUID(), ...fields }),
-  });
-  const reply = JSON.parse(text);
-  if (status === 200) return reply;
-  if (FAIR_REFUSALS.includes(reply.code)) return null;
-  throw new Error(`${path} was refused: ${text}`);
+/** Carries out one operation, and notes it once it is acknowledged. A caller that loses a reply asks again. */
+export async function operate(stage: Stage, kind: string, shop, options = {}) {
+  const { servers } = stage;
+  const { firstUrl = servers.nextUrl(), losesReplies = false } = options;
+
+  async function post(path: string, request: RequestInit) {
+    let reply = await postUntilAnswered(servers, firstUrl, path, request);
+    if (losesReplies) reply = await postUntilAnswered(servers, servers.nextUrl(), path, request);
+    // Every request here is good, so a refusal would be the faults' doing.
+    if (reply.status >= 400) throw new Error(`${path} was refused: ${reply.text}`);
+    return reply.text;
+  }
+
+  const transaction = await operations[kind](stage, shop, post);
+  if (transaction) stage.acknowledged.push({ kind, ...transaction });
 }
 
-async function pay({ snap, servers }: Stage, code, type = 'qris_in') {
-  if (!code?.payload) return null;
+async function create(shop, post, path: string, fields: object) {
+  const headers = { authorization: `Bearer ${shop.owner.token}`, 'content-type': 'application/json' };
+  return JSON.parse(await post(path, { headers, body: JSON.stringify({ id: randomUUID(), ...fields }) }));
+}
 
-  const payment = toPayment(await snap.fake.pay({ payload: code.payload, amount: code.amount, notify: false }));
-  const { status } = await servers.post(NOTICE_PATH, snap.signNotice(paidFields(payment)));
-  if (status !== 200) throw new Error(`A notice was answered with ${status}`);
-  return { key: `${type} ${payment.rrn}`, gross: payment.amount };
+async function pay({ snap }: Stage, post, { payload, amount }, type = 'qris_in') {
+  if (payload === null) return null;
+
+  const payment = toPayment(await snap.fake.pay({ payload, amount, notify: false }));
+  await post(NOTICE_PATH, snap.signNotice(paidFields(payment)));
+  return { type, rrn: payment.rrn, gross: payment.amount };
 }

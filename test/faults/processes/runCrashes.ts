@@ -1,37 +1,37 @@
-import { ok } from 'node:assert';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { chooseFrom, chooseNumber } from '../../../dev/demo/chance';
-import {
-  checkAcknowledged,
-  checkAudit,
-  checkNothingPending,
-  checkProviders,
-  checkStreams,
-  countPending,
-} from './checks';
+import { auditLedger } from '../../../server/src/ledger/auditLedger';
+import { checks, countKinds, countPending } from './checks';
+import { allEnded, killServer, MOMENTS } from './faults';
 import { openStage, type Stage } from './openStage';
-import { operations } from './operations';
+import { KINDS, operate } from './operations';
 
-const CALLERS = 6;
-const MAX_CALM_MS = 600;
-const LEAST_OF_EACH_KIND_A_KILL = 3;
+/** So that each shop has money to send out, and payments to refund. */
+const OPENING_OPERATIONS = ['stickerPayments', 'codePayments', 'codePayments', 'codePayments'];
+const CALLERS = 4;
+/** The load goes on after the last kill until each caller has made this many, so that a slow machine does enough. */
+const LEAST_OPERATIONS_A_CALLER = 2 * KINDS.length;
+const LOSES_REPLIES_ONE_IN = 4;
+const MAX_CALM_MS = 300;
+const AUDIT_PAUSE_MS = 250;
 const MAX_SETTLING_STEPS = 20;
+/** Well short of a socket's heartbeat, which would bring what was missed. */
+const STREAM_PATIENCE_MS = 5_000;
 
 /** The seed chooses the operations and the faults. How they interleave is up to the machine. */
-type Plan = { seed: number; kills: number };
+type Plan = { seed: number; kills: number; callerPauseMs?: number };
 
 /** Gives counts of what happened, or throws if a check fails. */
 export async function runCrashes(plan: Plan): Promise<Record<string, number>> {
   const stage = await openStage();
   try {
     await crashUnderLoad(stage, plan);
-    for (const check of [checkAcknowledged, checkStreams, checkAudit, checkNothingPending, checkProviders])
-      await check(stage);
-    checkEveryKindSucceeded(stage, plan);
+    for (const check of Object.values(checks)) await check(stage, plan);
     return {
       kills: plan.kills,
-      connectionCuts: plan.kills,
+      connectionCuts: plan.kills + 1,
       retries: stage.servers.counts.retries,
+      audits: stage.audits.length,
       ...countKinds(stage),
     };
   } catch (cause) {
@@ -43,29 +43,41 @@ export async function runCrashes(plan: Plan): Promise<Record<string, number>> {
 
 /** Returns once the load has ended, and the servers have had time to finish what was cut off. */
 export async function crashUnderLoad(stage: Stage, plan: Plan) {
-  const ended = new AbortController();
-  const callers = Array.from({ length: CALLERS }, (_, caller) =>
-    keepCalling(stage, `${plan.seed} ${caller}`, ended.signal),
-  );
-  const work = [...callers, causeFaults(stage, plan, ended.signal)].map((part) => part.finally(() => ended.abort()));
-  await Promise.allSettled(work);
-  await Promise.all(work);
+  await Promise.all(stage.shops.map((shop) => takeOpeningPayments(stage, shop)));
 
-  ok(stage.servers.counts.unplannedExits === 0, 'A server ended by itself');
-  await settle(stage);
+  const ended = new AbortController();
+  const work = [
+    ...Array.from({ length: CALLERS }, (_, caller) => keepCalling(stage, plan, caller, ended.signal)),
+    keepAuditing(stage, ended.signal),
+    causeFaults(stage, plan, ended.signal),
+  ];
+  await allEnded(work.map((part) => part.finally(() => ended.abort())));
+
+  await finishPending(stage);
+  await payWhileNobodyListens(stage);
+  await waitForStreams(stage);
+  stage.audits.push(await auditLedger(stage.db));
 }
 
-export function checkEveryKindSucceeded(stage: Stage, { kills }: Plan) {
-  for (const [kind, count] of Object.entries(countKinds(stage))) {
-    ok(count >= kills * LEAST_OF_EACH_KIND_A_KILL, `Only ${count} ${kind} succeeded`);
+async function takeOpeningPayments(stage: Stage, shop) {
+  for (const kind of OPENING_OPERATIONS) await operate(stage, kind, shop);
+}
+
+async function keepCalling(stage: Stage, { seed, callerPauseMs = 0 }: Plan, caller: number, ended: AbortSignal) {
+  for (let step = 0; step < LEAST_OPERATIONS_A_CALLER || !ended.aborted; step++) {
+    const question = `step ${step} of caller ${caller} of ${seed}`;
+    const kind = KINDS[(caller + step) % KINDS.length];
+    await operate(stage, kind, chooseFrom(`shop for ${question}`, stage.shops), {
+      losesReplies: chooseNumber(`replies to ${question}`, LOSES_REPLIES_ONE_IN) === 0,
+    });
+    await sleep(callerPauseMs);
   }
 }
 
-async function keepCalling(stage: Stage, caller: string, ended: AbortSignal) {
-  for (let step = 0; !ended.aborted; step++) {
-    const [kind, operate] = chooseFrom(`operation ${step} of ${caller}`, Object.entries(operations));
-    const transaction = await operate(stage, chooseFrom(`shop ${step} of ${caller}`, stage.shops));
-    if (transaction) stage.acknowledged.push({ kind, ...transaction });
+async function keepAuditing({ db, audits }: Stage, ended: AbortSignal) {
+  while (!ended.aborted) {
+    audits.push(await auditLedger(db));
+    await sleep(AUDIT_PAUSE_MS);
   }
 }
 
@@ -74,32 +86,31 @@ async function causeFaults(stage: Stage, { seed, kills }: Plan, ended: AbortSign
     await sleep(chooseNumber(`calm before cut ${round} of ${seed}`, MAX_CALM_MS));
     await stage.cutConnections();
     await sleep(chooseNumber(`calm before kill ${round} of ${seed}`, MAX_CALM_MS));
-    await stage.servers.killAndRestart(chooseNumber(`victim ${round} of ${seed}`, 2));
-    await checkAudit(stage);
+    await killServer(stage, chooseNumber(`victim ${round} of ${seed}`, 2), MOMENTS[round % MOMENTS.length]);
   }
 }
 
-async function settle(stage: Stage) {
+async function finishPending(stage: Stage) {
   for (let step = 0; step < MAX_SETTLING_STEPS && (await countPending(stage)) > 0; step++) {
     stage.clock.advanceMinutes(20);
     await stage.servers.runDueWork();
   }
-  for (let step = 0; step < MAX_SETTLING_STEPS && !(await haveStreamsCaughtUp(stage)); step++) await sleep(250);
 }
 
-async function haveStreamsCaughtUp({ db, shops }: Stage) {
-  const lasts = await db
-    .selectFrom('events')
-    .select(['merchantId', db.fn.max('number').as('number')])
-    .groupBy('merchantId')
-    .execute();
-  return shops.every(({ id, streams }) => {
-    const last = lasts.find(({ merchantId }) => merchantId === id);
-    return Object.values(streams).every(({ cursor }) => cursor === last.number);
-  });
+/** Under load, a shop's next event brings any that were missed. This one is the last, so only catching up can bring it. */
+async function payWhileNobodyListens(stage: Stage) {
+  await stage.cutConnections();
+  await operate(stage, 'stickerPayments', stage.shops[0]);
 }
 
-function countKinds({ acknowledged }: Stage) {
-  const countOf = (wanted: string) => acknowledged.filter(({ kind }) => kind === wanted).length;
-  return Object.fromEntries(Object.keys(operations).map((kind) => [kind, countOf(kind)]));
+async function waitForStreams({ db, shops }: Stage) {
+  const deadline = AbortSignal.timeout(STREAM_PATIENCE_MS);
+  for (const { id, streams } of shops) {
+    const { last } = await db
+      .selectFrom('events')
+      .select(db.fn.max('number').as('last'))
+      .where('merchantId', '=', id)
+      .executeTakeFirstOrThrow();
+    while (!deadline.aborted && Object.values(streams).some(({ cursor }) => cursor !== last)) await sleep(50);
+  }
 }

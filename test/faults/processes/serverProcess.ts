@@ -34,6 +34,7 @@ process.on('message', async (newOffsetMs: number) => {
   process.send('done');
 });
 
-const url = await http.listen({ host: '127.0.0.1', port: 0 });
-dueWork.start();
-process.send(url);
+http.listen({ host: '127.0.0.1', port: 0 }).then((url) => {
+  dueWork.start();
+  process.send(url);
+});

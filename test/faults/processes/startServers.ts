@@ -1,11 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Clock } from '../../../server/src/ports/Clock';
 import { bundleServer } from './bundleServer';
-
-const ANSWER_WITHIN_MS = 60_000;
-const RETRY_PAUSE_MS = 20;
 
 export type Servers = Awaited<ReturnType<typeof startServers>>;
 
@@ -40,24 +36,13 @@ export async function startServers(setup: object, clock: Clock) {
   }
 
   const running = await Promise.all([startOne(), startOne()]);
-  const nextUrl = () => running[turn++ % running.length].url;
 
   return {
     counts,
-    nextUrl,
-    /** Sends the same request again after any failure, as a phone or a provider does, until a server answers it. */
-    async post(path: string, request: RequestInit) {
-      const signal = AbortSignal.timeout(ANSWER_WITHIN_MS);
-      while (!signal.aborted) {
-        const reply = await postOnce(nextUrl() + path, { ...request, signal }).catch(() => null);
-        if (reply && reply.status < 500) return reply;
-        counts.retries++;
-        await sleep(RETRY_PAUSE_MS);
-      }
-      throw new Error(`No server answered ${path}`);
-    },
-    async killAndRestart(index: number) {
-      await running[index].kill();
+    nextUrl: () => running[turn++ % running.length].url,
+    urlOf: (index: number) => running[index].url,
+    kill: (index: number) => running[index].kill(),
+    async restart(index: number) {
       running[index] = await startOne();
     },
     /** Passes on a move of the clock. */
@@ -67,9 +52,4 @@ export async function startServers(setup: object, clock: Clock) {
     },
     stop: () => Promise.all(running.map((server) => server.kill())).then(bundle.remove),
   };
-}
-
-async function postOnce(url: string, request: RequestInit) {
-  const response = await fetch(url, { ...request, method: 'POST', redirect: 'manual' });
-  return { status: response.status, text: await response.text() };
 }
