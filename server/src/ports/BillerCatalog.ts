@@ -19,6 +19,8 @@ export type Report =
   | { kind: 'status'; reference: string; status: PurchaseStatus }
   /** Truly from the biller, but about no purchase: a ping, say. */
   | { kind: 'no_status' }
+  /** Truly from the biller, and unreadable. Its purchase is still found by polling. */
+  | { kind: 'malformed' }
   | { kind: 'bad_signature' };
 
 export interface BillerCatalog {

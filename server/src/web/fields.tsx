@@ -59,10 +59,12 @@ export function Choice({ options, ...field }: FieldProps & { options: Record<str
 
 export function Checkbox({ label, name }: { label: string; name: string }): ReactElement {
   const rejection = useContext(RejectionContext);
+  const problem = rejection?.problems[name];
   return (
     <label className="checkbox">
       <input type="checkbox" name={name} defaultChecked={rejection?.typed[name] !== undefined} />
       {label}
+      {problem && <span className="problem">{problem}</span>}
     </label>
   );
 }

@@ -1,11 +1,16 @@
+import { requiredTextSchema, rupiahSchema } from '@qris/core/api/fields';
 import type { TopupProduct } from '@qris/core/api/topups';
 import { takesPhoneNumber, type TopupCategory } from '@qris/core/rules/customerNumber';
 import { jakartaDay, startOfJakartaDay } from '@qris/core/rules/jakartaTime';
 import { MOBILE_OPERATORS } from '@qris/core/rules/mobileOperators';
+import { MAX_RUPIAH } from '@qris/core/rules/rupiah';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import type { ListedProduct } from '../../db/tables/digiflazzPrices';
+import { providerWordsSchema } from '../providerWords';
 
+/** As much as a request to buy can name. */
+const MAX_CODE_LENGTH = 64;
 const SMALLEST_MARGIN = 1_000;
 const PRICE_STEP = 1_000;
 
@@ -17,7 +22,7 @@ const categories = new Map<string, TopupCategory>([
 
 /** Documented as text, and sent as a number. */
 export const countSchema = z.union([
-  z.int().min(0),
+  rupiahSchema,
   z
     .string()
     .regex(/^\d{1,13}$/)
@@ -32,9 +37,9 @@ const minuteOfDaySchema = z
   .catch(0);
 
 const rowSchema = z.object({
-  buyer_sku_code: z.string(),
-  product_name: z.string(),
-  brand: z.string(),
+  buyer_sku_code: requiredTextSchema(MAX_CODE_LENGTH),
+  product_name: providerWordsSchema,
+  brand: providerWordsSchema,
   buyer_product_status: z.boolean(),
   seller_product_status: z.boolean(),
 });
@@ -65,7 +70,7 @@ export function readPrepaidRow(unread: unknown): ListedProduct | null {
     name: row.product_name,
     brand,
     cost: row.price,
-    suggested: Math.ceil((row.price + SMALLEST_MARGIN) / PRICE_STEP) * PRICE_STEP,
+    suggested: Math.min(Math.ceil((row.price + SMALLEST_MARGIN) / PRICE_STEP) * PRICE_STEP, MAX_RUPIAH),
     available: row.buyer_product_status && row.seller_product_status && (row.unlimited_stock || row.stock > 0),
     cutOff: { fromMinute: row.start_cut_off, untilMinute: row.end_cut_off },
   };

@@ -1,7 +1,15 @@
 import { z } from 'zod';
+import { providerWordsSchema } from '../providerWords';
+
+/** The status and the code decide, so a reply counts without its message. */
+const NO_MESSAGE = 'Tidak ada keterangan dari penyedia.';
 
 /** What every reply about a purchase or a look-up holds. */
-export const verdictSchema = z.object({ status: z.string().nullish(), rc: z.string(), message: z.string() });
+export const verdictSchema = z.object({
+  status: z.string().nullish(),
+  rc: z.string(),
+  message: providerWordsSchema.min(1).catch(NO_MESSAGE),
+});
 export type Verdict = z.infer<typeof verdictSchema>;
 
 export const NOT_FOUND = '50';

@@ -35,6 +35,21 @@ test.for([
   expect(await biller.purchase(DATA)).toEqual(outcome);
 });
 
+test.for([[null], [undefined], [7]])(
+  'a success counts although its message is %s',
+  async ([message], { digiflazz, biller }) => {
+    digiflazz.answerNext({ status: 'Sukses', rc: '00', message, sn: '0412345678' });
+
+    expect(await biller.purchase(DATA)).toEqual({ kind: 'succeeded', value: DELIVERED });
+  },
+);
+
+test('a serial number that is padded with NULs is kept without them', async ({ digiflazz, biller }) => {
+  digiflazz.answerNext({ status: 'Sukses', rc: '00', message: 'Sukses', sn: '0412345678\0\0' });
+
+  expect(await biller.purchase(DATA)).toEqual({ kind: 'succeeded', value: DELIVERED });
+});
+
 test('no answer is unknown', async ({ digiflazz, biller }) => {
   await digiflazz.stop();
 
@@ -100,6 +115,17 @@ describe('a report', () => {
     });
 
     expect(report).toMatchObject({ status: { state: 'success', serialOrToken: null } });
+  });
+
+  test("that can't be read is refused with a reason", async ({ world, digiflazz, biller }) => {
+    const { url } = await world.startServer({ biller });
+
+    const response = await fetch(url + REPORT_PATH, {
+      method: 'POST',
+      ...digiflazz.signReport({ data: { ...success, ref_id: null } }),
+    });
+
+    expect([response.status, await response.json()]).toEqual([400, { message: "This report can't be read" }]);
   });
 
   test('is refused once altered', ({ digiflazz, biller }) => {

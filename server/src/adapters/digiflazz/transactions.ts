@@ -1,9 +1,11 @@
+import { textSchema } from '@qris/core/api/fields';
 import type { Meter } from '@qris/core/api/topups';
 import { z } from 'zod';
 import { readMessage } from '../../http/readMessage';
 import type { BillDetails, BillInquiry, Purchase, PurchaseStatus, Report } from '../../ports/BillerCatalog';
 import type { Outcome } from '../../ports/Outcome';
 import type { IncomingCall } from '../../ports/Webhook';
+import { providerWordsSchema } from '../providerWords';
 import { post, type Connection } from './post';
 import { countSchema } from './products';
 import { meaningOf, NOT_FOUND, verdictSchema, type Verdict } from './responseCodes';
@@ -11,19 +13,24 @@ import { hasValidReportSignature } from './signature';
 
 /** Digiflazz's own words, such as "Saldo tidak cukup", would read as being about the merchant's balance. */
 const ACCOUNT_FAULT_MESSAGE = 'Layanan sedang gangguan. Coba lagi nanti.';
+/** Far above ours, since other programs may buy through the same account. */
+const MAX_REFERENCE_LENGTH = 255;
 
-const purchaseSchema = verdictSchema.extend({ sn: z.string().nullish() });
+const purchaseSchema = verdictSchema.extend({ sn: providerWordsSchema.nullish() });
 type PurchaseReply = z.infer<typeof purchaseSchema>;
 
-const reportSchema = z.object({ data: purchaseSchema.extend({ ref_id: z.string() }) });
-const meterSchema = z.object({ name: z.string(), segment_power: z.string().nullish() });
-const billSchema = z.object({
-  customer_name: z.string(),
-  periode: z.string().nullish(),
-  admin: countSchema,
-  price: countSchema.pipe(z.int().positive()),
-  selling_price: countSchema,
-});
+/** A ping has no `data`. */
+const reportSchema = z.object({ data: purchaseSchema.extend({ ref_id: textSchema(MAX_REFERENCE_LENGTH) }).optional() });
+const meterSchema = z.object({ name: providerWordsSchema, segment_power: providerWordsSchema.nullish() });
+const billSchema = z
+  .object({
+    customer_name: providerWordsSchema,
+    periode: providerWordsSchema.nullish(),
+    admin: countSchema,
+    price: countSchema.pipe(z.int().positive()),
+    selling_price: countSchema,
+  })
+  .refine((bill) => bill.admin <= bill.selling_price);
 
 export async function lookUpMeter(connection: Connection, customerNumber: string): Promise<Outcome<Meter>> {
   const call = { path: '/inquiry-pln', signed: customerNumber, fields: { customer_no: customerNumber } };
@@ -60,10 +67,16 @@ export async function checkPurchase(
   return outcomeOf(connection, reply);
 }
 
-export function readReport({ settings }: Connection, call: IncomingCall): Report {
+export function readReport({ settings, log }: Connection, call: IncomingCall): Report {
   if (!hasValidReportSignature(settings.DIGIFLAZZ_WEBHOOK_SECRET, call)) return { kind: 'bad_signature' };
 
-  const reply = readMessage(reportSchema, call.body.toString())?.data;
+  const report = readMessage(reportSchema, call.body.toString());
+  if (!report) {
+    log.error("Digiflazz sent a report that couldn't be read");
+    return { kind: 'malformed' };
+  }
+
+  const reply = report.data;
   const isPrepaid = call.headers['user-agent'] === 'Digiflazz-Hookshot';
   if (!reply || (!isPrepaid && mayBeLookUp(reply))) return { kind: 'no_status' };
   const status = statusOf(reply);

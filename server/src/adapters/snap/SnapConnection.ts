@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { newReference } from '../../newReference';
 import { PROVIDER_TIMEOUT_SECONDS, type Outcome } from '../../ports/Outcome';
 import type { Services } from '../../services';
+import { providerWordsSchema } from '../providerWords';
 import { snapTime } from './fields';
 import { EXTERNAL_ID_REUSED, isOneOf, OUR_FAULT, outcomeOf, STALE_TOKEN, statusAndCase } from './responseCodes';
 import { signTokenRequest, signWithRsa, signWithSecret } from './signature';
@@ -33,7 +34,7 @@ const NO_ANSWER: Answer<never> = { outcome: { kind: 'unknown' }, code: null };
 
 const envelopeSchema = z.looseObject({
   responseCode: z.string().regex(/^\d{7}$/),
-  responseMessage: z.string().catch(''),
+  responseMessage: providerWordsSchema.catch(''),
 });
 const tokenSchema = z.object({ accessToken: z.string().min(1), expiresIn: z.coerce.number() });
 

@@ -24,6 +24,14 @@ describe('an order', () => {
     expect(parseQris(payload).code).toMatchObject({ name: 'Kopi', amount: 25_000 });
   });
 
+  test("gets no code that holds a character which can't be stored", async ({ provider, gateway }) => {
+    const request = await openOrder(provider, gateway);
+    const { staticQrPayload } = provider.fake.enrol({ name: 'Kopi', city: 'Depok', postalCode: '1641\0', mcc: '5812' });
+    provider.answerNext({ responseCode: '2004700', qrContent: staticQrPayload });
+
+    expect(await gateway.createQr(request)).toEqual({ kind: 'unknown' });
+  });
+
   test('gets its code when it is asked for again after a time-out', async ({ provider, gateway }) => {
     provider.fake.setNextOutcome('qr', 'succeed_then_timeout');
     const request = await openOrder(provider, gateway);

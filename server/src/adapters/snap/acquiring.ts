@@ -1,3 +1,4 @@
+import { textSchema } from '@qris/core/api/fields';
 import { parseQris } from '@qris/core/rules/qris';
 import { z } from 'zod';
 import type { Outcome } from '../../ports/Outcome';
@@ -13,10 +14,14 @@ export type Acquirer = { connection: SnapConnection; platformId: string | undefi
 
 export const GENERATE_SERVICE = '47';
 export const QUERY_PATH = '/v1.0/qr/qr-mpm-query';
+const MAX_PAYLOAD_LENGTH = 512;
 const UNPAID: Outcome<QrStatus> = { kind: 'succeeded', value: { state: 'unpaid' } };
 
 const codeSchema = z
-  .object({ qrContent: z.string().refine((payload) => parseQris(payload).ok), referenceNo: detailSchema })
+  .object({
+    qrContent: textSchema(MAX_PAYLOAD_LENGTH).refine((payload) => parseQris(payload).ok),
+    referenceNo: detailSchema,
+  })
   .transform(({ qrContent, referenceNo }) => ({ payload: qrContent, acquirerReference: referenceNo }));
 const orderSchema = z.looseObject({ latestTransactionStatus: statusSchema });
 

@@ -34,6 +34,18 @@ test('approving twice at once is done, and logged, once', async ({ world, operat
   expect(await operator.auditOf(applicant.id)).toMatchObject([{ email: operator.email, action: 'merchant_approved' }]);
 });
 
+test("a payload with a right checksum, and a character that can't be stored, is refused", async ({
+  world,
+  operator,
+}) => {
+  const applicant = await addApplicant(world, 'Kopi Pagi');
+  const issued = world.gateway.enrol({ name: 'Kopi Pagi', city: 'Depok', postalCode: '1641\0', mcc: '5812' });
+
+  const page = await approve(operator, applicant, issued);
+
+  expect(page.text).toContain('This holds a character that cannot be stored');
+});
+
 test("another applicant's payload is caught by its name", async ({ world, operator }) => {
   const [applicant, other] = [await addApplicant(world, 'Kopi Pagi'), await addApplicant(world, 'Kopi Sore')];
 

@@ -1,4 +1,4 @@
-import { idSchema } from '@qris/core/api/fields';
+import { idSchema, textSchema } from '@qris/core/api/fields';
 import type { Rate } from '@qris/core/rules/fee';
 import { standardRates } from '@qris/core/rules/standardRates';
 import { z } from 'zod';
@@ -17,6 +17,8 @@ import { QueuePage } from './QueuePage';
 import { readQueue } from './readQueue';
 import { requireSameName } from './requireSameName';
 
+const MAX_PASTED_LENGTH = 2_000;
+
 const queueSchema = { querystring: z.object({ cursor: keyedCursorSchema(idSchema) }) };
 
 const approvalFormSchema = z.object({
@@ -24,7 +26,7 @@ const approvalFormSchema = z.object({
     .string()
     .trim()
     .regex(/^[!-~]{1,64}$/, 'Enter the id as it was issued: up to 64 characters, with no spaces'),
-  staticQrPayload: z.string(),
+  staticQrPayload: textSchema(MAX_PASTED_LENGTH),
   hasOtherName: z.stringbool().default(false),
   rate: z.string(),
 });

@@ -8,6 +8,8 @@ export function addReportWebhook(api: Api, services: Services): void {
   addWebhook(api, REPORT_PATH, async (call) => {
     const report = services.biller.readReport(call);
     if (report.kind === 'bad_signature') return { status: 401, headers: {}, body: { message: 'Bad signature' } };
+    if (report.kind === 'malformed')
+      return { status: 400, headers: {}, body: { message: "This report can't be read" } };
 
     if (report.kind === 'status') {
       // The biller's account may also hold purchases that weren't made here.
