@@ -1,10 +1,11 @@
 import fc from 'fast-check';
+import { chooseFrom, chooseNumber } from '../../dev/demo/chance';
 
+// The first of each kind is the one that PostgreSQL is likeliest to fail on, if a schema lets it by.
 const ODD_TEXTS = [
+  'a\0b',
   '',
   ' ',
-  '\0',
-  'a\0b',
   '\ud800',
   '😀'.repeat(30),
   "O'Neil \\ % _",
@@ -23,48 +24,103 @@ const ODD_TEXTS = [
   `${'9'.repeat(14)}_1`,
   `-${'9'.repeat(14)}_1`,
 ];
+const ODD_DAYS = ['0000-01-01', '2000-01-01', '2025-02-30', '2099-12-31', '9999-12-31'];
 const ODD_TIMES = [
-  '0000-01-01',
-  '2025-02-30',
-  '2099-12-31',
-  '9999-12-31',
   '0000-01-01T00:00:00Z',
   '1969-12-31T23:59:59+07:00',
+  '2099-12-31T23:59:59Z',
   '9999-12-31T23:59:59-23:59',
 ];
-const ODD_NUMBERS = [0, -1, 0.5, 2 ** 31, 9_999_999_999_999, 10 ** 13, Number.MAX_SAFE_INTEGER, 1e300];
+const ODD_NUMBERS = [2 ** 31, 0, -1, 0.5, 9_999_999_999_999, 10 ** 13, Number.MAX_SAFE_INTEGER, 1e300];
 const ODD_SHAPES = [undefined, null, true, [], {}, [[]], ['a', 'b'], [null], '00000000-0000-0000-0000-000000000000'];
 
-export const ODD_VALUES = [...ODD_TEXTS, ...ODD_TIMES, ...ODD_NUMBERS, ...ODD_SHAPES];
+const ODD_VALUES = [...ODD_TEXTS, ...ODD_DAYS, ...ODD_TIMES, ...ODD_NUMBERS, ...ODD_SHAPES];
+const ANY_JSON = fc.jsonValue({ maxDepth: 2 });
 
-/** Mostly of the example's own kind, since only those get past validation to the code behind it. */
-export function badValuesFor(example: unknown, count: number, seed: number): unknown[] {
-  const values = fc.oneof(
-    { weight: 4, arbitrary: fc.constantFrom(...oddOnesLike(example)) },
-    { weight: 1, arbitrary: fc.constantFrom(...ODD_VALUES) },
-    { weight: 1, arbitrary: fc.jsonValue({ maxDepth: 2 }) },
-  );
-  return [...new Set(fc.sample(values, { seed, numRuns: count }))];
+/** Bytes to send in place of a whole body: empty, cut off, not UTF-8, poisoned, too deep and too large. */
+export const DAMAGED_BODIES = [
+  '',
+  '{"id":',
+  [0xff, 0x25, 0],
+  '{"__proto__":{"id":1}}',
+  '['.repeat(50_000) + ']'.repeat(50_000),
+  'x'.repeat(300_000),
+].map((content) => Buffer.from(content));
+
+/** `BAD_VALUES=all` tries every value in every place, which takes minutes. */
+const TRIES_ALL = process.env.BAD_VALUES === 'all';
+
+/** Ways to `spoil` an object like `good`, each with one bad value in one place. The same `seed` gives the same values. */
+export function spoilingsOf(good: object, seed: string) {
+  return pathsIn(good).flatMap((path) => {
+    const example = valueAt(good, path);
+    return changesFor(example, `${seed} ${path}`).map((change) => ({
+      path,
+      label: labelOf(path, change(example)),
+      spoil: (whole) => withValueAt(whole, path, change(valueAt(whole, path))),
+    }));
+  });
+}
+
+export function spoiling(path: string[], value: unknown) {
+  return { path, label: labelOf(path, value), spoil: (whole) => withValueAt(whole, path, value) };
+}
+
+/** All of the values in a full run, and otherwise the one that the seed chooses. */
+export function someOf(values: unknown[], seed: string) {
+  return TRIES_ALL ? values : [chooseFrom(seed, values)];
+}
+
+/** Each takes the good value and gives a bad one. Mostly they keep its kind, since only those get past validation. */
+function changesFor(example: unknown, seed: string) {
+  const into = (value: unknown) => () => value;
+  const ownKind = [...oddOnesLike(example).map(into), ...nearMissesFor(example)];
+  const anyKind = [...ODD_VALUES, ...fc.sample(ANY_JSON, { seed: chooseNumber(seed, 2 ** 31), numRuns: 5 })];
+  const otherKinds = anyKind.filter((value) => !oddOnesLike(example).includes(value)).map(into);
+
+  const chosen = someOf([...ownKind, ...someOf(otherKinds, seed)], seed);
+  return [...new Set([...ownKind.slice(0, 1), ...chosen])];
 }
 
 function oddOnesLike(example: unknown): unknown[] {
   if (typeof example === 'number') return ODD_NUMBERS;
-  if (typeof example !== 'string') return ODD_VALUES;
-  return /^\d{4}-\d\d-\d\d/.test(example) ? ODD_TIMES : ODD_TEXTS;
+  if (typeof example !== 'string') return [];
+  if (/^\d{4}-\d\d-\d\d$/.test(example)) return ODD_DAYS;
+  return /^\d{4}-\d\d-\d\dT/.test(example) ? ODD_TIMES : ODD_TEXTS;
+}
+
+/** These often keep a format's shape, and so are an unknown id, a wrong PIN or a cursor far out of range. */
+function nearMissesFor(example: unknown) {
+  if (typeof example === 'number') return [(number) => number - 1, (number) => number + 1];
+  if (Array.isArray(example)) return [(list) => [...list, ...list]];
+  if (typeof example !== 'string') return [];
+  return [
+    (text) => text.replace(/\d(?=\D*$)/, (lastDigit) => String(9 - Number(lastDigit))),
+    (text) => text.replace(/\d/g, '9'),
+    (text) => text.slice(0, -1),
+    (text) => text.toUpperCase(),
+    (text) => ` ${text}\n`,
+    (text) => `${text}\0`,
+  ];
+}
+
+function labelOf(path: string[], value: unknown) {
+  const shown = Buffer.isBuffer(value) ? `the bytes ${value}` : String(JSON.stringify(value));
+  return `${path.join('.')} = ${shown.slice(0, 40)}`;
 }
 
 /** The path to each value inside an object, at any depth. */
-export function pathsIn(value: unknown): string[][] {
+function pathsIn(value: unknown): string[][] {
   if (typeof value !== 'object' || value === null) return [];
   return Object.entries(value).flatMap(([key, inner]) => [[key], ...pathsIn(inner).map((path) => [key, ...path])]);
 }
 
-export function valueAt(value, path: string[]) {
+function valueAt(value, path: string[]) {
   return path.reduce((inner, key) => inner[key], value);
 }
 
-export function withValueAt(value, path: string[], replacement: unknown) {
-  const copy = structuredClone(value);
-  valueAt(copy, path.slice(0, -1))[path.at(-1)] = replacement;
+function withValueAt(value, [key, ...rest]: string[], replacement: unknown) {
+  const copy = Array.isArray(value) ? [...value] : { ...value };
+  copy[key] = rest.length === 0 ? replacement : withValueAt(value[key], rest, replacement);
   return copy;
 }

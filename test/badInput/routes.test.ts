@@ -1,54 +1,97 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { auditLedger } from '../../server/src/ledger/auditLedger';
-import { furnishShop } from '../access/furnishShop';
 import { registeredRoutes } from '../access/walk';
-import { startWorld } from '../support/world';
-import { badValuesFor, pathsIn, valueAt, withValueAt } from './badValues';
-import { createCaller, type Parts } from './caller';
+import { DAMAGED_BODIES, someOf, spoiling, spoilingsOf } from './badValues';
+import { createCaller } from './createCaller';
 import { faultOf } from './faultOf';
-import { prepareCalls } from './goodCalls';
+import { goodCalls } from './goodCalls';
+import { openScene } from './scene';
+import { send, type Call } from './send';
 
-const VALUES_A_FIELD = Number(process.env.BAD_VALUES_A_FIELD ?? 6);
+const scene = await openScene();
+afterAll(scene.stop);
+const { world } = scene;
+const routes = await registeredRoutes(world);
 
-const world = await startWorld();
-afterAll(world.stop);
-const shop = await world.openShop();
-await furnishShop(world, shop);
-const { callerOf, operator } = await createCaller(world, shop);
-const callsTo = await prepareCalls(world, shop, operator);
+const routeOf = (name: string) => name.split(',')[0];
+const onlyReads = (name: string) => name.startsWith('GET');
 
-// Routes that take away what others need go after them.
-const LAST = [/DELETE|delete|deactivate|publish/, /POST \/back-office/, /back-office\/sign-out/];
-const rank = ({ name }) => LAST.findLastIndex((pattern) => pattern.test(name));
-const routes = (await registeredRoutes(world)).sort((first, second) => rank(first) - rank(second));
+// Reads go last, so that they meet every odd value that was stored.
+const names = Object.keys(goodCalls).sort((first, second) => Number(onlyReads(first)) - Number(onlyReads(second)));
 
-/** The first call that succeeds or, failing that, the first that names something which exists. */
-async function bestOf(calls: Parts[], send) {
-  let found;
-  for (const call of new Map(calls.map((call) => [JSON.stringify(call), call])).values()) {
-    const { statusCode } = await send(call);
-    if (statusCode < 400) return call;
-    if (statusCode !== 404) found ??= call;
-  }
-  return found ?? calls[0];
+function isTaken({ statusCode, headers }) {
+  return statusCode < 400 && headers.location !== '/back-office/sign-in';
 }
 
-test.for(routes)('$name takes or clearly refuses a bad value in any one place', async (route) => {
-  const send = await callerOf(route.name);
-  const good = await bestOf(callsTo(route), send);
-  const paths = pathsIn(good).filter((path) => path.length > 1 || path[0] === 'body');
+function spoilingsOfCall(name: string, { headers, params, query, body }: Call) {
+  const ofFields = spoilingsOf({ headers, params, query }, name).filter(({ path }) => path.length > 1);
+  if (onlyReads(name)) return [...ofFields, spoiling(['query', 'unheardOf'], '\0')];
 
-  const faults = [];
-  for (const [seed, path] of paths.entries()) {
-    for (const value of badValuesFor(valueAt(good, path), VALUES_A_FIELD, seed + route.name.length)) {
-      const fault = await faultOf(send(withValueAt(good, path, value)));
-      if (fault !== null) faults.push(`${path.join('.')} = ${JSON.stringify(value)?.slice(0, 40)} ${fault}`);
-    }
-  }
+  const damaged = someOf(DAMAGED_BODIES, name).map((bytes) => spoiling(['body'], bytes));
+  return [...ofFields, ...spoilingsOf({ body }, name), ...damaged];
+}
 
-  expect(faults).toEqual([]);
+test('every route has a good call', () => {
+  expect(new Set(names.map(routeOf))).toEqual(new Set(routes.map(({ name }) => name)));
 });
 
-test('the books balance after all of that', async () => {
-  expect(await auditLedger(world.db)).toEqual([]);
+test("the good calls fill in every field of their routes' schemas", async () => {
+  const missing = [];
+  for (const { name: route, schema } of routes.filter(({ schema }) => schema?.body ?? schema?.querystring)) {
+    const given = {};
+    for (const name of names.filter((name) => routeOf(name) === route)) {
+      const { query, body } = await goodCalls[name](scene);
+      Object.assign(given, query, body);
+    }
+    const fields = Object.keys({ ...schema.querystring?.shape, ...schema.body?.shape });
+    missing.push(...fields.filter((field) => !(field in given)).map((field) => `${field} of ${route}`));
+  }
+
+  expect(missing).toEqual([]);
+});
+
+describe.each(names)('%s', (name) => {
+  const caller = createCaller(scene, routeOf(name), goodCalls[name]);
+  beforeAll(scene.renewOwnersSession);
+
+  test('takes or clearly refuses a bad value in any one place', async () => {
+    const faults = [];
+    for (const { label, spoil } of spoilingsOfCall(name, await caller.goodCall())) {
+      const fault = faultOf(await caller.send(spoil));
+      if (fault) faults.push(`${label} ${fault}`);
+    }
+
+    expect(faults).toEqual([]);
+  });
+
+  // It comes second, so it also shows that the spoiled calls ran into no lock or limit on the way.
+  test('succeeds when nothing is spoiled', async () => {
+    const { hasWorked = isTaken } = await caller.goodCall();
+
+    const reply = await caller.send((call) => call);
+
+    expect(await hasWorked(reply), `It got ${reply.statusCode}: ${reply.body.slice(0, 300)}`).toBe(true);
+  });
+});
+
+describe('after all of that', () => {
+  test('every case can be shown', async () => {
+    const statuses = new Set();
+    for (const { id } of await world.cases()) {
+      const reply = await send(world.server.http, 'GET /back-office/cases/:id', { by: scene.operator, params: { id } });
+      statuses.add(reply.statusCode);
+    }
+
+    expect([...statuses]).toEqual([200]);
+  });
+
+  test("the next day's timed work runs without an error", async () => {
+    world.clock.advanceMinutes(25 * 60);
+
+    expect(await scene.errorsOfDueWork()).toEqual([]);
+  });
+
+  test('the books balance', async () => {
+    expect(await auditLedger(world.db)).toEqual([]);
+  });
 });

@@ -66,8 +66,9 @@ export async function startSnapServer(clock = new FakeClock(), http = fastify({ 
   });
   const url = await http.listen({ host: '127.0.0.1', port: 0 });
 
+  /** Takes a notice's fields, or any bytes. */
   function signNotice(notice: object) {
-    const body = JSON.stringify(notice);
+    const body = Buffer.isBuffer(notice) ? notice : JSON.stringify(notice);
     const timestamp = clock.now().toISOString();
     const signature = signWithRsa(theirs.privateKey, { path: NOTICE_PATH, body, timestamp });
     return {

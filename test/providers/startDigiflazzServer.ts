@@ -109,8 +109,9 @@ export async function startDigiflazzServer(server = Fastify({ forceCloseConnecti
     purchases,
     /** The next well-signed call gets this as its `data`, and does nothing. */
     answerNext: (data: unknown) => plannedAnswers.push(data),
+    /** Takes a report's fields, or any bytes. */
     signReport(report: object) {
-      const body = Buffer.from(JSON.stringify(report));
+      const body = Buffer.isBuffer(report) ? report : Buffer.from(JSON.stringify(report));
       return {
         headers: { 'x-hub-signature': `sha1=${createHmac('sha1', WEBHOOK_SECRET).update(body).digest('hex')}` },
         body,
