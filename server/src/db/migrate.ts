@@ -7,11 +7,12 @@ import { migrations } from './migrations';
  * Brings the database up to date, in one commit. Kysely holds an advisory lock meanwhile, so processes may start
  * together. The connection is its own, because waiting for that lock must not time out.
  */
-export async function migrate(url: string): Promise<void> {
+export async function migrate(url: string, known: Record<string, string> = migrations): Promise<void> {
   const pool = new pg.Pool({ connectionString: url, max: 1, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   const db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
   try {
-    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    const migrator = new Migrator({ db, provider: { getMigrations: async () => toMigrations(known) } });
+    const { error } = await migrator.migrateToLatest();
     if (error instanceof Error && error.message.includes('is missing')) {
       throw new Error('A newer release has migrated this database. Run that release.');
     }
@@ -21,8 +22,8 @@ export async function migrate(url: string): Promise<void> {
   }
 }
 
-async function getMigrations(): Promise<Record<string, Migration>> {
-  return Object.fromEntries(Object.entries(migrations).map(([name, statements]) => [name, toMigration(statements)]));
+function toMigrations(known: Record<string, string>): Record<string, Migration> {
+  return Object.fromEntries(Object.entries(known).map(([name, statements]) => [name, toMigration(statements)]));
 }
 
 function toMigration(statements: string): Migration {

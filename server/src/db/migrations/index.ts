@@ -30,6 +30,7 @@ import { missingPayments } from './029-missing-payments';
 import { stickerSales } from './030-sticker-sales';
 import { shiftClosers } from './031-shift-closers';
 import { unconfirmedTopups } from './032-unconfirmed-topups';
+import { wholeRrns } from './033-whole-rrns';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -65,4 +66,5 @@ export const migrations: Record<string, string> = {
   '030-sticker-sales': stickerSales,
   '031-shift-closers': shiftClosers,
   '032-unconfirmed-topups': unconfirmedTopups,
+  '033-whole-rrns': wholeRrns,
 };
