@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMerchant } from '../api/useMerchant';
@@ -22,11 +22,15 @@ const TAB_BAR_HEIGHT = 58;
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function ShopTabs(): ReactElement {
+  const status = useMerchant().data?.status;
+  return <TabNavigator showsQr={status === undefined || status === 'active'} />;
+}
+
+// Each payment changes the shop's balance, which is no reason to redraw the tabs.
+const TabNavigator = memo(function TabNavigator({ showsQr }: { showsQr: boolean }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const status = useMerchant().data?.status;
-  const showsQr = status === undefined || status === 'active';
 
   return (
     <Tabs.Navigator
@@ -45,7 +49,7 @@ export function ShopTabs(): ReactElement {
       <Tabs.Screen name="Transactions" component={TransactionsScreen} options={tab(t('history.title'), ReceiptText)} />
     </Tabs.Navigator>
   );
-}
+});
 
 function tab(title: string, icon: LucideIcon): BottomTabNavigationOptions {
   return { title, tabBarIcon: ({ focused }) => <Icon icon={icon} color={focused ? 'brand' : 'muted'} /> };
