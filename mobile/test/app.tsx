@@ -1,4 +1,5 @@
-import { render, screen, type RenderOptions } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Client } from '../../test/support/client';
 import type { Shop } from '../../test/support/shop';
@@ -6,6 +7,7 @@ import type { World } from '../../test/support/world';
 import { storedStreamCursor } from '../src/api/streamCursor';
 import { App } from '../src/App';
 import { readValue } from '../src/offline/storedValues';
+import { findNone, noteRedraw } from './search';
 import { TestPhone } from './TestPhone';
 import { eventually, see } from './user';
 
@@ -16,6 +18,8 @@ const SMALL_PHONE = {
   frame: { x: 0, y: 0, width: 360, height: 740 },
   insets: { top: 24, right: 0, bottom: 16, left: 0 },
 };
+
+const SPINNER = /^(Updating|Memperbarui)$/;
 
 // Each test of a file that imports these gets a new server, an active shop on it, and a phone with nothing stored.
 export let world: World;
@@ -33,12 +37,13 @@ afterEach(async () => {
 });
 
 /** Starts the app with whatever the phone has stored. */
-export function renderApp(options?: RenderOptions) {
+export function renderApp() {
   render(
     <SafeAreaProvider initialMetrics={SMALL_PHONE}>
-      <App device={phone} />
+      <Profiler id="app" onRender={noteRedraw}>
+        <App device={phone} />
+      </Profiler>
     </SafeAreaProvider>,
-    options,
   );
 }
 
@@ -48,10 +53,10 @@ export function restartApp() {
 }
 
 /** Starts the app signed in, and waits until Home is up to date and the stream is live. */
-export async function openApp(member: Client & { token: string } = shop.owner, options?: RenderOptions) {
+export async function openApp(member: Client & { token: string } = shop.owner) {
   const account = await member.get('/auth/account');
   await phone.keychain.write('session', JSON.stringify({ ...account.body, token: member.token }));
-  renderApp(options);
+  renderApp();
   await untilLive();
 }
 
@@ -59,7 +64,7 @@ export async function openApp(member: Client & { token: string } = shop.owner, o
 export async function untilLive() {
   await eventually(async () => expect(await readValue(phone.database, storedStreamCursor)).not.toBeNull());
   await see(/^\d+ transa/);
-  await eventually(() => expect(screen.queryByLabelText(/^(Updating|Memperbarui)$/)).not.toBeOnTheScreen());
+  await findNone("Home's spinner", (top) => top.queryAllByLabelText(SPINNER, { includeHiddenElements: true }));
 }
 
 /** Moves the phone's clock and the server's, and runs the server's due work. */

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { scanScreen } from './scan';
-import { press } from './user';
+import { press, pressDigits, seeLabel } from './user';
 
 export async function typeAmount(amount: number) {
-  for (const digit of String(amount)) fireEvent.press(await screen.findByLabelText(digit));
+  await seeLabel('000');
+  pressDigits(String(amount));
 }
 
 /** Makes a dynamic code through the screens, from Home, and gives the payload that is drawn. */

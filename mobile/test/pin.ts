@@ -1,13 +1,11 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { see } from './user';
+import { pressDigits, see } from './user';
 
 /** Waits for the prompt, and types on the keys that are on top. */
 export async function enterPin(prompt: string | RegExp, pin: string) {
   await see(prompt);
-  for (const digit of pin) {
-    fireEvent.press(screen.getAllByLabelText(digit).at(-1));
-  }
+  pressDigits(pin);
 }
 
 export async function chooseNewPin(pin: string) {

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import type { screen } from '@testing-library/react-native';
 import jsQR from 'jsqr';
 import { Path } from 'react-native-svg';
+import { findOne } from './search';
 
 type Element = ReturnType<typeof screen.getByRole>;
 
@@ -10,7 +11,7 @@ const BYTES_PER_PIXEL = 4;
 
 /** Waits for a code to be on screen, and reads it as a payer's camera would. */
 export async function scanScreen() {
-  return scan(await screen.findByRole('img', { name: 'QRIS code' }));
+  return scan(await findOne('QRIS code', (top) => top.queryAllByRole('img', { name: 'QRIS code' })));
 }
 
 /** Paints a code's SVG path into pixels, for a decoder that shares nothing with the library that drew it. */

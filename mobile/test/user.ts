@@ -1,26 +1,36 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-// Testing Library looks every 50 ms by default, which would be most of a test's time.
-const OFTEN = { interval: 10 };
+import { findNone, findOne, OFTEN, topScreen } from './search';
 
 /** Waits for text to be on screen. */
 export function see(text: string | RegExp) {
-  return screen.findByText(text, {}, OFTEN);
+  return findOne(`text "${text}"`, (top) => top.queryAllByText(text));
 }
 
-/** Waits for text to leave the screen. Polling `toBeNull` would take seconds a try, to print what it found. */
+/** Waits for what a screen reader calls by that label: a field, a switch or a figure. */
+export function seeLabel(label: string | RegExp) {
+  return findOne(`label "${label}"`, (top) => top.queryAllByLabelText(label));
+}
+
+/** Waits for text to leave the screen. */
 export function untilGone(text: string | RegExp) {
-  return eventually(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+  return findNone(`text "${text}"`, (top) => top.queryAllByText(text));
 }
 
 /** Waits for a button to be on screen and enabled, and presses it. */
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }, OFTEN));
+  const options = { name, disabled: false };
+  fireEvent.press(await findOne(`enabled ${role} "${name}"`, (top) => top.queryAllByRole(role, options)));
 }
 
 /** Replaces a field's text. */
 export async function type(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label, {}, OFTEN), text);
+  fireEvent.changeText(await seeLabel(label), text);
+}
+
+/** Types on the app's own keys, on whichever set lies on top. */
+export function pressDigits(digits: string) {
+  const keys = topScreen().getAllByLabelText(/^\d$/);
+  for (const digit of digits) fireEvent.press(keys.findLast((key) => key.props.accessibilityLabel === digit));
 }
 
 /** Opens the calendar with a button or a day's field, and picks a day such as `2025-03-20`. */

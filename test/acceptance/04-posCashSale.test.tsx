@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { openApp, shop } from '../../mobile/test/app';
 import { giveDiscount, openPos, ringUp, takeCash } from '../../mobile/test/pos';
-import { eventually } from '../../mobile/test/user';
+import { eventually, seeLabel } from '../../mobile/test/user';
 import { addProduct } from '../support/products';
 
 describe('POS cash sale', () => {
@@ -15,8 +14,8 @@ describe('POS cash sale', () => {
   });
 
   test('the total is 18,000 and the change 2,000', async () => {
-    expect(await screen.findByLabelText('Total: Rp18.000')).toBeVisible();
-    expect(await screen.findByLabelText('Change: Rp2.000')).toBeVisible();
+    expect(await seeLabel('Total: Rp18.000')).toBeVisible();
+    expect(await seeLabel('Change: Rp2.000')).toBeVisible();
   });
 
   test('a cash_in transaction is recorded', async () => {

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openApp, phone, restartApp, shop, world } from '../../../test/app';
-import { eventually, press } from '../../../test/user';
+import { eventually, press, seeLabel } from '../../../test/user';
 
 async function turnSpeechOn() {
   await openApp();
   await press('Settings');
-  fireEvent(await screen.findByLabelText('Speak the amount'), 'valueChange', true);
+  fireEvent(await seeLabel('Speak the amount'), 'valueChange', true);
   await eventually(() => expect(screen.getByLabelText('Speak the amount')).toHaveProp('value', true));
 }
 

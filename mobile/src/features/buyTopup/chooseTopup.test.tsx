@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { chooseData10, openTopups, payWithPin } from '../../../test/buyTopup';
-import { goBack, press, see, type } from '../../../test/user';
+import { goBack, press, see, seeLabel, type } from '../../../test/user';
 
 const METER = 'Meter number or customer ID';
 
@@ -59,7 +59,7 @@ test('a bill is looked up, and then paid', async () => {
   await press('Bills', 'tab');
   await type('Customer number', '8888801234100');
   await press('BPJS Kesehatan');
-  expect(await screen.findByLabelText('Bill: Rp60.000')).toBeVisible();
+  expect(await seeLabel('Bill: Rp60.000')).toBeVisible();
 
   await payWithPin();
 
@@ -68,7 +68,7 @@ test('a bill is looked up, and then paid', async () => {
 
 test('the profit follows the selling price, and a loss is pointed out', async () => {
   await chooseData10();
-  expect(await screen.findByLabelText('Your profit: Rp1.800')).toBeVisible();
+  expect(await seeLabel('Your profit: Rp1.800')).toBeVisible();
 
   await type('Your selling price', '10.000');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { makeInvoice } from '../../../../test/support/invoices';
 import { openApp, phone, shop } from '../../../test/app';
-import { eventually, pickDay, press, see, type, untilGone } from '../../../test/user';
+import { eventually, pickDay, press, see, seeLabel, type, untilGone } from '../../../test/user';
 
 async function openInvoices() {
   await openApp();
@@ -122,7 +122,7 @@ test('removing an item keeps the others', async () => {
 test("typing in one item doesn't redraw another", async () => {
   await fillNewInvoice();
   await press('Add an item');
-  const drawnBefore = (await screen.findByLabelText('Item 2: Description')).props;
+  const drawnBefore = (await seeLabel('Item 2: Description')).props;
 
   await type('Item 1: Price each (Rp)', '7000');
   await screen.findAllByText('Rp7.000');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { makeInvoice, payByLink } from '../../../../test/support/invoices';
 import { phone, shop, world } from '../../../test/app';
 import { advanceDays, openInvoice } from '../../../test/invoices';
-import { eventually, press, see } from '../../../test/user';
+import { eventually, press, see, seeLabel } from '../../../test/user';
 
 const WEEKLY = { type: 'reusable', recurrence: 'weekly', dueDate: '2025-03-15' };
 
@@ -41,7 +41,7 @@ test("a payment's receipt names its invoice", async () => {
 
   await press(/Sample Bank/);
 
-  expect(await screen.findByLabelText('Invoice: INV-0001 Nasi kotak rapat')).toBeVisible();
+  expect(await seeLabel('Invoice: INV-0001 Nasi kotak rapat')).toBeVisible();
   expect(screen.getByLabelText('Method: QRIS')).toBeVisible();
 });
 

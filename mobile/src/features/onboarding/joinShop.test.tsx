@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { succeeding } from '../../../../test/support/client';
 import { renderApp, shop } from '../../../test/app';
 import { signIn } from '../../../test/signIn';
-import { press, see, type } from '../../../test/user';
+import { press, see, seeLabel, type } from '../../../test/user';
 
 const INVITED_PHONE = '081234567890';
 
@@ -53,7 +53,7 @@ test('declining an invitation that came during Onboarding gives back what was ty
   await press('View invitation');
   await press('Decline');
 
-  expect(await screen.findByLabelText('Business name')).toHaveDisplayValue('Kopi Senja');
+  expect(await seeLabel('Business name')).toHaveDisplayValue('Kopi Senja');
 });
 
 test('a number with no shop can sign out', async () => {

@@ -4,7 +4,7 @@ import { openApp, phone, restartApp, shop } from '../../../test/app';
 import { typeAmount } from '../../../test/charge';
 import { operator } from '../../../test/operator';
 import { openPos, ringUp, takeCash } from '../../../test/pos';
-import { eventually, press, see, untilGone } from '../../../test/user';
+import { eventually, press, see, seeLabel, untilGone } from '../../../test/user';
 
 const EMPTY_CART = 'Tap a product, or type an amount.';
 
@@ -58,7 +58,7 @@ describe('with a cart of 18,000', () => {
 
     buttons.forEach((button) => fireEvent.press(button));
 
-    expect(await screen.findByLabelText('Change: Rp2.000')).toBeVisible();
+    expect(await seeLabel('Change: Rp2.000')).toBeVisible();
     await eventually(async () => expect(await shop.transactions()).toHaveLength(1));
   });
 

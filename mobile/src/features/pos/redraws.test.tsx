@@ -1,22 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Profiler } from 'react';
 import { Text } from 'react-native';
 import { stockProducts } from '../../../../test/support/products';
 import { openApp, shop, world } from '../../../test/app';
 import { openPos } from '../../../test/pos';
+import { redraws } from '../../../test/search';
 import { see } from '../../../test/user';
 import { CartPanel } from './CartPanel';
 import { ProductTile } from './ProductTile';
-
-let commits = 0;
-
-function CountCommits({ children }) {
-  return (
-    <Profiler id="app" onRender={() => (commits += 1)}>
-      {children}
-    </Profiler>
-  );
-}
 
 /** React gives a text new props whenever the component around it is redrawn. */
 function textPropsOutsideCart() {
@@ -27,7 +17,7 @@ function textPropsOutsideCart() {
 
 beforeEach(async () => {
   await stockProducts(world, shop, 2_000);
-  await openApp(shop.owner, { wrapper: CountCommits });
+  await openApp();
   await openPos();
   await see('Produk 1');
 });
@@ -37,11 +27,11 @@ test('of 2,000 products, only about a screenful is drawn', () => {
 });
 
 test('a tap takes one render', () => {
-  commits = 0;
+  const before = redraws;
 
   fireEvent.press(screen.getByText('Produk 1'));
 
-  expect(commits).toBe(1);
+  expect(redraws - before).toBe(1);
 });
 
 test('a tap redraws only that tile and the cart', () => {

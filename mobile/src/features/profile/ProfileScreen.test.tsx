@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openApp, phone, shop } from '../../../test/app';
-import { goBack, press, see, type } from '../../../test/user';
+import { goBack, press, see, seeLabel, type } from '../../../test/user';
 
 const profile = { businessName: 'Warung Sederhana', category: '5812', city: 'Bandung', postalCode: '40115' };
 
@@ -35,7 +35,7 @@ test('the tax ID can be removed', async () => {
 });
 
 test("the owner can read the shop's rate", async () => {
-  expect(await screen.findByLabelText('QRIS fee: 0.3%')).toBeVisible();
+  expect(await seeLabel('QRIS fee: 0.3%')).toBeVisible();
 });
 
 test('offline, saving says so and keeps what was typed', async () => {

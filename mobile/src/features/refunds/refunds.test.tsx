@@ -5,7 +5,7 @@ import { cashSale } from '../../../../test/support/sales';
 import { openShopWithAccount } from '../../../../test/support/withdrawals';
 import { advanceMinutes, openApp, phone, world } from '../../../test/app';
 import { enterPin, untilPromptIsOffline } from '../../../test/pin';
-import { goBack, press, see, type } from '../../../test/user';
+import { goBack, press, see, seeLabel, type } from '../../../test/user';
 
 /** A shop with a PIN and `balance`, which has then been paid 50,000. */
 async function paidShop(balance = 100_000) {
@@ -124,7 +124,7 @@ test('an extra payment offers its refund, with the reason filled in', async () =
 
   await press('Refund this payment');
 
-  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Paid twice');
+  expect(await seeLabel('Reason')).toHaveDisplayValue('Paid twice');
 });
 
 test('offline, a payment that was refunded from another phone opens as refunded', async () => {

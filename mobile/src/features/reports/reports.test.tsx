@@ -4,7 +4,7 @@ import { cashSale } from '../../../../test/support/sales';
 import { asReseller } from '../../../../test/support/topups';
 import { openApp, phone, shop, world } from '../../../test/app';
 import { openPos, ringUpAmount, takeCash } from '../../../test/pos';
-import { eventually, goBack, press, see } from '../../../test/user';
+import { eventually, goBack, press, see, seeLabel } from '../../../test/user';
 // Compiling the chart's libraries is slow on a cold cache. Here it counts against no test's time limit.
 import './IncomeChart';
 
@@ -100,7 +100,7 @@ test('opened from the list, it keeps the filter', async () => {
 
   await press('Reports');
 
-  expect(await screen.findByLabelText('Net income: Rp49.850')).toBeVisible();
+  expect(await seeLabel('Net income: Rp49.850')).toBeVisible();
 });
 
 test('it says that an unsynced sale is left out', async () => {

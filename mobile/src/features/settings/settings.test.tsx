@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { openApp, phone, renderApp, restartApp, shop } from '../../../test/app';
 import { signIn } from '../../../test/signIn';
-import { eventually, press, see } from '../../../test/user';
+import { eventually, press, see, seeLabel } from '../../../test/user';
 
 test("the app speaks the phone's language", async () => {
   phone.locale = 'id-ID';
@@ -25,7 +25,7 @@ test('a chosen language applies at once and outlives a restart', async () => {
 test('with the sound off, a payment gets a toast and no chime', async () => {
   await openApp();
   await press('Settings');
-  fireEvent(await screen.findByLabelText('Payment sound'), 'valueChange', false);
+  fireEvent(await seeLabel('Payment sound'), 'valueChange', false);
 
   await shop.paySticker(50_000);
 

@@ -3,10 +3,9 @@ import { succeeding } from '../../../../test/support/client';
 import { openApp, phone, restartApp, shop, untilLive, world } from '../../../test/app';
 import { typeAmount } from '../../../test/charge';
 import { cashSale, restartOfflineWith } from '../../../test/queuedSales';
-import { eventually, press, see, type } from '../../../test/user';
+import { eventually, press, see, seeLabel, type } from '../../../test/user';
 import { saveLocalShift } from '../../offline/localShifts';
 
-const seeFact = (fact: string) => screen.findByLabelText(fact);
 const shiftsOnServer = async () => (await shop.owner.get('/shifts')).body.items;
 
 async function openShift(openingFloat: number) {
@@ -51,7 +50,7 @@ test('a closed shift shows what was expected, what was counted and the differenc
   await openApp();
   await openShift(100_000);
   await shop.owner.post('/sales', { ...cashSale(18_000), method: 'cash' });
-  await seeFact('Cash sales (1): +Rp18.000');
+  await seeLabel('Cash sales (1): +Rp18.000');
   await payOut(5_000, 'Es batu');
 
   await closeShift(110_000);
@@ -88,7 +87,7 @@ test('a sale counts once after it has synced', async () => {
   await eventually(async () => expect(await shop.transactions()).toHaveLength(1));
   await shop.owner.post('/sales', { ...cashSale(1_000), method: 'cash' });
 
-  expect(await seeFact('Cash sales (2): +Rp19.000')).toBeVisible();
+  expect(await seeLabel('Cash sales (2): +Rp19.000')).toBeVisible();
 });
 
 test("a shift opened on another phone before midnight goes on here, with both days' sales", async () => {
@@ -101,7 +100,7 @@ test("a shift opened on another phone before midnight goes on here, with both da
   await press('Shifts');
   await press('Go to my shift');
 
-  expect(await seeFact('Expected in the drawer: Rp120.000')).toBeVisible();
+  expect(await seeLabel('Expected in the drawer: Rp120.000')).toBeVisible();
 });
 
 test("the owner sees a cashier's shift, and how it came out", async () => {
@@ -147,7 +146,7 @@ test("cash paid out offline is recorded, even when the owner's count came first"
   phone.network.turnOn();
 
   expect(await see('Rp500 over')).toBeVisible();
-  expect(await seeFact('Counted on this phone: Rp80.000')).toBeVisible();
+  expect(await seeLabel('Counted on this phone: Rp80.000')).toBeVisible();
 });
 
 test("a cashier's app doesn't ask after a shift that someone else left open on the phone", async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { asReseller } from '../../../../test/support/topups';
 import { openApp, shop, world } from '../../../test/app';
-import { press } from '../../../test/user';
+import { press, seeLabel } from '../../../test/user';
 
 test('the statement runs from the opening balance, through each movement, to the closing one', async () => {
   await shop.paySticker(100_000);
@@ -11,7 +11,7 @@ test('the statement runs from the opening balance, through each movement, to the
 
   await press('Balance');
 
-  expect(await screen.findByLabelText('Opening balance: Rp99.700')).toBeOnTheScreen();
+  expect(await seeLabel('Opening balance: Rp99.700')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: '+Rp49.850' })).toHaveTextContent(/fee Rp150.*Balance Rp149\.550/);
   expect(screen.getByRole('summary', { name: 'Closing balance' })).toHaveTextContent(/Rp149\.550/);
 });
@@ -24,6 +24,6 @@ test('a failed top-up shows as money out, and as money returned', async () => {
 
   await press('Balance');
 
-  expect(await screen.findByLabelText(/^Top-ups: [-−]Rp10\.200$/)).toBeOnTheScreen();
+  expect(await seeLabel(/^Top-ups: [-−]Rp10\.200$/)).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Returned: Top-up' })).toHaveTextContent(/\+Rp10\.200/);
 });

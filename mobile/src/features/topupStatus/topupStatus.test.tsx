@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { asReseller } from '../../../../test/support/topups';
 import { openApp, phone, renderApp, restartApp, shop, world } from '../../../test/app';
-import { eventually, press, see } from '../../../test/user';
+import { eventually, press, see, seeLabel } from '../../../test/user';
 import { ReceiptSheet } from '../receipt/ReceiptSheet';
 
 const ELECTRICITY = { productCode: 'PLN20', customerNumber: '14123456789', cost: 20_400, sellPrice: 23_000 };
@@ -19,7 +19,7 @@ async function openTopup(fields = {}) {
 test("the owner sees the cost and the profit, and the customer's picture has neither", async () => {
   await openTopup();
 
-  expect(await screen.findByLabelText('Profit: Rp1.800')).toBeVisible();
+  expect(await seeLabel('Profit: Rp1.800')).toBeVisible();
   expect(within(screen.UNSAFE_getByType(ReceiptSheet)).queryByText(/10\.200|1\.800/)).not.toBeOnTheScreen();
 });
 

@@ -3,7 +3,7 @@ import { makeInvoice, payByLink } from '../../../../test/support/invoices';
 import { asReseller } from '../../../../test/support/topups';
 import { openApp, shop, world } from '../../../test/app';
 import { cashSale } from '../../../test/queuedSales';
-import { press, see } from '../../../test/user';
+import { press, see, seeLabel } from '../../../test/user';
 
 async function openDetail(member = shop.owner) {
   await openApp(member);
@@ -28,7 +28,7 @@ test('a sale names its cashier', async () => {
 
   await openDetail();
 
-  expect(await screen.findByLabelText('Cashier: Kasir Pagi')).toBeVisible();
+  expect(await seeLabel('Cashier: Kasir Pagi')).toBeVisible();
 });
 
 test("an invoice's payment leads to the invoice", async () => {
