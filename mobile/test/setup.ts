@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { timeoutManager } from '@tanstack/react-query';
+import { Dimensions } from 'react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -7,6 +8,10 @@ configure({ asyncUtilTimeout: 10_000 });
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// A test may change the screen's size or the text's, and the next mustn't inherit that.
+const dimensions = { window: Dimensions.get('window'), screen: Dimensions.get('screen') };
+beforeEach(() => Dimensions.set(dimensions));
 
 // The cache tidies itself minutes after its last use, which must not keep Jest running.
 timeoutManager.setTimeoutProvider({
