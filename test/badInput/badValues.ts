@@ -36,6 +36,7 @@ const ODD_SHAPES = [undefined, null, true, [], {}, [[]], ['a', 'b'], [null], '00
 
 const ODD_VALUES = [...ODD_TEXTS, ...ODD_DAYS, ...ODD_TIMES, ...ODD_NUMBERS, ...ODD_SHAPES];
 const ANY_JSON = fc.jsonValue({ maxDepth: 2 });
+const GENERATED_VALUES = 5;
 
 /** Bytes to send in place of a whole body: empty, cut off, not UTF-8, poisoned, too deep and too large. */
 export const DAMAGED_BODIES = [
@@ -74,12 +75,18 @@ export function someOf(values: unknown[], seed: string) {
 /** Each takes the good value and gives a bad one. Mostly they keep its kind, since only those get past validation. */
 function changesFor(example: unknown, seed: string) {
   const into = (value: unknown) => () => value;
-  const ownKind = [...oddOnesLike(example).map(into), ...nearMissesFor(example)];
-  const anyKind = [...ODD_VALUES, ...fc.sample(ANY_JSON, { seed: chooseNumber(seed, 2 ** 31), numRuns: 5 })];
-  const otherKinds = anyKind.filter((value) => !oddOnesLike(example).includes(value)).map(into);
+  const oddOnes = oddOnesLike(example);
+  const ownKind = [...oddOnes.map(into), ...nearMissesFor(example)];
+  const generated = Array.from({ length: GENERATED_VALUES }, (_, index) => () => generateJson(`${seed} ${index}`));
+  const otherKinds = [...ODD_VALUES.filter((value) => !oddOnes.includes(value)).map(into), ...generated];
 
   const chosen = someOf([...ownKind, ...someOf(otherKinds, seed)], seed);
-  return [...new Set([...ownKind.slice(0, 1), ...chosen])];
+  const likeliest = ownKind.slice(0, 1);
+  return [...new Set([...likeliest, ...chosen])];
+}
+
+function generateJson(seed: string) {
+  return fc.sample(ANY_JSON, { seed: chooseNumber(seed, 2 ** 31), numRuns: 1 })[0];
 }
 
 function oddOnesLike(example: unknown): unknown[] {

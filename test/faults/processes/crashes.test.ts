@@ -5,7 +5,7 @@ import { openStage } from './openStage';
 import { crashUnderLoad } from './runCrashes';
 
 /** One kill at each of the three chosen moments, under a light load. */
-const PLAN = { seed: 1, kills: 3, callerPauseMs: 200 };
+const PLAN = { seed: 1, kills: 3, operationsBetweenFaults: 8, callerPauseMs: 400 };
 let stage;
 
 beforeAll(async () => {
@@ -70,6 +70,12 @@ describe('the checks notice the damage left by', () => {
     const db = await damagedBy(sql`update withdrawals set status = 'failed', fail_reason = 'Timed out'`);
 
     await expect(check("the providers' books equal ours", { db })).rejects.toThrow('payouts differ');
+  });
+
+  test('an error that nothing handled', async () => {
+    const servers = { counts: { unplannedExits: 1 } };
+
+    await expect(check('no server ended by itself', { servers })).rejects.toThrow('ended by itself');
   });
 
   test('codes that were never made', async () => {

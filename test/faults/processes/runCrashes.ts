@@ -9,17 +9,15 @@ import { KINDS, operate } from './operations';
 /** So that each shop has money to send out, and payments to refund. */
 const OPENING_OPERATIONS = ['stickerPayments', 'codePayments', 'codePayments', 'codePayments'];
 const CALLERS = 4;
-/** The load goes on after the last kill until each caller has made this many, so that a slow machine does enough. */
-const LEAST_OPERATIONS_A_CALLER = 2 * KINDS.length;
 const LOSES_REPLIES_ONE_IN = 4;
-const MAX_CALM_MS = 300;
+const POLL_MS = 50;
 const AUDIT_PAUSE_MS = 250;
 const MAX_SETTLING_STEPS = 20;
 /** Well short of a socket's heartbeat, which would bring what was missed. */
 const STREAM_PATIENCE_MS = 5_000;
 
-/** The seed chooses the operations and the faults. How they interleave is up to the machine. */
-type Plan = { seed: number; kills: number; callerPauseMs?: number };
+/** The seed chooses the shops, the lost replies and the victims. How they interleave is up to the machine. */
+type Plan = { seed: number; kills: number; operationsBetweenFaults?: number; callerPauseMs?: number };
 
 /** Gives counts of what happened, or throws if a check fails. */
 export async function runCrashes(plan: Plan): Promise<Record<string, number>> {
@@ -64,9 +62,10 @@ async function takeOpeningPayments(stage: Stage, shop) {
 }
 
 async function keepCalling(stage: Stage, { seed, callerPauseMs = 0 }: Plan, caller: number, ended: AbortSignal) {
-  for (let step = 0; step < LEAST_OPERATIONS_A_CALLER || !ended.aborted; step++) {
+  const firstKind = Math.floor((caller / CALLERS) * KINDS.length);
+  for (let step = 0; !ended.aborted; step++) {
     const question = `step ${step} of caller ${caller} of ${seed}`;
-    const kind = KINDS[(caller + step) % KINDS.length];
+    const kind = KINDS[(firstKind + step) % KINDS.length];
     await operate(stage, kind, chooseFrom(`shop for ${question}`, stage.shops), {
       losesReplies: chooseNumber(`replies to ${question}`, LOSES_REPLIES_ONE_IN) === 0,
     });
@@ -81,11 +80,17 @@ async function keepAuditing({ db, audits }: Stage, ended: AbortSignal) {
   }
 }
 
-async function causeFaults(stage: Stage, { seed, kills }: Plan, ended: AbortSignal) {
+async function causeFaults(stage: Stage, { seed, kills, operationsBetweenFaults = 30 }: Plan, ended: AbortSignal) {
+  /** It is counted in operations, so that a slow machine does as many as a fast one. */
+  async function calm() {
+    const end = stage.acknowledged.length + operationsBetweenFaults;
+    while (stage.acknowledged.length < end && !ended.aborted) await sleep(POLL_MS);
+  }
+
   for (let round = 0; round < kills && !ended.aborted; round++) {
-    await sleep(chooseNumber(`calm before cut ${round} of ${seed}`, MAX_CALM_MS));
+    await calm();
     await stage.cutConnections();
-    await sleep(chooseNumber(`calm before kill ${round} of ${seed}`, MAX_CALM_MS));
+    await calm();
     await killServer(stage, chooseNumber(`victim ${round} of ${seed}`, 2), MOMENTS[round % MOMENTS.length]);
   }
 }
@@ -111,6 +116,6 @@ async function waitForStreams({ db, shops }: Stage) {
       .select(db.fn.max('number').as('last'))
       .where('merchantId', '=', id)
       .executeTakeFirstOrThrow();
-    while (!deadline.aborted && Object.values(streams).some(({ cursor }) => cursor !== last)) await sleep(50);
+    while (!deadline.aborted && Object.values(streams).some(({ cursor }) => cursor !== last)) await sleep(POLL_MS);
   }
 }
