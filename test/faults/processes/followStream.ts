@@ -6,7 +6,7 @@ const RECONNECT_MS = 50;
 
 /** A phone that hears a shop's events from the first on, and resumes from its cursor on whichever server is up. */
 export function followStream(servers: Servers, token: string) {
-  const stream = { events: [], cursor: 0, stop };
+  const stream = { events: [], cursor: 0, heartbeats: 0, stop };
   let socket: WebSocket;
   let isStopped = false;
 
@@ -19,6 +19,7 @@ export function followStream(servers: Servers, token: string) {
       stream.events.push(...events);
       stream.cursor = cursor;
     });
+    socket.on('ping', () => stream.heartbeats++);
     socket.on('error', () => socket.terminate());
     socket.on('close', () => setTimeout(connect, RECONNECT_MS));
   }
