@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkAutolinking, generateNativeCode } from './nativeModules';
-import { buildReleaseBundle, checkBundleContents, compileToBytecode } from './releaseBundle';
+import { buildReleaseBundle, checkBundleContents, compileToBytecode, startBundle } from './releaseBundle';
 import type { Platform } from './tools';
 
 await Promise.all([checkPlatform('android'), checkPlatform('ios')]);
@@ -23,6 +23,8 @@ async function checkPlatform(platform: Platform): Promise<void> {
 
     const bytes = await compileToBytecode(bundle);
     console.log(`${platform}: Hermes compiles it to ${(bytes / 1_000_000).toFixed(1)} MB of bytecode`);
+
+    console.log(`${platform}: ${await startBundle(bundle)}`);
   } finally {
     await rm(folder, { recursive: true });
   }

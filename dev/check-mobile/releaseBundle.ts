@@ -38,3 +38,9 @@ export async function compileToBytecode(bundle: string): Promise<number> {
   const { size } = await stat(bytecode);
   return size;
 }
+
+/** Says how much of the bundle runs at start. */
+export async function startBundle(bundle: string): Promise<string> {
+  const output = await runTool('tsx', [join(import.meta.dirname, 'measureStart.ts'), bundle]);
+  return output.trim();
+}
