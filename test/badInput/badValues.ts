@@ -50,6 +50,8 @@ export const DAMAGED_BODIES = [
 
 /** `BAD_VALUES=all` tries every value in every place, which takes minutes. */
 const TRIES_ALL = process.env.BAD_VALUES === 'all';
+/** Otherwise each place gets the likeliest value of its kind, and only some get a second. */
+const SECOND_VALUE_ONE_PLACE_IN = 3;
 
 /** Ways to `spoil` an object like `good`, each with one bad value in one place. The same `seed` gives the same values. */
 export function spoilingsOf(good: object, seed: string) {
@@ -80,8 +82,9 @@ function changesFor(example: unknown, seed: string) {
   const generated = Array.from({ length: GENERATED_VALUES }, (_, index) => () => generateJson(`${seed} ${index}`));
   const otherKinds = [...ODD_VALUES.filter((value) => !oddOnes.includes(value)).map(into), ...generated];
 
-  const chosen = someOf([...ownKind, ...someOf(otherKinds, seed)], seed);
   const likeliest = ownKind.slice(0, 1);
+  const getsMore = TRIES_ALL || chooseNumber(`more for ${seed}`, SECOND_VALUE_ONE_PLACE_IN) === 0;
+  const chosen = getsMore ? someOf([...ownKind, ...someOf(otherKinds, seed)], seed) : [];
   return [...new Set([...likeliest, ...chosen])];
 }
 
