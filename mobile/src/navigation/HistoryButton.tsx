@@ -6,5 +6,12 @@ import { Button } from '../ui/Button';
 export function HistoryButton({ screen }: { screen: 'TopupHistory' | 'Withdrawals' }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <Button variant="plain" label={t('buyTopup.history')} onPress={() => navigation.navigate(screen)} />;
+  return (
+    <Button
+      variant="plain"
+      maxTextScale={1.25}
+      label={t('buyTopup.history')}
+      onPress={() => navigation.navigate(screen)}
+    />
+  );
 }

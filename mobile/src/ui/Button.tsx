@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { InButtonRow } from './ButtonRow';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsTextLarge } from './textScale';
 import { radius, space, TOUCH_TARGET, useColors, type ColorName } from './theme';
 import { useSinglePress, type PressHandler } from './useSinglePress';
 
@@ -27,6 +28,8 @@ type Props = Action & {
   disabled?: boolean;
   /** As tall as the main button, to stand beside it. */
   tall?: boolean;
+  /** For a bar that has no room to grow with large text. */
+  maxTextScale?: number;
 };
 
 /** If `onPress` returns a promise, the button is busy until it settles. */
@@ -38,9 +41,11 @@ export function Button({
   busy = false,
   disabled = false,
   tall = false,
+  maxTextScale,
 }: Props): ReactElement {
   const colors = useColors();
   const isInRow = useContext(InButtonRow);
+  const isTextLarge = useIsTextLarge();
   const { press, isRunning } = useSinglePress(onPress);
   const isBusy = busy || isRunning;
   const look = disabled ? greyedOut(looks[variant]) : looks[variant];
@@ -63,8 +68,14 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[look.text]} />}
-      {!isBusy && icon && <Icon icon={icon} color={look.text} size={20} />}
-      <Text variant={isMain ? 'heading' : 'label'} color={look.text} centered style={styles.label}>
+      {!isBusy && !isTextLarge && icon && <Icon icon={icon} color={look.text} size={20} />}
+      <Text
+        variant={isMain ? 'heading' : 'label'}
+        color={look.text}
+        centered
+        maxScale={maxTextScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

@@ -1,5 +1,6 @@
 import { Children, createContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTextScale } from './textScale';
 import { space } from './theme';
 
 const MIN_BUTTON_WIDTH = 120;
@@ -8,8 +9,7 @@ export const InButtonRow = createContext(false);
 
 /** Buttons of equal size, side by side. With large text they stack. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const cell = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
+  const cell = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useTextScale() };
   return (
     <View style={styles.row}>
       <InButtonRow value={true}>

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsTextLarge } from './textScale';
 import { radius, space, TOUCH_TARGET, useColors } from './theme';
 
 const ONE_TO_NINE = ['1', '2', '3', '4', '5', '6', '7', '8', '9'];
 
-/** Below this height, keys shrink so that the last row stays in view. */
+/** Below this height, or with large text, keys shrink so that the last row stays in view. */
 const SHORT_SCREEN = 700;
 
 type Props = {
@@ -25,9 +26,7 @@ export function DigitKeys({ hasThousandKey = false, onDigits, onDelete, onClear 
   function digitKey(digits: string): ReactElement {
     return (
       <Key key={digits} label={digits} onPress={() => onDigits(digits)}>
-        <Text variant="title" maxFontSizeMultiplier={1.5}>
-          {digits}
-        </Text>
+        <Text variant="title">{digits}</Text>
       </Key>
     );
   }
@@ -48,7 +47,8 @@ type KeyProps = { label: string; onPress: () => void; onLongPress?: () => void; 
 
 function Key({ label, ...pressableProps }: KeyProps): ReactElement {
   const colors = useColors();
-  const minHeight = useWindowDimensions().height < SHORT_SCREEN ? TOUCH_TARGET : 56;
+  const { height } = useWindowDimensions();
+  const minHeight = useIsTextLarge() || height < SHORT_SCREEN ? TOUCH_TARGET : 56;
   return (
     <Pressable
       role="button"

@@ -19,9 +19,8 @@ const styles = StyleSheet.create({
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: space.lg,
     paddingVertical: space.xs,
   },
-  value: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  value: { maxWidth: '100%', marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 });

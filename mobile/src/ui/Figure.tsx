@@ -10,7 +10,9 @@ type Props = { label: string; value: number; size?: 'hero' | 'amount'; color?: C
 export function Figure({ label, value, size = 'hero', color, children }: Props): ReactElement {
   return (
     <View accessible role="summary" aria-live="polite" style={styles.figure}>
-      <Text color={color ?? 'muted'}>{label}</Text>
+      <Text color={color ?? 'muted'} centered>
+        {label}
+      </Text>
       <Amount size={size} value={value} color={color} />
       {children}
     </View>

@@ -7,6 +7,8 @@ import { Button, type Action } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { DiscardGuard } from './DiscardGuard';
 import { Screen } from './Screen';
+import { useIsTextLarge } from './textScale';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 type Props<Values> = {
   form: FormikContextType<Values>;
@@ -21,6 +23,9 @@ type Props<Values> = {
 /** A screen that is one Formik form. It may leave without a question while `onSubmit` is running. */
 export function FormScreen<Values>({ form, submitLabel, otherSubmit, failure, children }: Props<Values>): ReactElement {
   const { t } = useTranslation();
+  const isKeyboardOpen = useIsKeyboardOpen();
+  // The message would otherwise cover the field that is being corrected.
+  const isCramped = useIsTextLarge() && isKeyboardOpen;
   // The field at fault may be scrolled out of view.
   const message = form.submitCount > 0 && !form.isValid ? t('common.checkFields') : failure;
 
@@ -34,7 +39,7 @@ export function FormScreen<Values>({ form, submitLabel, otherSubmit, failure, ch
       <Screen
         footer={
           <>
-            {message !== null && <Banner tone="failed" message={message} />}
+            {message !== null && !isCramped && <Banner tone="failed" message={message} />}
             <ButtonRow>
               {otherSubmit && (
                 <Button

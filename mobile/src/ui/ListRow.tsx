@@ -3,18 +3,23 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 import { space, useColors } from './theme';
+
+/** What trails goes on a line of its own rather than leave the words less than this. */
+const MIN_WORDS_WIDTH = 92;
 
 type Props = { title: string; subtitle?: string; icon?: LucideIcon; trailing?: ReactNode; onPress?: () => void };
 
 /** Sits inside the screen's margins, and reaches over them so that a press lights the whole width. */
 export function ListRow({ title, subtitle, icon, trailing, onPress }: Props): ReactElement {
   const colors = useColors();
+  const textScale = useTextScale();
   const content = (
     <View style={[styles.content, { borderBottomColor: colors.line }]}>
       {icon && <Icon icon={icon} color="muted" />}
-      <View style={styles.words}>
-        <Text numberOfLines={2}>{title}</Text>
+      <View style={{ flexGrow: 1, flexBasis: MIN_WORDS_WIDTH * textScale }}>
+        <Text numberOfLines={Math.ceil(2 * textScale)}>{title}</Text>
         {subtitle !== undefined && (
           <Text variant="caption" color="muted">
             {subtitle}
@@ -49,6 +54,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  words: { flexGrow: 1, flexBasis: '28%' },
-  trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
+  trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

@@ -69,7 +69,16 @@ export function Screen({
           </View>
         )}
         {footer && (
-          <View style={[styles.footer, { borderTopColor: colors[runsUnderFooter ? 'line' : ground] }]}>{footer}</View>
+          <ScrollView
+            scrollsToTop={false}
+            alwaysBounceVertical={false}
+            persistentScrollbar
+            keyboardShouldPersistTaps="handled"
+            style={[styles.footer, { borderTopColor: colors[runsUnderFooter ? 'line' : ground] }]}
+            contentContainerStyle={styles.footerContent}
+          >
+            {footer}
+          </ScrollView>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -80,8 +89,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.margin, paddingVertical: space.lg },
-  footer: {
-    borderTopWidth: 1,
+  // With large text, a long message can outgrow the screen. The footer then scrolls, to keep its buttons in reach.
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '80%', borderTopWidth: 1 },
+  footerContent: {
     gap: space.sm,
     paddingHorizontal: space.margin,
     paddingTop: space.sm,

@@ -5,21 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { radius, space, TOUCH_TARGET, typeScale, useColors } from './theme';
+import { useIsTextLarge } from './textScale';
+import { MAX_TEXT_SCALE, radius, space, TOUCH_TARGET, typeScale, useColors } from './theme';
 
 type Props = { label: string; placeholder?: string; value: string; onChangeText: (text: string) => void };
 
 export function SearchField({ label, placeholder = label, value, onChangeText }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.box, { backgroundColor: colors.wash, borderColor: colors.outline }]}>
       <Icon icon={Search} color="muted" size={20} />
       <TextInput
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={isTextLarge ? t('common.search') : placeholder}
         placeholderTextColor={colors.muted}
         cursorColor={colors.brand}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         value={value}
         onChangeText={onChangeText}
         enterKeyHint="search"

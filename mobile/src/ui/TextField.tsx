@@ -3,7 +3,8 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fieldBox, FieldFrame } from './FieldFrame';
 import { Text } from './Text';
-import { space, TOUCH_TARGET, typeScale, useColors } from './theme';
+import { useTextScale } from './textScale';
+import { MAX_TEXT_SCALE, space, TOUCH_TARGET, typeScale, useColors } from './theme';
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -25,6 +26,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const besideKey = { paddingRight: TOUCH_TARGET * useTextScale() + space.sm };
   const restingBorder = isFocused ? colors.ink : colors.outline;
   const borderColor = error ? colors.failed : restingBorder;
 
@@ -36,6 +38,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.muted}
           cursorColor={colors.brand}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -47,7 +50,7 @@ export function TextField({
           style={[
             fieldBox,
             { fontSize: typeScale.body.fontSize, color: colors.ink, backgroundColor: colors.wash, borderColor },
-            hasThousandKey && styles.besideKey,
+            hasThousandKey && besideKey,
             style,
           ]}
           {...inputProps}
@@ -76,7 +79,6 @@ function ThousandKey({ value = '', onChangeText }: TextInputProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  besideKey: { paddingRight: TOUCH_TARGET + space.sm },
   key: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center', paddingHorizontal: space.md },
   pressed: { opacity: 0.6 },
 });

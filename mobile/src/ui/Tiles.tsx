@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 import { radius, space, useColors } from './theme';
 
 const MIN_TILE_WIDTH = 72;
@@ -16,7 +17,7 @@ type TileProps = { icon: LucideIcon; label: string; onPress: () => void };
 
 export function Tile({ icon, label, onPress }: TileProps): ReactElement {
   const colors = useColors();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TILE_WIDTH * useTextScale();
   return (
     <Pressable
       role="button"

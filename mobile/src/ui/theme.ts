@@ -75,6 +75,20 @@ export const typeScale = {
 
 export type TextVariant = keyof typeof typeScale;
 
+export const MAX_TEXT_SCALE = 2;
+
+/** How far each kind of text follows the phone's text size. What is large already grows less. */
+export const maxScales: Record<TextVariant, number> = {
+  hero: 1.25,
+  amount: 1.35,
+  title: 1.55,
+  figure: MAX_TEXT_SCALE,
+  heading: MAX_TEXT_SCALE,
+  label: MAX_TEXT_SCALE,
+  body: MAX_TEXT_SCALE,
+  caption: MAX_TEXT_SCALE,
+};
+
 /** True inside a `Printable`, which is dark on white whatever the phone's theme. */
 export const PrintContext = createContext(false);
 

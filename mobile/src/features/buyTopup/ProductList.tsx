@@ -43,7 +43,7 @@ export function ProductList({ category, brand, onChoose }: Props): ReactElement 
         <View style={styles.margins}>
           <LastUpdated query={products} />
           {products.data.items.length > LONGEST_WITHOUT_SEARCH && (
-            <SearchField label={t('buyTopup.search')} value={search} onChangeText={setSearch} />
+            <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
           )}
         </View>
       }

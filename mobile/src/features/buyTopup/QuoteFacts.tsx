@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMerchant } from '../../api/useMerchant';
 import { Banner } from '../../ui/Banner';
+import { Digits } from '../../ui/Digits';
 import { Fact } from '../../ui/Fact';
 import { Text } from '../../ui/Text';
 import { numberText } from './numberText';
@@ -16,7 +17,7 @@ export function Recipient({ quote: { product, customerNumber, meter, bill } }: {
   return (
     <View>
       <Text variant="heading">{product.name}</Text>
-      <Text variant="amount">{numberText(product.category, customerNumber)}</Text>
+      <Digits text={numberText(product.category, customerNumber)} variant="amount" />
       {holder && <Fact label={t('buyTopup.customerName')} value={holder.customerName} />}
       {meter?.tariff ? <Fact label={t('buyTopup.tariff')} value={meter.tariff} /> : null}
       {bill?.period ? <Fact label={t('buyTopup.period')} value={bill.period} /> : null}

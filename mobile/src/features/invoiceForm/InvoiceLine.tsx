@@ -8,6 +8,7 @@ import { Amount } from '../../ui/Amount';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { TextField, type TextFieldProps } from '../../ui/TextField';
+import { useIsTextLarge } from '../../ui/textScale';
 import { space } from '../../ui/theme';
 import { runningTotal, type InvoiceValues, type LineValues } from './invoiceValues';
 
@@ -24,6 +25,7 @@ type Props = Pick<FormikHelpers<InvoiceValues>, 'setFieldValue' | 'setFieldTouch
 export const InvoiceLine = memo(function InvoiceLine(props: Props): ReactElement {
   const { line, index, setFieldValue, setFieldTouched, onRemove } = props;
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const heading = t('invoiceForm.line', { number: index + 1 });
   const total = runningTotal([line]);
 
@@ -43,10 +45,12 @@ export const InvoiceLine = memo(function InvoiceLine(props: Props): ReactElement
   return (
     <View style={styles.line}>
       <View style={styles.head}>
-        <Text variant="heading" role="heading" style={styles.narrow}>
-          {heading}
-        </Text>
-        {total > 0 && <Amount value={total} size="row" />}
+        <View style={styles.summary}>
+          <Text variant="heading" role="heading">
+            {heading}
+          </Text>
+          {total > 0 && <Amount value={total} size="row" />}
+        </View>
         {onRemove && (
           <IconButton
             icon={Trash}
@@ -56,11 +60,11 @@ export const InvoiceLine = memo(function InvoiceLine(props: Props): ReactElement
         )}
       </View>
       <TextField {...fieldFor('desc', props.descProblem)} autoComplete="off" />
-      <View style={styles.figures}>
-        <View style={styles.narrow}>
+      <View style={isTextLarge ? styles.line : styles.figures}>
+        <View style={!isTextLarge && styles.narrow}>
           <TextField {...fieldFor('qty', props.qtyProblem)} inputMode="numeric" autoComplete="off" selectTextOnFocus />
         </View>
-        <View style={styles.wide}>
+        <View style={!isTextLarge && styles.wide}>
           <TextField {...fieldFor('price', props.priceProblem)} hasThousandKey inputMode="numeric" autoComplete="off" />
         </View>
       </View>
@@ -71,6 +75,7 @@ export const InvoiceLine = memo(function InvoiceLine(props: Props): ReactElement
 const styles = StyleSheet.create({
   line: { gap: space.sm },
   head: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
   figures: { flexDirection: 'row', gap: space.md },
   narrow: { flex: 1 },
   wide: { flex: 2 },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { DigitKeys } from '../../ui/DigitKeys';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/textScale';
 import { radius, space, typeScale, useColors } from '../../ui/theme';
 
 type Props = {
@@ -20,6 +21,8 @@ export function PinEntry({ title, message, problem, busy, onPin }: Props): React
   const { t } = useTranslation();
   const colors = useColors();
   const [digits, setDigits] = useState('');
+  // Room for two lines, so that the keys stay still when a problem appears.
+  const statusHeight = 2 * typeScale.body.lineHeight * useTextScale();
 
   function append(digit: string): void {
     if (busy) return;
@@ -44,7 +47,7 @@ export function PinEntry({ title, message, problem, busy, onPin }: Props): React
           {message}
         </Text>
         <Dots filled={busy ? PIN_LENGTH : digits.length} />
-        <View style={styles.status}>
+        <View style={[styles.status, { minHeight: statusHeight }]}>
           {busy && <ActivityIndicator color={colors.brand} aria-label={t('common.loading')} />}
           {!busy && digits === '' && problem !== null && (
             <Text color="failed" role="alert" aria-live="polite" centered>
@@ -83,6 +86,5 @@ const styles = StyleSheet.create({
     marginBottom: space.sm,
   },
   dot: { width: 18, height: 18, borderWidth: 1.5, borderRadius: radius.full },
-  // Room for two lines, so that the keys stay still when a problem appears.
-  status: { minHeight: 2 * typeScale.body.lineHeight, justifyContent: 'center' },
+  status: { justifyContent: 'center' },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { cartClosed, cartParked, discountSet, type Cart } from '../../store/cartsSlice';
 import { useAppDispatch } from '../../store/store';
-import { Button } from '../../ui/Button';
+import { Button, type Action } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { space } from '../../ui/theme';
 import { NumberSheet } from './NumberSheet';
@@ -18,13 +18,12 @@ export function CartActions({ cart }: { cart: Cart }): ReactElement {
 
   return (
     <View style={styles.actions}>
-      <Button
-        variant="plain"
+      <CartAction
         label={cart.discount > 0 ? `${t('pos.discount')} ${formatRupiah(cart.discount)}` : t('pos.discount')}
         onPress={() => setOpenSheet('discount')}
       />
-      <Button variant="plain" label={t('pos.park')} onPress={() => dispatch(cartParked())} />
-      <Button variant="plain" label={t('pos.clear')} onPress={() => setOpenSheet('clear')} />
+      <CartAction label={t('pos.park')} onPress={() => dispatch(cartParked())} />
+      <CartAction label={t('pos.clear')} onPress={() => setOpenSheet('clear')} />
       {openSheet === 'discount' && (
         <NumberSheet
           title={t('pos.discount')}
@@ -48,6 +47,11 @@ export function CartActions({ cart }: { cart: Cart }): ReactElement {
       />
     </View>
   );
+}
+
+/** The three share one line, even with large text, to leave the cart its room. */
+function CartAction(action: Action): ReactElement {
+  return <Button variant="plain" maxTextScale={1.5} {...action} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,7 @@ import { quantitySet } from '../../store/cartsSlice';
 import { useAppDispatch } from '../../store/store';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
+import { useIsTextLarge } from '../../ui/textScale';
 import { space, TOUCH_TARGET } from '../../ui/theme';
 import { NumberSheet } from './NumberSheet';
 
@@ -24,7 +25,13 @@ export function CartLines({ lines }: { lines: SaleItem[] }): ReactElement {
   }
 
   return (
-    <ScrollView ref={list} persistentScrollbar onContentSizeChange={showAnyNewLine} style={styles.list}>
+    <ScrollView
+      ref={list}
+      nestedScrollEnabled
+      persistentScrollbar
+      onContentSizeChange={showAnyNewLine}
+      style={styles.list}
+    >
       {lines.map((line, lineIndex) => (
         <CartLine key={lineIndex} line={line} onQuantity={(qty) => dispatch(quantitySet({ lineIndex, qty }))} />
       ))}
@@ -35,12 +42,13 @@ export function CartLines({ lines }: { lines: SaleItem[] }): ReactElement {
 function CartLine({ line, onQuantity }: { line: SaleItem; onQuantity: (qty: number) => void }): ReactElement {
   const { t } = useTranslation();
   const [isTyping, setIsTyping] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const name = line.name || t('pos.typedLine');
 
   return (
     <View style={styles.line}>
       <View accessible style={styles.words}>
-        <Text numberOfLines={1}>{name}</Text>
+        <Text numberOfLines={isTextLarge ? 2 : 1}>{name}</Text>
         <Text variant="caption" color="muted">
           {formatRupiah(lineTotal(line))}
         </Text>

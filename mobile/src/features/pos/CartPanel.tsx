@@ -8,6 +8,7 @@ import { useAppSelector } from '../../store/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/textScale';
 import { space } from '../../ui/theme';
 import { useIsKeyboardOpen } from '../../ui/useIsKeyboardOpen';
 import { CartActions } from './CartActions';
@@ -19,17 +20,17 @@ import { TypedLineButton } from './TypedLineButton';
 const SHARE_OF_HEIGHT = 0.3;
 /** Two lines and the edge of a third, above the buttons. */
 const MIN_HEIGHT = 212;
+const GROWTH_AT_DOUBLE_TEXT = 56;
 
 export function CartPanel(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  const usualHeight = Math.max(useWindowDimensions().height * SHARE_OF_HEIGHT, MIN_HEIGHT);
+  const height = usualHeight + GROWTH_AT_DOUBLE_TEXT * Math.max(0, useTextScale() - 1);
   const cart = useAppSelector((state) => state.carts.current);
   const isKeyboardOpen = useIsKeyboardOpen();
   // With the keyboard open, the panel folds to its button to leave room for what is being searched for.
-  const size = isKeyboardOpen
-    ? null
-    : { height: Math.max(height * SHARE_OF_HEIGHT, MIN_HEIGHT) * Math.max(1, Math.sqrt(fontScale)) };
+  const size = isKeyboardOpen ? null : { height };
 
   if (cart === null) {
     return (

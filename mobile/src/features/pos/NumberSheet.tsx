@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
+import { Digits } from '../../ui/Digits';
 import { Keypad } from '../../ui/Keypad';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -42,9 +43,7 @@ export function NumberSheet({
           {tooLargeMessage}
         </Text>
       )}
-      <Text variant="amount" aria-live="polite" centered>
-        {format(value)}
-      </Text>
+      <Digits text={format(value)} variant="amount" aria-live="polite" centered />
       <Keypad value={value} onChange={setValue} />
       <Button label={value === 0 ? zeroLabel : confirmLabel} disabled={isTooLarge} onPress={confirm} />
     </Sheet>

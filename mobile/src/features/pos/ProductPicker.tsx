@@ -30,7 +30,7 @@ export function ProductPicker(): ReactElement {
         <View style={styles.search}>
           <SearchField
             label={t('products.search')}
-            placeholder={t('pos.search')}
+            placeholder={t('common.search')}
             value={search}
             onChangeText={setSearch}
           />

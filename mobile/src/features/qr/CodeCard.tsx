@@ -10,6 +10,8 @@ import { payeeOf } from './payeeOf';
 
 /** The rest of the screen's height stays free for news of the payment. */
 const CODE_SHARE_OF_HEIGHT = 0.38;
+/** Any larger, and the name would push the code out of view. */
+const MAX_PAYEE_SCALE = 1.4;
 
 type Props = { payload: string; fillsWidth?: boolean; children?: ReactNode; ref?: Ref<View> };
 
@@ -26,12 +28,12 @@ export function CodeCard({ payload, fillsWidth = false, children, ref }: Props):
     <Printable ref={ref}>
       <View style={styles.card}>
         {payee && (
-          <Text variant="heading" centered>
+          <Text variant="heading" centered maxScale={MAX_PAYEE_SCALE}>
             {payee.name}
           </Text>
         )}
         {payee?.nmid && (
-          <Text variant="caption" color="muted" centered>
+          <Text variant="caption" color="muted" centered maxScale={MAX_PAYEE_SCALE}>
             NMID: {payee.nmid}
           </Text>
         )}

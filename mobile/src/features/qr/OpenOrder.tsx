@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../../api/useAttempt';
 import { useIsOffline } from '../../api/useIsOffline';
 import { useNow } from '../../api/useNow';
@@ -16,6 +17,8 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useIsTextLarge } from '../../ui/textScale';
+import { space } from '../../ui/theme';
 import { OrderCode } from './OrderCode';
 import { PartPayment } from './PartPayment';
 import { useOrderActions } from './useQrOrder';
@@ -24,13 +27,14 @@ type Props = {
   order: QrOrder;
   /** Only the server declares a code expired, so the end of the countdown is the cue to ask it. */
   onTimeUp: () => unknown;
-  footerButtons?: ReactElement;
+  moreButtons?: ReactElement;
 };
 
-export function OpenOrder({ order, onTimeUp, footerButtons }: Props): ReactElement {
+export function OpenOrder({ order, onTimeUp, moreButtons }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isOffline = useIsOffline();
+  const isTextLarge = useIsTextLarge();
   const { attempt, failure } = useAttempt();
   const { check, cancel } = useOrderActions(order.id);
   const { subjectRef, sharePicture } = usePicture();
@@ -50,6 +54,8 @@ export function OpenOrder({ order, onTimeUp, footerButtons }: Props): ReactEleme
     setCheckedAt(new Date(now));
   }
 
+  const cancelButton = <CancelButton onConfirm={() => attempt(cancel)} />;
+
   return (
     <Screen
       footer={
@@ -60,9 +66,9 @@ export function OpenOrder({ order, onTimeUp, footerButtons }: Props): ReactEleme
               {t('qr.stillUnpaid', { time: formatTime(checkedAt, language) })}
             </Text>
           )}
-          {footerButtons}
+          {!isTextLarge && moreButtons}
           <ButtonRow>
-            <CancelButton onConfirm={() => attempt(cancel)} />
+            {!isTextLarge && cancelButton}
             <Button label={t('qr.check')} onPress={() => attempt(checkNow)} />
           </ButtonRow>
         </>
@@ -76,6 +82,13 @@ export function OpenOrder({ order, onTimeUp, footerButtons }: Props): ReactEleme
         <OrderCode ref={subjectRef} order={order} secondsLeft={secondsLeft} />
       )}
       {showsCode && <Button variant="plain" label={t('common.shareImage')} onPress={() => attempt(sharePicture)} />}
+      {/* With large text these are stacked, and in the footer they would cover the code. */}
+      {isTextLarge && (
+        <View style={styles.buttons}>
+          {moreButtons}
+          {cancelButton}
+        </View>
+      )}
     </Screen>
   );
 }
@@ -104,3 +117,7 @@ function CancelButton({ onConfirm }: { onConfirm: () => Promise<void> }): ReactE
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: space.sm },
+});

@@ -33,6 +33,6 @@ export function OrderStages({ query, closesSale = false, whileWaiting, stillOwed
   if (order === undefined) return <UnloadedScreen query={query} />;
   if (isPaid)
     return <PaidOrder order={order} payment={payment} closesSale={closesSale} stillOwed={stillOwed} onDone={leave} />;
-  if (order.status === 'open') return <OpenOrder order={order} onTimeUp={query.refetch} footerButtons={whileWaiting} />;
+  if (order.status === 'open') return <OpenOrder order={order} onTimeUp={query.refetch} moreButtons={whileWaiting} />;
   return <ClosedOrder order={order} onNewCode={() => onNewCode(order)} onDone={leave} />;
 }

@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/FormField';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { space, typeScale } from '../../ui/theme';
+import { maxScales, space, typeScale } from '../../ui/theme';
 import { validateWith } from '../../ui/validateWith';
 import { ResendCode } from './ResendCode';
 import { SignInProblem } from './SignInProblem';
@@ -72,6 +72,7 @@ export function CodeScreen({ route, navigation }: NativeStackScreenProps<StackPa
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
+          maxFontSizeMultiplier={maxScales.amount}
           style={styles.code}
         />
         {!entry.isLocked && <ResendCode resendAt={entry.resendAt} onPress={resend} busy={entry.isResending} />}

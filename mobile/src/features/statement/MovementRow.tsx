@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/useLanguage';
+import { Digits } from '../../ui/Digits';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { formatChange } from './formatChange';
@@ -25,9 +26,7 @@ export function MovementRow({ movement }: { movement: Movement }): ReactElement 
       onPress={() => navigation.navigate('Transaction', { transaction })}
       trailing={
         <>
-          <Text variant="figure" color={amount > 0 ? 'paid' : 'ink'}>
-            {formatChange(amount)}
-          </Text>
+          <Digits text={formatChange(amount)} variant="figure" color={amount > 0 ? 'paid' : 'ink'} />
           <Text variant="caption" color="muted">
             {t('history.balanceAfter', { balance: formatRupiah(balanceAfter) })}
           </Text>

@@ -20,7 +20,6 @@ const en = {
   unknownOperator: 'No operator has numbers that start this way',
   noProducts: 'No products to offer here',
   recent: 'Recent customers',
-  search: 'Search',
   costOf: 'Cost {{cost}}',
   unavailable: 'Unavailable',
 
@@ -67,7 +66,6 @@ const id: typeof en = {
   unknownOperator: 'Awalan nomor ini tidak dikenal',
   noProducts: 'Belum ada produk di sini',
   recent: 'Pembeli terakhir',
-  search: 'Cari',
   costOf: 'Modal {{cost}}',
   unavailable: 'Gangguan',
 

@@ -1,7 +1,6 @@
 const en = {
   tab: 'POS',
   open: 'Open POS',
-  search: 'Search',
   typeAmount: 'Type an amount',
   sellWithoutProduct: 'Sell without a product',
   typedLineName: 'What it is for (optional)',
@@ -64,7 +63,6 @@ const en = {
 const id: typeof en = {
   tab: 'Kasir',
   open: 'Buka Kasir',
-  search: 'Cari',
   typeAmount: 'Ketik nominal',
   sellWithoutProduct: 'Jual tanpa produk',
   typedLineName: 'Keterangan (opsional)',
