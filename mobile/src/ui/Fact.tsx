@@ -22,5 +22,5 @@ const styles = StyleSheet.create({
     columnGap: space.lg,
     paddingVertical: space.xs,
   },
-  value: { maxWidth: '100%', marginLeft: 'auto', fontVariant: ['tabular-nums'] },
+  value: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -81,7 +81,7 @@ export const MAX_TEXT_SCALE = 2;
 export const maxScales: Record<TextVariant, number> = {
   hero: 1.25,
   amount: 1.35,
-  title: 1.55,
+  title: 1.5,
   figure: MAX_TEXT_SCALE,
   heading: MAX_TEXT_SCALE,
   label: MAX_TEXT_SCALE,

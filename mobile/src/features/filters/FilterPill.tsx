@@ -38,7 +38,9 @@ export function FilterPill({ name, setting, children }: Props): ReactElement {
         style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       >
         <View style={[styles.pill, look]}>
-          <Text color={isSet ? 'brand' : 'ink'}>{setting ?? name}</Text>
+          <Text color={isSet ? 'brand' : 'ink'} style={styles.words}>
+            {setting ?? name}
+          </Text>
           <Icon icon={ChevronDown} color={isSet ? 'brand' : 'muted'} size={16} />
         </View>
       </Pressable>
@@ -50,7 +52,7 @@ export function FilterPill({ name, setting, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  target: { maxWidth: '100%', minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: 2 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.full,
   },
+  words: { flexShrink: 1 },
   pressed: { opacity: 0.6 },
 });

@@ -21,6 +21,8 @@ const SHARE_OF_HEIGHT = 0.3;
 /** Two lines and the edge of a third, above the buttons. */
 const MIN_HEIGHT = 212;
 const GROWTH_AT_DOUBLE_TEXT = 56;
+/** Keeps the button to one line, since a second would come out of the cart's room. */
+const MAX_CHARGE_SCALE = 1.7;
 
 export function CartPanel(): ReactElement {
   const { t } = useTranslation();
@@ -53,6 +55,7 @@ export function CartPanel(): ReactElement {
         {!isKeyboardOpen && <CartLines lines={cart.items} />}
         {!isKeyboardOpen && <CartActions cart={cart} />}
         <Button
+          maxTextScale={MAX_CHARGE_SCALE}
           label={t('pos.charge', { total: formatRupiah(totalOf(cart)) })}
           onPress={() => navigation.navigate('Charge', { cart })}
         />

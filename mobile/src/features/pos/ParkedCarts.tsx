@@ -9,9 +9,12 @@ import { useAppDispatch, useAppSelector } from '../../store/store';
 import { Amount } from '../../ui/Amount';
 import { Badge } from '../../ui/Badge';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/textScale';
 import { radius, space, useColors, type Tone } from '../../ui/theme';
 import { cartText } from './cartText';
 import { useDecidingOrder } from './useDecidingOrder';
+
+const NAMES_WIDTH = 160;
 
 type State = QrOrder['status'] | 'cart';
 
@@ -58,6 +61,7 @@ function CodeChip({ cart, orderId }: { cart: Cart; orderId: string }): ReactElem
 function Chip({ cart, state, onPress }: { cart: Cart; state: State; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const maxWidth = NAMES_WIDTH * useTextScale();
   return (
     <Pressable
       role="button"
@@ -72,7 +76,7 @@ function Chip({ cart, state, onPress }: { cart: Cart; state: State; onPress: () 
         <Amount size="row" value={totalOf(cart)} />
         <Badge tone={tones[state]} label={t(`pos.parked.${state}`)} />
       </View>
-      <Text variant="caption" color="muted" numberOfLines={1} style={styles.names}>
+      <Text variant="caption" color="muted" numberOfLines={1} style={{ maxWidth }}>
         {cartText(t, cart.items)}
       </Text>
     </Pressable>
@@ -84,5 +88,4 @@ const styles = StyleSheet.create({
   chips: { gap: space.sm, paddingHorizontal: space.margin, paddingBottom: space.sm },
   chip: { paddingHorizontal: space.md, paddingVertical: space.xs, borderWidth: 1, borderRadius: radius.box },
   figures: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  names: { maxWidth: 160 },
 });

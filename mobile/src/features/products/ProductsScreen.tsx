@@ -41,13 +41,13 @@ export function ProductsScreen(): ReactElement {
       footer={<Button icon={Plus} label={t('products.add')} onPress={() => navigation.navigate('Product')} />}
     >
       <View style={styles.top}>
-        {isOffline && <Banner tone="waiting" message={t('products.offline')} />}
         <SearchField label={t('products.search')} value={search} onChangeText={setSearch} />
       </View>
       <FlashList
         data={matches}
         keyExtractor={(product) => product.id}
         renderItem={({ item }) => <ProductRow product={item} />}
+        ListHeaderComponent={isOffline ? <Banner tone="waiting" message={t('products.offline')} /> : null}
         ListEmptyComponent={NoMatches}
         // Otherwise the list holds on to its first row, and hides a product or a match that comes before it.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -72,6 +72,6 @@ function ProductRow({ product }: { product: Product }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { gap: space.md, paddingHorizontal: space.margin, paddingVertical: space.sm },
+  top: { paddingHorizontal: space.margin, paddingVertical: space.sm },
   list: { paddingHorizontal: space.margin },
 });

@@ -13,6 +13,8 @@ import type { Receipt } from './receiptOf';
 
 /** The narrowest screen on which a token fits one line in the title's size. */
 const LARGE_TOKEN_WIDTH = 360;
+/** Any larger, and the name would push the amount or a token out of view. */
+const MAX_NAME_SCALE = 1.2;
 
 export function ReceiptSheet({ receipt, ref }: { receipt: Receipt; ref: Ref<View> }): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +23,7 @@ export function ReceiptSheet({ receipt, ref }: { receipt: Receipt; ref: Ref<View
     <Printable ref={ref}>
       <View style={styles.sheet}>
         <View>
-          <Text variant="title" centered>
+          <Text variant="title" centered maxScale={MAX_NAME_SCALE}>
             {receipt.shopName}
           </Text>
           <Text variant="caption" color="muted" centered>

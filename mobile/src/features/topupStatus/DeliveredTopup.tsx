@@ -7,6 +7,7 @@ import { Button } from '../../ui/Button';
 import { Fact } from '../../ui/Fact';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { useIsTextLarge } from '../../ui/textScale';
 import { ReceiptActions } from '../receipt/ReceiptActions';
 import type { Receipt } from '../receipt/receiptOf';
 import { ReceiptSheet } from '../receipt/ReceiptSheet';
@@ -16,12 +17,14 @@ type Props = { topup: Topup; receipt: Receipt; onDone: () => void };
 export function DeliveredTopup({ topup, receipt, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const { subjectRef, sharePicture } = usePicture();
+  const isTextLarge = useIsTextLarge();
+  const doneButton = <Button variant="plain" label={t('common.done')} onPress={onDone} />;
   return (
     <Screen
       footer={
         <>
           <ReceiptActions receipt={receipt} isLoading={false} closesSale={false} sharePicture={sharePicture} />
-          <Button variant="plain" label={t('common.done')} onPress={onDone} />
+          {!isTextLarge && doneButton}
         </>
       }
     >
@@ -30,6 +33,8 @@ export function DeliveredTopup({ topup, receipt, onDone }: Props): ReactElement 
         <Fact label={t('topupStatus.cost')} value={formatRupiah(topup.cost)} />
         <Fact label={t('topupStatus.profit')} value={formatRupiah(topup.sellPrice - topup.cost)} />
       </Section>
+      {/* With large text a token takes two lines, and a taller footer would hide the second. */}
+      {isTextLarge && doneButton}
     </Screen>
   );
 }

@@ -40,6 +40,7 @@ export function TransactionsScreen(): ReactElement {
           {role === 'owner' && (
             <Button
               variant="plain"
+              maxTextScale={1.5}
               label={t('history.reports')}
               onPress={() => navigation.navigate('Reports', filter.choice)}
             />

@@ -20,6 +20,9 @@ import { useSendWithdrawal } from './useSendWithdrawal';
 import { useWithdrawalBar } from './useWithdrawalBar';
 import { useWithdrawForm, type Terms } from './useWithdrawForm';
 
+/** Any larger, and the fee would take a third line at the first digit, moving the keys. */
+const MAX_FEE_SCALE = 1.7;
+
 export function WithdrawForm(terms: Terms): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -78,7 +81,7 @@ function NetAndFee({ amount, fee, problem }: { amount: number; fee: number; prob
   const figures = { fee: formatRupiah(fee), debit: formatRupiah(withdrawalDebit(amount, fee)) };
   return (
     <Figure label={t('withdraw.net')} value={amount}>
-      <Text color={problem ? 'failed' : 'muted'} centered>
+      <Text color={problem ? 'failed' : 'muted'} centered maxScale={MAX_FEE_SCALE}>
         {problem ?? t(amount === 0 ? 'withdraw.feeAlone' : 'withdraw.feeOnTop', figures)}
       </Text>
     </Figure>
