@@ -21,6 +21,14 @@ async function expectSynced(amounts: number[]) {
 
 const untilServerHas = (amounts: number[]) => eventually(async () => expect(await amountsOnServer()).toEqual(amounts));
 
+/** If other requests got through meanwhile, the app never counts as offline, and sends again only after its wait. */
+function untilRetried(saleCount: number) {
+  return eventually(async () => {
+    phone.clock.skipWaitsOf(10_000);
+    expect(await amountsOnServer()).toHaveLength(saleCount);
+  });
+}
+
 function reconnect() {
   phone.network.turnOff();
   phone.network.turnOn();
@@ -44,6 +52,7 @@ describe('every sale reaches the server once, oldest first', () => {
     await untilServerHas([1_000, 2_000]);
 
     reconnect();
+    await untilRetried(3);
 
     await expectSynced([1_000, 2_000, 3_000]);
   });
@@ -70,6 +79,7 @@ describe('every sale reaches the server once, oldest first', () => {
     await eventually(() => expect(phone.connected.get()).toBe(false));
 
     phone.network.turnOn();
+    await untilRetried(3);
 
     await expectSynced([1_000, 2_000, 3_000]);
   });
