@@ -1,13 +1,14 @@
+import { setImmediate } from 'node:timers/promises';
 import pMap from 'p-map';
 import { Refusal } from '../../Refusal';
 
-/** PostgreSQL works on one commit while this process gets the next one ready. */
-const COMMITS_AT_ONCE = 2;
+/** PostgreSQL works on some commits while this process gets another ready. */
+const COMMITS_AT_ONCE = 3;
 const MAX_BATCH = 200;
 /** Past this the database is not keeping up. The acquirer is told to send the notice again later. */
 const MAX_WAITING = 5_000;
-/** Few enough that retries waiting on one lock leave most of the pool's connections free. */
-const RETRIES_AT_ONCE = 3;
+/** For each commit that failed. Few enough that retries waiting on locks never take the whole pool. */
+const RETRIES_AT_ONCE = 2;
 
 type Waiting<Item> = { item: Item; shop: string | null; resolve: () => void; reject: (error: unknown) => void };
 
@@ -25,6 +26,7 @@ export function shareCommits<Item>(
 
   async function commitWaiting(): Promise<void> {
     commitsUnderWay++;
+    await setImmediate(); // Lets in the rest of a burst, which has arrived and is still being read.
     for (let batch = takeBatch(); batch.length > 0; batch = takeBatch()) {
       await commitBatch(batch);
       batch.forEach(({ shop }) => busyShops.delete(shop));
