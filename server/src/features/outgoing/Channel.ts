@@ -28,5 +28,7 @@ export type Channel<Row extends Outgoing> = {
   caseKinds: { stuck: CaseKind; completed: CaseKind; failed?: CaseKind };
   /** What the provider's result speaks of. Rows that share it make one case between them, when it contradicts them. */
   subjectOfResult(row: Row): string;
+  /** Whether a later row has the same subject, so that the provider's result may speak of that one. */
+  wasTriedAgain?(commit: Commit, row: Row): Promise<boolean>;
   caseDetails(row: Row): object;
 };

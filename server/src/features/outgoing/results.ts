@@ -37,18 +37,21 @@ export function recordRefusal<Row extends Outgoing>(
 }
 
 export function recordEnding<Row extends Outgoing>(
-  { db, clock }: Services,
+  services: Services,
   channel: Channel<Row>,
   id: string,
   ending: Ending,
 ): Promise<void> {
-  return db.transaction().execute(async (commit) => {
+  return services.db.transaction().execute(async (commit) => {
     const row = await lockOutgoing(commit, channel, id);
-    const now = clock.now();
+    const now = services.clock.now();
     if (!hasEnded(row)) {
       await endOutgoing(commit, channel, row, ending, now);
       const reason = `The provider said that it ${ending.status}`;
       return closeSettledCase(commit, { kind: channel.caseKinds.stuck, subject: id, reason }, now);
+    }
+    if (await channel.wasTriedAgain?.(commit, row)) {
+      return release(commit, channel.table, id, nextCheckAt(services, channel, row));
     }
 
     const kind = channel.caseKinds[ending.status];
@@ -73,8 +76,12 @@ export function recordNoResult<Row extends Outgoing>(
       await openCase(commit, { kind, subject: id, merchantId: row.merchantId, details: channel.caseDetails(row) }, now);
     }
 
-    const isForgotten = hasEnded(row) && dayjs(now).diff(row.createdAt, 'days') >= CHECK_DECISION_DAYS;
-    const nextCheckAt = isForgotten ? null : backOff(row.createdAt, now, channel.secondsBeforeQuery(services));
-    await release(commit, channel.table, id, nextCheckAt);
+    await release(commit, channel.table, id, nextCheckAt(services, channel, row));
   });
+}
+
+function nextCheckAt<Row extends Outgoing>(services: Services, channel: Channel<Row>, row: Row): Date | null {
+  const now = services.clock.now();
+  const isForgotten = hasEnded(row) && dayjs(now).diff(row.createdAt, 'days') >= CHECK_DECISION_DAYS;
+  return isForgotten ? null : backOff(row.createdAt, now, channel.secondsBeforeQuery(services));
 }

@@ -21,6 +21,7 @@ export const refundChannel: Channel<RefundRow> = {
   settle,
   caseKinds: { stuck: 'refund_unknown', completed: 'refund_completed_after_failure' },
   subjectOfResult: (refund) => refund.transactionId,
+  wasTriedAgain,
   caseDetails: ({ reference, amount, transactionId }) => ({ reference, amount, transactionId }),
 };
 
@@ -33,13 +34,12 @@ async function query({ db, gateway }: Services, refund: RefundRow): Promise<Outc
   const outcome = await gateway.queryRefund(await toPaymentRefund(db, refund));
   if (outcome.kind !== 'succeeded') return outcome;
   if (outcome.value.state === 'still_paid') return { kind: 'succeeded', value: { state: 'not_found' } };
-  if (await wasTriedAgain(db, refund)) return { kind: 'unknown' };
   return { kind: 'succeeded', value: { state: 'completed' } };
 }
 
 /** After an operator has failed a refund the owner may make another, and "refunded" then speaks of that one. */
-async function wasTriedAgain(db: Database, refund: RefundRow): Promise<boolean> {
-  const { refundId } = await db
+async function wasTriedAgain(commit: Commit, refund: RefundRow): Promise<boolean> {
+  const { refundId } = await commit
     .selectFrom('transactions')
     .select('refundId')
     .where('id', '=', refund.transactionId)

@@ -11,6 +11,7 @@ import { tally } from '../../../../test/support/signIn';
 import type { World } from '../../../../test/support/world';
 import { withMerchantLock } from '../../db/withMerchantLock';
 import { decideOutgoing } from '../outgoing/decideOutgoing';
+import { recordEnding } from '../outgoing/results';
 import { creditReusedReference } from '../payments/creditCase';
 import { refundChannel } from './refundChannel';
 
@@ -175,6 +176,21 @@ test('a second refund is not mistaken for the one that an operator failed', asyn
   await refund(shop, payment.id);
 
   await world.advanceMinutes(1);
+
+  expect(await world.cases()).toEqual([]);
+});
+
+test("a second refund made just as the acquirer's word on the first arrives leaves no case", async ({
+  world,
+  shop,
+  payment,
+}) => {
+  world.gateway.goDown();
+  const first = (await refund(shop, payment.id)).body;
+  await operatorFails(world, first.id);
+  await refund(shop, payment.id);
+
+  await recordEnding(world.services, refundChannel, first.id, { status: 'completed' });
 
   expect(await world.cases()).toEqual([]);
 });
