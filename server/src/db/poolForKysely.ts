@@ -13,8 +13,9 @@ function clientForKysely(client: pg.PoolClient): PostgresPoolClient {
   function query(text: unknown, values: readonly unknown[] = []): Promise<unknown> {
     if (typeof text !== 'string') throw new Error('This pool has no cursors');
     const statement = { name: statementName(text), text, values: [...values] };
-    // V8 puts the callback behind `pg`'s own promise in its long-lived heap, where it keeps each result until the next
-    // full collection. With a callback of ours, rows are freed as soon as they have been used.
+    // `pg` would make this promise itself, with `query.callback = () => ...`. V8 takes a function that is assigned
+    // straight to a property for a long-lived one, and so keeps each result until its next full collection. Passed as an
+    // argument, it dies young with its rows. The benchmark of the CSV's memory shows the difference.
     return new Promise((resolve, reject) => {
       client.query(statement, (error, result) => (error ? reject(error) : resolve(result)));
     });

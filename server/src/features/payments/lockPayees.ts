@@ -12,6 +12,7 @@ export async function lockPayees(commit: Commit, payments: Payment[]): Promise<A
     acquirerMerchantId,
     orderReference,
   }));
+  // This only picks whom to lock. `findPayee` decides who is paid.
   const merchants = await preparedSql<Payee>`
     select id, nmid, acquirer_merchant_id, rate_basis_points, rate_free_up_to
     from merchants

@@ -17,6 +17,7 @@ export function addNoticeWebhook(api: Api, services: Services): void {
   });
 }
 
+/** Only speed depends on this. If a shop is named in two ways, its lock still orders the commits. */
 function shopNamedBy(payment: Payment): string | null {
   return payment.nmid ?? payment.acquirerMerchantId;
 }

@@ -87,6 +87,16 @@ test('one bad item fails alone', async () => {
   expect(await letCommitsEnd()).toEqual(['committed', 'failed', 'committed']);
 });
 
+test("after a commit fails, a locked shop's retries don't hold up the other shops in it", async () => {
+  const add = shareCommits(async (items: string[]) => {
+    if (items.length > 1) throw new Error('The lock timed out');
+    if (items.includes('locked')) await new Promise(() => undefined);
+  });
+  for (let item = 0; item < 20; item++) void add('locked', 'a');
+
+  await expect(add('free', 'b')).resolves.toBeUndefined();
+});
+
 test('a commit takes at most 200 items', async () => {
   const { begun, arriveTogether, letCommitsEnd } = heldCommits();
 

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-import pMap from 'p-map';
 import { Refusal } from '../../Refusal';
 
 /** PostgreSQL works on some commits while this process gets another ready. */
@@ -7,14 +5,18 @@ const COMMITS_AT_ONCE = 3;
 const MAX_BATCH = 200;
 /** Past this the database is not keeping up. The acquirer is told to send the notice again later. */
 const MAX_WAITING = 5_000;
-/** For each commit that failed. Few enough that retries waiting on locks never take the whole pool. */
-const RETRIES_AT_ONCE = 2;
 
-type Waiting<Item> = { item: Item; shop: string | null; resolve: () => void; reject: (error: unknown) => void };
+type Waiting<Item> = {
+  item: Item;
+  shop: string | null;
+  goesAlone: boolean;
+  resolve: () => void;
+  reject: (error: unknown) => void;
+};
 
 /**
  * Lets items that arrive while commits are under way share the next one. There is no timer: a lone item goes at once.
- * A shop is in one commit at a time, so that commits don't wait for each other's locks.
+ * Items that name the same shop are in one commit at a time, so that commits don't wait for each other's locks.
  * The function returned resolves when its item is committed. `commit` must be safe to repeat.
  */
 export function shareCommits<Item>(
@@ -24,32 +26,34 @@ export function shareCommits<Item>(
   const busyShops = new Set<string | null>();
   let commitsUnderWay = 0;
 
-  async function commitWaiting(): Promise<void> {
+  function startCommits(): void {
+    while (commitsUnderWay < COMMITS_AT_ONCE) {
+      const ready = [...waiting].filter(({ shop }) => !busyShops.has(shop));
+      if (ready.length === 0) return;
+      const alone = ready.find(({ goesAlone }) => goesAlone);
+      void runCommit(alone ? [alone] : ready.slice(0, MAX_BATCH));
+    }
+  }
+
+  async function runCommit(batch: Waiting<Item>[]): Promise<void> {
     commitsUnderWay++;
-    await setImmediate(); // Lets in the rest of a burst, which has arrived and is still being read.
-    for (let batch = takeBatch(); batch.length > 0; batch = takeBatch()) {
-      await commitBatch(batch);
-      batch.forEach(({ shop }) => busyShops.delete(shop));
-    }
+    batch.forEach((entry) => waiting.delete(entry));
+    batch.forEach(({ shop }) => busyShops.add(shop));
+
+    await commitAndAnswer(batch);
+
+    batch.forEach(({ shop }) => busyShops.delete(shop));
     commitsUnderWay--;
+    startCommits();
   }
 
-  function takeBatch(): Waiting<Item>[] {
-    const batch = [...waiting].filter(({ shop }) => !busyShops.has(shop)).slice(0, MAX_BATCH);
-    for (const entry of batch) {
-      waiting.delete(entry);
-      busyShops.add(entry.shop);
-    }
-    return batch;
-  }
-
-  async function commitBatch(batch: Waiting<Item>[]): Promise<void> {
+  async function commitAndAnswer(batch: Waiting<Item>[]): Promise<void> {
     try {
       await commit(batch.map(({ item }) => item));
       batch.forEach(({ resolve }) => resolve());
     } catch (error) {
       // One bad item must not fail the rest, so each gets a commit of its own.
-      if (batch.length > 1) await pMap(batch, (entry) => commitBatch([entry]), { concurrency: RETRIES_AT_ONCE });
+      if (batch.length > 1) batch.forEach((entry) => waiting.add({ ...entry, goesAlone: true }));
       else batch.forEach(({ reject }) => reject(error));
     }
   }
@@ -57,7 +61,8 @@ export function shareCommits<Item>(
   return (item, shop) =>
     new Promise((resolve, reject) => {
       if (waiting.size >= MAX_WAITING) throw new Refusal('too_many_requests');
-      waiting.add({ item, shop, resolve, reject });
-      if (commitsUnderWay < COMMITS_AT_ONCE && !busyShops.has(shop)) void commitWaiting();
+      waiting.add({ item, shop, goesAlone: false, resolve, reject });
+      // The rest of a burst has arrived already, and is read before this runs.
+      if (!busyShops.has(shop)) setImmediate(startCommits);
     });
 }
