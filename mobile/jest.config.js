@@ -1,4 +1,4 @@
-// These ship Flow or worklets, which need the phone's own Babel.
+// React Native ships Flow, and the chart ships worklets to compile, so they need the phone's own Babel.
 const babelPackages = ['react-native', '@react-native[^/]*', 'victory-native'];
 
 // These ship JSX or ES modules, which esbuild converts far sooner than Babel.
@@ -21,6 +21,7 @@ const esbuildPackages = [
 module.exports = {
   rootDir: '..',
   roots: ['<rootDir>/mobile/src', '<rootDir>/test/acceptance', '<rootDir>/mobile/test'],
+  testMatch: ['**/*.test.{ts,tsx}', '**/batch*.test.js'],
   filter: '<rootDir>/mobile/test/preferBatches.js',
   // Jest would leave a core idle, which on two cores is half of them.
   maxWorkers: '100%',

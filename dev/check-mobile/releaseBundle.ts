@@ -39,7 +39,7 @@ export async function compileToBytecode(bundle: string): Promise<number> {
   return size;
 }
 
-/** Says how much of the bundle runs at start. */
+/** Says how much of the bundle runs on a first start, until Sign-in is drawn. */
 export async function startBundle(bundle: string): Promise<string> {
   const output = await runTool('tsx', [join(import.meta.dirname, 'measureStart.ts'), bundle]);
   return output.trim();

@@ -1,3 +1,3 @@
 import { describeBatch } from './describeBatch';
 
-describeBatch(1);
+describeBatch(__filename);

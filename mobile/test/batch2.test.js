@@ -1,3 +1,3 @@
 import { describeBatch } from './describeBatch';
 
-describeBatch(2);
+describeBatch(__filename);

@@ -1,3 +1,3 @@
 import { describeBatch } from './describeBatch';
 
-describeBatch(3);
+describeBatch(__filename);

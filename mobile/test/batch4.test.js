@@ -1,3 +1,3 @@
 import { describeBatch } from './describeBatch';
 
-describeBatch(4);
+describeBatch(__filename);

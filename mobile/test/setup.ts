@@ -9,9 +9,9 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
-// A test may change the screen's size or the text's, and the next mustn't inherit that.
-const dimensions = { window: Dimensions.get('window'), screen: Dimensions.get('screen') };
-beforeEach(() => Dimensions.set(dimensions));
+// Each test starts on a small phone with text of the usual size. React Native's preset has a tablet's width, at 200%.
+const smallPhone = { width: 360, height: 740, scale: 2, fontScale: 1 };
+beforeEach(() => Dimensions.set({ window: smallPhone, screen: smallPhone }));
 
 // The cache tidies itself minutes after its last use, which must not keep Jest running.
 timeoutManager.setTimeoutProvider({

@@ -8,10 +8,7 @@ const downloads = new Directory(Paths.cache, 'downloads');
 const pictures = new Directory(Paths.cache, 'pictures');
 
 export async function downloadFile({ url, headers, fileName, onProgress, signal }: Download): Promise<string> {
-  // Only the latest download is kept, since each holds the shop's figures.
-  remove(downloads);
-  downloads.create();
-
+  empty(downloads);
   const file = new File(downloads, fileName);
   await File.downloadFileAsync(url, file, {
     headers,
@@ -25,8 +22,8 @@ export async function downloadFile({ url, headers, fileName, onProgress, signal 
 export async function captureView(view: View): Promise<string> {
   // iOS's default way of capturing gives a blank picture of a large view, and reports success.
   const picture = await captureRef(view, { format: 'png', result: 'base64', useRenderInContext: true });
-  if (!pictures.exists) pictures.create();
 
+  empty(pictures);
   const file = new File(pictures, `${randomUUID()}.png`);
   file.write(picture, { encoding: 'base64' });
   return file.uri;
@@ -35,6 +32,12 @@ export async function captureView(view: View): Promise<string> {
 export async function removeFiles(): Promise<void> {
   remove(downloads);
   remove(pictures);
+}
+
+/** Only the latest file of each kind is kept, since they hold the shop's figures and the phone has little room. */
+function empty(folder: Directory): void {
+  remove(folder);
+  folder.create();
 }
 
 function remove(folder: Directory): void {

@@ -1,5 +1,6 @@
 import type { Account, SignIn } from '@qris/core/api/auth';
 import { storedStreamCursor } from '../api/streamCursor';
+import type { Device } from '../device/Device';
 import { writeValue } from '../offline/storedValues';
 import { sessionEnded, sessionSaved, type SessionEnd } from '../store/sessionSlice';
 import type { AppThunk } from '../store/store';
@@ -17,7 +18,7 @@ export function restoreSession(): AppThunk {
 /** Starts from an empty cache and cursor, since the last session may have been another shop's. */
 export function startSession(session: SignIn): AppThunk {
   return async (dispatch, _getState, { device, replyCache }) => {
-    await replyCache.clear();
+    await Promise.all([replyCache.clear(), removeFiles(device)]);
     await writeValue(device.database, storedStreamCursor, null);
     await writeEntry(device.keychain, sessionEntry, session);
     dispatch(sessionSaved(session));
@@ -44,10 +45,11 @@ export function endSession(end: SessionEnd): AppThunk {
       return;
     }
     dispatch(sessionEnded(end));
-    await Promise.all([
-      removeEntries(device.keychain),
-      replyCache.clear(),
-      device.removeFiles().catch((error) => device.monitor.reportCrash(error)),
-    ]);
+    await Promise.all([removeEntries(device.keychain), replyCache.clear(), removeFiles(device)]);
   };
+}
+
+/** A file that can't be removed must not keep anyone from signing in or out. */
+function removeFiles(device: Device): Promise<void> {
+  return device.removeFiles().catch((error) => device.monitor.reportCrash(error));
 }

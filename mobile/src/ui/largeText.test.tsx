@@ -33,10 +33,10 @@ test('a long discount fits the width of the screen', async () => {
   await ringUpAmount(5_000);
   await press('Discount');
 
-  await typeAmount(9_000_000);
+  await typeAmount(9_000_000_000);
 
-  const { fontSize } = drawnSize(screen.getByText('Rp9.000.000'));
-  expect('Rp9.000.000'.length * DIGIT_WIDTH * fontSize).toBeLessThan(WIDTH);
+  const { fontSize } = drawnSize(screen.getByText('Rp9.000.000.000'));
+  expect('Rp9.000.000.000'.length * DIGIT_WIDTH * fontSize).toBeLessThan(WIDTH);
 });
 
 test('a code can still be cancelled', async () => {

@@ -5,6 +5,7 @@ import { amountsOnServer, cashSale, restartOfflineWith } from '../../../test/que
 import { signIn } from '../../../test/signIn';
 import { eventually, see, untilGone } from '../../../test/user';
 
+const RETRY_MILLISECONDS = 10_000;
 const MINUTES_IN_31_DAYS = 31 * 24 * 60;
 
 async function queueThreeSales() {
@@ -24,7 +25,7 @@ const untilServerHas = (amounts: number[]) => eventually(async () => expect(awai
 /** If other requests got through meanwhile, the app never counts as offline, and sends again only after its wait. */
 function untilRetried(saleCount: number) {
   return eventually(async () => {
-    phone.clock.skipWaitsOf(10_000);
+    phone.clock.skipWaitsOf(RETRY_MILLISECONDS);
     expect(await amountsOnServer()).toHaveLength(saleCount);
   });
 }
