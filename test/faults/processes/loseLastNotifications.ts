@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { cutConnections } from './faults';
 import type { Stage } from './openStage';
+import { waitUntil } from './waitUntil';
 
-const PATIENCE_MS = 5_000;
-const POLL_MS = 50;
+const MAX_ATTEMPTS = 3;
 
 /**
  * Under load, a shop's next event brings any that were missed. So each shop gets a last one with no notification, as if
@@ -11,20 +11,25 @@ const POLL_MS = 50;
  */
 export async function loseLastNotifications(stage: Stage) {
   const streams = stage.shops.flatMap((shop) => Object.values(shop.streams));
-  const heartbeatsBefore = streams.map(({ heartbeats }) => heartbeats);
 
-  const { rows: lastEvents } = await sql`
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+    const heartbeatsBefore = streams.map(({ heartbeats }) => heartbeats);
+    const lastEvents = await addSilentEvents(stage);
+    await cutConnections(stage);
+    await waitUntil('the last events reached every socket', () => haveArrived(stage, lastEvents));
+
+    // A heartbeat also brings what was missed, so only a socket that had none meanwhile shows anything.
+    if (streams.some(({ heartbeats }, index) => heartbeats === heartbeatsBefore[index])) return;
+  }
+  throw new Error('Events whose notifications were lost came only with a heartbeat');
+}
+
+async function addSilentEvents({ db }: Stage) {
+  const { rows } = await sql`
     insert into events (merchant_id, number, body)
     select merchant_id, max(number) + 1, '{"type": "merchant"}' from events group by merchant_id
-    returning merchant_id, number`.execute(stage.db);
-  await stage.cutConnections();
-
-  const deadline = AbortSignal.timeout(PATIENCE_MS);
-  while (!haveArrived(stage, lastEvents) && !deadline.aborted) await sleep(POLL_MS);
-
-  // A heartbeat also brings what was missed, so if every socket had one meanwhile, nothing has been shown.
-  const provesNothing = streams.every(({ heartbeats }, index) => heartbeats > heartbeatsBefore[index]);
-  if (provesNothing) await loseLastNotifications(stage);
+    returning merchant_id, number`.execute(db);
+  return rows;
 }
 
 function haveArrived({ shops }: Stage, events) {

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { pino } from 'pino';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
@@ -12,11 +11,11 @@ import { createMigratedDatabase, dropDatabase } from '../../support/testDatabase
 import { asReseller } from '../../support/topups';
 import { ACCOUNT_HOLDER, BANK_ACCOUNT } from '../../support/withdrawals';
 import { followStream } from './followStream';
+import { CLOSED_ACCOUNT, failPayoutsToClosedAccount, failTopupsOfDeadNumber } from './providerFailures';
 import { ProviderLine } from './ProviderLine';
 import { startServers, type Servers } from './startServers';
 
 const SHOP_COUNT = 3;
-const OWN_CONNECTIONS = 'crash test';
 
 export type Stage = Awaited<ReturnType<typeof openStage>>;
 
@@ -24,14 +23,15 @@ export type Stage = Awaited<ReturnType<typeof openStage>>;
 export async function openStage() {
   const databaseUrl = await createMigratedDatabase();
   const ownUrl = new URL(databaseUrl);
-  ownUrl.searchParams.set('application_name', OWN_CONNECTIONS);
+  ownUrl.searchParams.set('application_name', 'crash test'); // So that a cut can spare these connections.
   const db = openDatabase(ownUrl.href, pino({ level: 'error' }));
 
   // Far from the night's reconciliation, which would make up for a lost payment.
   const clock = new FakeClock(new Date('2025-03-14T08:00:00+07:00'));
   const providerLine = new ProviderLine();
   const snap = await startSnapServer(clock, providerLine.createHttp());
-  const digiflazz = await startDigiflazzServer(providerLine.createHttp());
+  failPayoutsToClosedAccount(snap.fake);
+  const digiflazz = await startDigiflazzServer(failTopupsOfDeadNumber(providerLine.createHttp()));
   const settings = { databaseUrl, publicUrl: 'http://127.0.0.1', secret: randomUUID(), proxyCount: 0 };
   const servers = await startServers({ settings, providers: { ...snap.env, ...digiflazz.env } }, clock);
 
@@ -51,11 +51,8 @@ export async function openStage() {
     acknowledged: [],
     /** What each audit of a snapshot found wrong. */
     audits: [],
-    cutConnections: () =>
-      sql`
-        select pg_terminate_backend(pid) from pg_stat_activity
-        where datname = current_database() and backend_type = 'client backend'
-          and application_name <> ${OWN_CONNECTIONS}`.execute(db),
+    operationsUnderWay: 0,
+    faults: { kills: 0, connectionCuts: 0 },
     async stop() {
       for (const { streams } of shops) Object.values(streams).forEach((stream) => stream.stop());
       await Promise.all([servers.stop(), snap.stop(), digiflazz.stop(), db.destroy()]);
@@ -67,9 +64,12 @@ export async function openStage() {
 async function openBusyShop(surroundings, servers: Servers) {
   const shop = await asReseller(await openShop(surroundings, { ownerName: ACCOUNT_HOLDER, withdrawalFee: 2_500 }));
   const cashier = await shop.addCashier();
+  const addAccount = (fields = {}) =>
+    succeeding(shop.owner.post('/bank-accounts', { id: randomUUID(), ...BANK_ACCOUNT, ...fields }));
   return {
     ...shop,
-    account: await succeeding(shop.owner.post('/bank-accounts', { id: randomUUID(), ...BANK_ACCOUNT })),
+    account: await addAccount(),
+    closedAccount: await addAccount({ accountNumber: CLOSED_ACCOUNT }),
     invoice: await makeInvoice(shop, { type: 'reusable' }),
     /** Its payments by code that nobody has asked to refund yet. */
     refundableRrns: [],

@@ -7,13 +7,14 @@ import { PIN } from '../../support/pin';
 import { cashSale, qrisSale } from '../../support/sales';
 import type { Stage } from './openStage';
 import { postUntilAnswered } from './postUntilAnswered';
+import { DEAD_NUMBER } from './providerFailures';
 
 /** Far more than the money out that follows it, so that no shop runs short. */
 const STICKER_AMOUNT = 5_000_000;
 
 /**
  * Each gives the transaction that the server has acknowledged. It gives null if the code was still being prepared, so
- * that there was nothing to pay, or if there was nothing to refund.
+ * that there was nothing to pay, or if there was nothing to refund. One that `fails` must give its money back.
  */
 const operations = {
   async stickerPayments(stage: Stage, shop, post) {
@@ -42,14 +43,19 @@ const operations = {
   },
 
   async topups(_stage: Stage, shop, post) {
-    const topup = await create(shop, post, '/topups', shop.topupRequest({ repeat: true }));
-    return { type: 'topup', sourceId: topup.id, gross: topup.cost };
+    return buyTopup(shop, post);
+  },
+
+  async failedTopups(_stage: Stage, shop, post) {
+    return { ...(await buyTopup(shop, post, { customerNumber: DEAD_NUMBER })), fails: true };
   },
 
   async withdrawals(_stage: Stage, shop, post) {
-    const request = { bankAccountId: shop.account.id, amount: 30_000, pin: PIN };
-    const withdrawal = await create(shop, post, '/withdrawals', request);
-    return { type: 'withdrawal', sourceId: withdrawal.id, gross: withdrawal.amount };
+    return withdraw(shop, post, shop.account);
+  },
+
+  async failedWithdrawals(_stage: Stage, shop, post) {
+    return { ...(await withdraw(shop, post, shop.closedAccount)), fails: true };
   },
 
   async refunds({ db }: Stage, shop, post) {
@@ -77,8 +83,19 @@ export async function operate(stage: Stage, kind: string, shop, options = {}) {
     return reply.text;
   }
 
-  const transaction = await operations[kind](stage, shop, post);
+  stage.operationsUnderWay++;
+  const transaction = await operations[kind](stage, shop, post).finally(() => stage.operationsUnderWay--);
   if (transaction) stage.acknowledged.push({ kind, ...transaction });
+}
+
+async function buyTopup(shop, post, fields = {}) {
+  const topup = await create(shop, post, '/topups', shop.topupRequest({ repeat: true, ...fields }));
+  return { type: 'topup', sourceId: topup.id, gross: topup.cost };
+}
+
+async function withdraw(shop, post, account) {
+  const withdrawal = await create(shop, post, '/withdrawals', { bankAccountId: account.id, amount: 30_000, pin: PIN });
+  return { type: 'withdrawal', sourceId: withdrawal.id, gross: withdrawal.amount, fee: withdrawal.fee };
 }
 
 async function create(shop, post, path: string, fields: object) {

@@ -1,17 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { chooseFrom, chooseNumber } from '../../../dev/demo/chance';
 import { auditLedger } from '../../../server/src/ledger/auditLedger';
-import { checks, countKinds, countPending } from './checks';
-import { allEnded, killServer, MOMENTS } from './faults';
+import { checks, countPending } from './checks';
+import { allEnded, cutConnections, killServer, MOMENTS } from './faults';
 import { loseLastNotifications } from './loseLastNotifications';
 import { openStage, type Stage } from './openStage';
 import { KINDS, operate } from './operations';
+import { waitUntil } from './waitUntil';
 
 /** So that each shop has money to send out, and payments to refund. */
 const OPENING_OPERATIONS = ['stickerPayments', 'codePayments', 'codePayments', 'codePayments'];
 const CALLERS = 4;
 const LOSES_REPLIES_ONE_IN = 4;
-const POLL_MS = 50;
+const LEAST_OF_EACH_KIND_A_KILL = 2;
 const AUDIT_PAUSE_MS = 250;
 const MAX_SETTLING_STEPS = 20;
 
@@ -23,13 +24,12 @@ export async function runCrashes(plan: Plan): Promise<Record<string, number>> {
   const stage = await openStage();
   try {
     await crashUnderLoad(stage, plan);
-    for (const check of Object.values(checks)) await check(stage, plan);
+    for (const check of Object.values(checks)) await check(stage);
     return {
-      kills: plan.kills,
-      connectionCuts: plan.kills + 1,
+      ...stage.faults,
       retries: stage.servers.counts.retries,
       audits: stage.audits.length,
-      ...countKinds(stage),
+      ...Object.fromEntries(KINDS.map((kind) => [kind, countOf(stage, kind)])),
     };
   } catch (cause) {
     throw new Error(`The crash run failed with seed ${plan.seed}`, { cause });
@@ -46,13 +46,17 @@ export async function crashUnderLoad(stage: Stage, plan: Plan) {
   const work = [
     ...Array.from({ length: CALLERS }, (_, caller) => keepCalling(stage, plan, caller, ended.signal)),
     keepAuditing(stage, ended.signal),
-    causeFaults(stage, plan, ended.signal),
+    causeFaults(stage, plan, ended.signal).then(() => awaitQuotas(stage, plan, ended.signal)),
   ];
   await allEnded(work.map((part) => part.finally(() => ended.abort())));
 
   await finishPending(stage);
   await loseLastNotifications(stage);
-  stage.audits.push(await auditLedger(stage.db));
+  await takeAudit(stage);
+}
+
+export async function takeAudit({ db, audits }: Stage) {
+  audits.push(await auditLedger(db));
 }
 
 async function takeOpeningPayments(stage: Stage, shop) {
@@ -71,9 +75,9 @@ async function keepCalling(stage: Stage, { seed, callerPauseMs = 0 }: Plan, call
   }
 }
 
-async function keepAuditing({ db, audits }: Stage, ended: AbortSignal) {
+async function keepAuditing(stage: Stage, ended: AbortSignal) {
   while (!ended.aborted) {
-    audits.push(await auditLedger(db));
+    await takeAudit(stage);
     await sleep(AUDIT_PAUSE_MS);
   }
 }
@@ -82,15 +86,27 @@ async function causeFaults(stage: Stage, { seed, kills, operationsBetweenFaults 
   /** It is counted in operations, so that a slow machine does as many as a fast one. */
   async function calm() {
     const end = stage.acknowledged.length + operationsBetweenFaults;
-    while (stage.acknowledged.length < end && !ended.aborted) await sleep(POLL_MS);
+    await waitUntil('more operations were acknowledged', () => stage.acknowledged.length >= end || ended.aborted);
   }
 
   for (let round = 0; round < kills && !ended.aborted; round++) {
     await calm();
-    await stage.cutConnections();
+    await cutConnections(stage);
     await calm();
     await killServer(stage, chooseNumber(`victim ${round} of ${seed}`, 2), MOMENTS[round % MOMENTS.length]);
   }
+}
+
+/** The load goes on meanwhile, so that no check passes for want of anything to check. */
+async function awaitQuotas(stage: Stage, { kills }: Plan, ended: AbortSignal) {
+  const quota = kills * LEAST_OF_EACH_KIND_A_KILL;
+  for (const kind of KINDS) {
+    await waitUntil(`${quota} ${kind} were acknowledged`, () => countOf(stage, kind) >= quota || ended.aborted);
+  }
+}
+
+function countOf({ acknowledged }: Stage, wantedKind: string) {
+  return acknowledged.filter(({ kind }) => kind === wantedKind).length;
 }
 
 async function finishPending(stage: Stage) {

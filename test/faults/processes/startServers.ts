@@ -5,6 +5,9 @@ import { bundleServer } from './bundleServer';
 
 export type Servers = Awaited<ReturnType<typeof startServers>>;
 
+/** What PostgreSQL calls the connections of this server's pool. */
+export const connectionNameOf = (index: number) => `server ${index}`;
+
 /** Two server processes on one database, which callers reach by turns. */
 export async function startServers(setup: object, clock: Clock) {
   const bundle = await bundleServer();
@@ -12,9 +15,10 @@ export async function startServers(setup: object, clock: Clock) {
   const counts = { retries: 0, unplannedExits: 0 };
   let turn = 0;
 
-  async function startOne() {
+  async function startOne(index: number) {
     const env = {
       ...process.env,
+      PGAPPNAME: connectionNameOf(index),
       SERVER_SETUP: JSON.stringify(setup),
       CLOCK_OFFSET_MS: String(clockOffsetMs()),
     };
@@ -35,15 +39,16 @@ export async function startServers(setup: object, clock: Clock) {
     return { child, kill, nextMessage, url: await nextMessage() };
   }
 
-  const running = await Promise.all([startOne(), startOne()]);
+  const running = await Promise.all([startOne(0), startOne(1)]);
 
   return {
     counts,
     nextUrl: () => running[turn++ % running.length].url,
     urlOf: (index: number) => running[index].url,
+    pidOf: (index: number) => running[index].child.pid,
     kill: (index: number) => running[index].kill(),
     async restart(index: number) {
-      running[index] = await startOne();
+      running[index] = await startOne(index);
     },
     /** Passes on a move of the clock. */
     async runDueWork() {
