@@ -31,7 +31,8 @@ const ODD_TIMES = [
   '2099-12-31T23:59:59Z',
   '9999-12-31T23:59:59-23:59',
 ];
-const ODD_NUMBERS = [2 ** 31, 0, -1, 0.5, 9_999_999_999_999, 10 ** 13, Number.MAX_SAFE_INTEGER, 1e300];
+const NEGATIVE_AND_FRACTION = [-1, 0.5];
+const ODD_NUMBERS = [2 ** 31, 0, ...NEGATIVE_AND_FRACTION, 9_999_999_999_999, 10 ** 13, Number.MAX_SAFE_INTEGER, 1e300];
 const ODD_SHAPES = [undefined, null, true, [], {}, [[]], ['a', 'b'], [null], '00000000-0000-0000-0000-000000000000'];
 
 const ODD_VALUES = [...ODD_TEXTS, ...ODD_DAYS, ...ODD_TIMES, ...ODD_NUMBERS, ...ODD_SHAPES];
@@ -50,8 +51,11 @@ export const DAMAGED_BODIES = [
 
 /** `BAD_VALUES=all` tries every value in every place, which takes minutes. */
 const TRIES_ALL = process.env.BAD_VALUES === 'all';
-/** Otherwise each place gets the likeliest value of its kind, and only some get a second. */
-const SECOND_VALUE_ONE_PLACE_IN = 3;
+/**
+ * Otherwise each place gets the likeliest value of its kind and one of a wrong kind, and each number a negative and a
+ * fraction. Only some places get another.
+ */
+const ANOTHER_VALUE_ONE_PLACE_IN = 3;
 
 /** Ways to `spoil` an object like `good`, each with one bad value in one place. The same `seed` gives the same values. */
 export function spoilingsOf(good: object, seed: string) {
@@ -59,6 +63,8 @@ export function spoilingsOf(good: object, seed: string) {
     const example = valueAt(good, path);
     return changesFor(example, `${seed} ${path}`).map((change) => ({
       path,
+      example,
+      value: change(example),
       label: labelOf(path, change(example)),
       spoil: (whole) => withValueAt(whole, path, change(valueAt(whole, path))),
     }));
@@ -77,15 +83,25 @@ export function someOf(values: unknown[], seed: string) {
 /** Each takes the good value and gives a bad one. Mostly they keep its kind, since only those get past validation. */
 function changesFor(example: unknown, seed: string) {
   const into = (value: unknown) => () => value;
-  const oddOnes = oddOnesLike(example);
-  const ownKind = [...oddOnes.map(into), ...nearMissesFor(example)];
-  const generated = Array.from({ length: GENERATED_VALUES }, (_, index) => () => generateJson(`${seed} ${index}`));
-  const otherKinds = [...ODD_VALUES.filter((value) => !oddOnes.includes(value)).map(into), ...generated];
+  const certain = certainValuesFor(example, seed);
+  const others = ODD_VALUES.filter((value) => !certain.includes(value));
+  const isOwnKind = (value: unknown) => oddOnesLike(example).includes(value);
 
-  const likeliest = ownKind.slice(0, 1);
-  const getsMore = TRIES_ALL || chooseNumber(`more for ${seed}`, SECOND_VALUE_ONE_PLACE_IN) === 0;
+  const ownKind = [...others.filter(isOwnKind).map(into), ...nearMissesFor(example)];
+  const generated = Array.from({ length: GENERATED_VALUES }, (_, index) => () => generateJson(`${seed} ${index}`));
+  const otherKinds = [...others.filter((value) => !isOwnKind(value)).map(into), ...generated];
+
+  const getsMore = TRIES_ALL || chooseNumber(`more for ${seed}`, ANOTHER_VALUE_ONE_PLACE_IN) === 0;
   const chosen = getsMore ? someOf([...ownKind, ...someOf(otherKinds, seed)], seed) : [];
-  return [...new Set([...likeliest, ...chosen])];
+  return [...certain.map(into), ...chosen];
+}
+
+/** What every run tries in a place. */
+function certainValuesFor(example: unknown, seed: string) {
+  const likeliest = oddOnesLike(example).slice(0, 1);
+  const wrongKinds = ODD_VALUES.filter((value) => value !== undefined && typeof value !== typeof example);
+  const impossible = typeof example === 'number' ? NEGATIVE_AND_FRACTION : [];
+  return [...likeliest, chooseFrom(`wrong kind for ${seed}`, wrongKinds), ...impossible];
 }
 
 function generateJson(seed: string) {
@@ -101,7 +117,7 @@ function oddOnesLike(example: unknown): unknown[] {
 
 /** These often keep a format's shape, and so are an unknown id, a wrong PIN or a cursor far out of range. */
 function nearMissesFor(example: unknown) {
-  if (typeof example === 'number') return [(number) => number - 1, (number) => number + 1];
+  if (typeof example === 'number') return [(number) => number - 1, (number) => number + 1, (number) => number + 0.5];
   if (Array.isArray(example)) return [(list) => [...list, ...list]];
   if (typeof example !== 'string') return [];
   return [

@@ -9,12 +9,13 @@ export function awaitReply(call: Promise<LightMyRequestResponse>, patienceMs = 1
   return Promise.race([call, setTimeout(patienceMs, null, { ref: false })]);
 }
 
-/** What is wrong with a reply to bad input. Null if the input was taken, or clearly refused. */
-export function faultOf(reply: LightMyRequestResponse | null): string | null {
+/** What is wrong with a reply to bad input. Null if the input was clearly refused, or was taken and may be. */
+export function faultOf(reply: LightMyRequestResponse | null, { mustRefuse = false } = {}): string | null {
   if (reply === null) return 'hangs';
   if (reply.statusCode >= 500) return 'fails';
   if (isRateLimited(reply)) return 'was never tried, because of a rate limit';
-  return reply.statusCode >= 400 && !isExplained(reply) ? 'refuses without a reason' : null;
+  if (reply.statusCode < 400) return mustRefuse ? 'is taken' : null;
+  return isExplained(reply) ? null : 'refuses without a reason';
 }
 
 export function isRateLimited(reply: LightMyRequestResponse): boolean {

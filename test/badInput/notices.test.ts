@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { NOTICE_PATH } from '../../server/src/ports/PaymentGateway';
 import { test } from '../providers/snapTest';
-import { spoilingsOf } from './badValues';
+import { spoiling, spoilingsOf } from './badValues';
 
 const MONEY = { originalReferenceNo: 'A1', amount: { value: '50000.00', currency: 'IDR' } };
 const DETAILS = {
@@ -11,10 +11,12 @@ const DETAILS = {
   additionalInfo: { nmid: 'ID1020000000001', rrn: '56a852b0ca69', issuer: 'DANA', qris: { issuerName: 'DANA' } },
 };
 const PAID = { latestTransactionStatus: '00', ...MONEY, ...DETAILS };
+/** Few spoiled amounts can be read at all, so these come close. */
+const ODD_AMOUNTS = ['50001.00', '50000', '050000.00', '50000.50', '50.000', '50,000.00'];
 
-/** How the SNAP adapter reads signed notices that each have one of these fields spoiled. */
-function readSpoiled(provider, gateway, fields: object) {
-  return spoilingsOf(fields, 'notices').map(({ label, spoil }) => {
+/** How the SNAP adapter reads signed notices that are each spoiled in one of these ways. */
+function readSpoiled(provider, gateway, spoilings) {
+  return spoilings.map(({ label, spoil }) => {
     const sent = spoil(PAID);
     const { headers, body } = provider.signNotice(sent);
     return { label, sent, ...gateway.readNotice({ path: NOTICE_PATH, headers, body: Buffer.from(body) }) };
@@ -22,7 +24,7 @@ function readSpoiled(provider, gateway, fields: object) {
 }
 
 test('a spoiled detail never costs the shop its payment', ({ provider, gateway }) => {
-  const readings = readSpoiled(provider, gateway, DETAILS);
+  const readings = readSpoiled(provider, gateway, spoilingsOf(DETAILS, 'notices'));
 
   expect(readings.filter(({ payment }) => payment?.reference !== 'A1' || payment.amount !== 50_000)).toEqual([]);
 });
@@ -31,7 +33,13 @@ test('a spoiled amount or reference gives the amount as written, or is left for 
   provider,
   gateway,
 }) => {
-  const taken = readSpoiled(provider, gateway, MONEY).filter(({ kind }) => kind !== 'malformed');
+  const spoilings = [
+    ...spoilingsOf(MONEY, 'notices'),
+    ...ODD_AMOUNTS.map((text) => spoiling(['amount', 'value'], text)),
+  ];
 
+  const taken = readSpoiled(provider, gateway, spoilings).filter(({ kind }) => kind !== 'malformed');
+
+  expect(taken).not.toEqual([]);
   expect(taken.filter(({ payment, sent }) => payment?.amount !== Number(sent.amount.value))).toEqual([]);
 });

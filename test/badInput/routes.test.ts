@@ -15,12 +15,18 @@ const routes = await registeredRoutes(world);
 
 const routeOf = (name: string) => name.split(',')[0];
 const onlyReads = (name: string) => name.startsWith('GET');
+const isForTheApp = (name: string) => !/ \/(back-office|biller|v1\.0)/.test(name);
 
 // Reads go last, so that they meet every odd value that was stored.
 const names = Object.keys(goodCalls).sort((first, second) => Number(onlyReads(first)) - Number(onlyReads(second)));
 
 function isTaken({ statusCode, headers }) {
   return statusCode < 400 && headers.location !== '/back-office/sign-in';
+}
+
+/** Every number that the app sends is an amount, a count or a position. */
+function isImpossibleNumber({ example, value }) {
+  return typeof example === 'number' && typeof value === 'number' && (value < 0 || !Number.isInteger(value));
 }
 
 function spoilingsOfCall(name: string, { headers, params, query, body }: Call) {
@@ -54,11 +60,12 @@ describe.each(names)('%s', (name) => {
   const caller = createCaller(scene, routeOf(name), goodCalls[name]);
   beforeAll(scene.renewOwnersSession);
 
-  test('takes or clearly refuses a bad value in any one place', async () => {
+  test('clearly refuses a bad value in any one place, or takes one that is possible', async () => {
     const faults = [];
-    for (const { label, spoil } of spoilingsOfCall(name, await caller.goodCall())) {
-      const fault = faultOf(await caller.send(spoil));
-      if (fault) faults.push(`${label} ${fault}`);
+    for (const bad of spoilingsOfCall(name, await caller.goodCall())) {
+      const mustRefuse = isForTheApp(name) && isImpossibleNumber(bad);
+      const fault = faultOf(await caller.send(bad.spoil), { mustRefuse });
+      if (fault) faults.push(`${bad.label} ${fault}`);
     }
 
     expect(faults).toEqual([]);
