@@ -3,16 +3,22 @@ import { chooseNumber } from '../../../dev/demo/chance';
 import type { Shop } from '../../support/shop';
 import type { openShopWithAccount } from '../../support/withdrawals';
 import type { World } from '../../support/world';
-import type { Model, Row } from './model/Model';
+import type { Model } from './model/Model';
+import type { Row } from './model/Row';
+
+type Reply = Record<string, unknown>;
 
 /** Things are picked from among the latest, so that several operations often meet on one. */
 const RECENT = 6;
+/** A repeat gets these as the first reply gave them. Its status may have moved on. */
+const IDENTIFIERS = ['id', 'number', 'reference', 'refundTransactionId'];
+const AMOUNTS = ['amount', 'fee', 'net', 'total', 'discount', 'tendered', 'change', 'cost', 'sellPrice'];
 
 /** One seed's shop and its model, with the seed's dice and the ways to call the server. */
 export class Run {
   readonly counts: Record<string, number> = {};
   /** Those that carry an id, and so may be sent again at any time. */
-  readonly acceptedRequests: { url: string; payload: object }[] = [];
+  readonly acceptedRequests: { url: string; payload: object; firstReply: Reply }[] = [];
   readonly loggedErrors: string[] = [];
   pinVerifier: string | null = null;
   private draws = 0;
@@ -48,23 +54,32 @@ export class Run {
   }
 
   /** Calls as the owner, and checks the reply. Now and then the reply is lost, and the same request is sent again. */
-  async post(url: string, payload: object | undefined, expected: Record<string, unknown>) {
-    if (this.oneIn(10)) {
-      await this.call('POST', url, payload);
-      this.count('requests repeated at once');
-    }
+  async post(url: string, payload: object | undefined, expected: Reply) {
+    const lostReply = this.oneIn(10) ? await this.call('POST', url, payload) : undefined;
+    if (lostReply) this.count('requests repeated at once');
     const reply = await this.call('POST', url, payload);
     this.checkReply(reply, expected);
-    if (payload && 'id' in payload && !expected.code) this.acceptedRequests.push({ url, payload });
+
+    if (payload && 'id' in payload) {
+      if (lostReply) this.checkRepeat(reply, lostReply);
+      if (!expected.code) this.acceptedRequests.push({ url, payload, firstReply: lostReply ?? reply });
+    }
     return reply;
   }
 
   /** A refusal is wrong unless `expected` names its code. */
-  checkReply(reply: Record<string, unknown>, expected: Record<string, unknown>) {
+  checkReply(reply: Reply, expected: Reply) {
     for (const [field, value] of Object.entries({ code: undefined, ...expected })) {
       assert.equal(reply[field], value, `A reply's ${field} is ${reply[field]}, and the model's is ${value}`);
     }
     if (expected.code) this.count(`refusals foreseen: ${expected.code}`);
+  }
+
+  checkRepeat(reply: Reply, firstReply: Reply) {
+    for (const field of ['code', ...IDENTIFIERS, ...AMOUNTS]) {
+      const complaint = `A repeat's ${field} is ${reply[field]}, and the first reply's was ${firstReply[field]}`;
+      assert.equal(reply[field], firstReply[field], complaint);
+    }
   }
 
   async call(method: 'GET' | 'POST', url: string, payload?: object, { token } = this.shop.owner) {
