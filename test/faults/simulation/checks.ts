@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { auditLedger } from '../../../server/src/ledger/auditLedger';
+import { withoutDisputed, type Entry } from './disputes';
 import { dayOf } from './model/calendar';
-import { CASE_KINDS } from './model/Outgoing';
 import type { Row } from './model/Row';
 import { bookedAtProvider } from './providers';
 import type { Run } from './Run';
@@ -14,6 +14,7 @@ const EXPECTED_ERROR = "Reconciliation couldn't read the acquirer's history";
 /** These hold between any two operations, but take too long to run after each. */
 export const bookChecks = [
   checkTransactions,
+  checkPaidOrders,
   checkInvoices,
   checkGoods,
   checkShifts,
@@ -33,18 +34,11 @@ export async function checkBalance({ world, model, shop }: Run) {
   }
 }
 
-/** Once everything has settled. Their books may differ from ours only where the operator has been told so. */
+/** Once everything has settled. Their books may differ from ours only by a case that is still in dispute. */
 export async function checkProviders(run: Run) {
   const { db, gateway } = run.world;
-  const { paymentCases, outgoingCases } = run.model;
-  const unanswered = [CASE_KINDS.withdrawals.unanswered, CASE_KINDS.refunds.unanswered];
-  const disputed = [
-    ...paymentCases.all.map(({ subject }) => subject.notice.rrn),
-    ...outgoingCases.all.filter(({ kind }) => !unanswered.includes(kind)).map(({ subject }) => subject.reference),
-  ];
-  const linesOf = (entries: { reference: string; amount: number }[]) =>
-    entries
-      .filter(({ reference }) => !disputed.includes(reference))
+  const linesOf = (entries: Entry[]) =>
+    withoutDisputed(run, entries)
       .map(({ reference, amount }) => `${reference} ${amount}`)
       .sort();
 
@@ -72,6 +66,16 @@ export async function checkTransactions({ shop, model }: Run) {
     (await shop.transactions()).map((stored) => describe(stored, stored.createdAt)),
     model.rows.map((row) => describe(row, row.time)),
   );
+}
+
+export async function checkPaidOrders({ world, model }: Run) {
+  const paidIdsOf = (orders: { id: string; status: string }[]) =>
+    orders
+      .filter(({ status }) => status === 'paid')
+      .map(({ id }) => id)
+      .sort();
+  const stored = await world.db.selectFrom('qrOrders').select(['id', 'status']).execute();
+  assert.deepEqual(paidIdsOf(stored), paidIdsOf(model.orders));
 }
 
 export async function checkInvoices(run: Run) {

@@ -7,12 +7,12 @@ import type { Run } from './Run';
  * choice, and decides which of a cart's payments is the extra one, so the model takes that order from the shop's
  * events. It takes nothing else: amounts and meanings are still the model's.
  */
-export async function followServer(run: Run, work: () => Promise<unknown>) {
+export async function followServer<Result>(run: Run, work: () => Promise<Result>) {
   const { model } = run;
   const events = run.world.db.selectFrom('events').select(['number', 'body']).where('merchantId', '=', run.shop.id);
   const last = await events.orderBy('number', 'desc').limit(1).executeTakeFirstOrThrow();
 
-  await work();
+  const result = await work();
 
   for (const { body } of await events.where('number', '>', last.number).orderBy('number').execute()) {
     if (body.type === 'payment') {
@@ -24,4 +24,5 @@ export async function followServer(run: Run, work: () => Promise<unknown>) {
       refund?.followUp(statusAtProvider(run, refund), model.now());
     }
   }
+  return result;
 }

@@ -78,6 +78,11 @@ export function isPaidAtAcquirer({ model }: Run, order: Order) {
   return model.payments.some((one) => one.order === order && !one.heldAs && one.notice.amount >= order.amount);
 }
 
+/** It is paid at the acquirer alone, and the server still has to ask about it. */
+export function mustBeFoundPaid(run: Run, order: Order) {
+  return order.status !== 'paid' && !order.wasFoundUnpaid && isPaidAtAcquirer(run, order);
+}
+
 /** Undefined if it never arrived. */
 export function statusAtProvider(run: Run, { kind, reference }: Outgoing) {
   const statuses: Status[] = ['pending', 'success', 'failed'];

@@ -53,6 +53,29 @@ describe('after 200 operations on which the server and the model agree', () => {
     await expect(checks[check](run)).rejects.toThrow(AssertionError);
   });
 
+  test('checkPaidOrders finds a paid order that reads as expired', async () => {
+    await checks.checkPaidOrders(run);
+    const paidOrders = world.db.selectFrom('qrOrders').selectAll().where('status', '=', 'paid');
+    const { id, transactionId } = await paidOrders.executeTakeFirstOrThrow();
+    const order = world.db.updateTable('qrOrders').where('id', '=', id);
+
+    await order.set({ status: 'expired', transactionId: null }).execute();
+    onTestFinished(() => order.set({ status: 'paid', transactionId }).execute());
+
+    await expect(checks.checkPaidOrders(run)).rejects.toThrow(AssertionError);
+  });
+
+  test('checkProviders finds damage to a payment that the operator credited', async () => {
+    await checks.checkProviders(run);
+    const { notice } = run.model.payments.find(({ heldAs, row }) => heldAs === 'unknown_merchant' && row);
+    const { payments } = world.gateway.books;
+
+    payments.set(notice.rrn, { ...notice, amount: notice.amount + 1 });
+    onTestFinished(() => payments.set(notice.rrn, notice));
+
+    await expect(checks.checkProviders(run)).rejects.toThrow(AssertionError);
+  });
+
   test('checkLog finds timed work that fails', async () => {
     await execute(world, 'alter table topups rename to lost_topups');
     onTestFinished(() => execute(world, 'alter table lost_topups rename to topups'));

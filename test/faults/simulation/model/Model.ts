@@ -1,6 +1,7 @@
 import { dayOf, hoursBetween } from './calendar';
 import { Cases } from './Cases';
 import type { Invoice } from './Invoice';
+import { odditiesOf } from './oddities';
 import { CASE_KINDS, Outgoing, type Sending } from './Outgoing';
 import type { Cart, Ending, Row } from './Row';
 
@@ -10,6 +11,8 @@ export type Order = {
   status: 'open' | 'closed' | 'paid';
   /** Null until the acquirer has given its code. */
   payload: string | null;
+  /** The acquirer has said so since it closed, so the server needn't ask again. Money may still arrive for it. */
+  wasFoundUnpaid?: boolean;
   cart?: Cart;
   invoice?: Invoice;
 };
@@ -66,7 +69,7 @@ export class Model {
     const { rateBasisPoints, rateFreeUpTo } = this.pricing;
     payment.row = this.addRow(order?.invoice ? 'invoice_in' : 'qris_in', notice.amount, {
       fee: notice.amount > rateFreeUpTo ? Math.floor((notice.amount * rateBasisPoints + 5_000) / 10_000) : 0,
-      oddities: order ? this.odditiesOf(notice.amount, order) : [],
+      oddities: order ? odditiesOf(this.standingOf(order), notice.amount, order.amount) : [],
       time: new Date(notice.paidAt),
       cart: order?.cart,
     });
@@ -87,6 +90,11 @@ export class Model {
     for (const order of this.orders) {
       if (order.status === 'open' && isWanted(order)) order.status = 'closed';
     }
+  }
+
+  /** The acquirer has answered about this order, and any payment that it told of has been heard. */
+  noteAnswerAbout(order: Order) {
+    if (order.status === 'closed') order.wasFoundUnpaid = true;
   }
 
   cashSalesOf({ openedAt, closedAt }: Shift) {
@@ -153,13 +161,8 @@ export class Model {
     if (!invoice.isOwedOn(this.today())) this.closeOrders((other) => other.invoice === invoice);
   }
 
-  private odditiesOf(amount: number, order: Order) {
-    if (order.status === 'paid') return ['extra'];
-
-    const oddities = [];
-    if (order.cart?.isPaid || order.invoice?.isOwedOn(this.today()) === false) oddities.push('extra');
-    else if (order.status === 'closed') oddities.push('late');
-    if (amount !== order.amount) oddities.push(amount < order.amount ? 'underpaid' : 'overpaid');
-    return oddities;
+  private standingOf({ status, cart, invoice }: Order) {
+    const isWanted = invoice ? invoice.isOwedOn(this.today()) : !cart?.isPaid;
+    return isWanted || status === 'paid' ? status : 'unwanted';
   }
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { followServer } from '../followServer';
 import type { Order } from '../model/Model';
-import { isPaidAtAcquirer, withFault, type Fault } from '../providers';
+import { isPaidAtAcquirer, mustBeFoundPaid, withFault, type Fault } from '../providers';
 import type { Run } from '../Run';
 
 export function makeCode(run: Run) {
@@ -14,15 +14,24 @@ export function makeCode(run: Run) {
   });
 }
 
+/** A paid order answers paid. So does one whose notice was lost, unless the acquirer can't be asked. */
 export function cancelCode(run: Run) {
-  const order = run.pickRecent(run.model.orders);
+  const { model } = run;
+  const paidUnnoticed = model.orders.filter((one) => mustBeFoundPaid(run, one)); // Rare, so these go first.
+  const order = run.pickRecent(paidUnnoticed.length > 0 ? paidUnnoticed : model.orders);
   if (!order) return false;
-  const expected = order.status === 'paid' ? { status: 'paid' } : {};
-  run.model.closeOrders((other) => other === order);
+  model.closeOrders((other) => other === order);
 
-  return withFault(run, 'cancel', () =>
-    followServer(run, () => run.post(`/qr-orders/${order.id}/cancel`, undefined, expected)),
-  );
+  return withFault(run, 'cancel', async (fault) => {
+    const isAcquirerUp = fault !== 'down';
+    const isPaid = order.status === 'paid' || (isAcquirerUp && mustBeFoundPaid(run, order));
+    if (isPaid && order.status !== 'paid') run.count('payments found by cancelling');
+
+    const cancel = () => run.post(`/qr-orders/${order.id}/cancel`, undefined, isPaid ? { status: 'paid' } : {});
+    const { status } = await followServer(run, cancel);
+    run.checkReply({ isPaid: status === 'paid' }, { isPaid: order.status === 'paid' });
+    if (isAcquirerUp) model.noteAnswerAbout(order);
+  });
 }
 
 /** The answer is the acquirer's, so it must find a payment whose notice was lost, and must never guess at unpaid. */
@@ -38,6 +47,7 @@ export async function checkCode(run: Run) {
     run.checkReply({ code, isPaid: status === 'paid' }, expected);
     if (payload) order.payload = payload; // A code that had timed out is asked for again.
   });
+  if (!gateway.isDown()) run.model.noteAnswerAbout(order);
   gateway.comeBack();
 }
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { followServer } from '../followServer';
-import { isPaidAtAcquirer, statusAtProvider } from '../providers';
+import { mustBeFoundPaid, statusAtProvider } from '../providers';
 import type { Run } from '../Run';
 
 /**
@@ -31,7 +31,7 @@ export async function reconcile(run: Run) {
 export async function advance(run: Run, minutes: number, { areProvidersUp } = { areProvidersUp: true }) {
   const { model, world } = run;
   world.clock.advanceMinutes(minutes);
-  const paidUnnoticed = model.orders.filter((order) => order.status === 'open' && isPaidAtAcquirer(run, order));
+  const paidUnnoticed = model.orders.filter((order) => mustBeFoundPaid(run, order));
   const unsent = model.outgoing.filter((outgoing) => !statusAtProvider(run, outgoing));
   const toSendAgain = unsent.filter((outgoing) => model.canSendAgain(outgoing));
   model.closeOrders(() => true);
@@ -48,6 +48,7 @@ export async function advance(run: Run, minutes: number, { areProvidersUp } = { 
   if (!areProvidersUp) return;
 
   for (const order of paidUnnoticed) assert.equal(order.status, 'paid', 'Polling missed the payment of an order');
+  for (const order of model.orders) model.noteAnswerAbout(order);
   for (const outgoing of unsent) {
     const wasSent = statusAtProvider(run, outgoing) !== undefined;
     const complaint = `One of the ${outgoing.kind} was ${wasSent ? 'wrongly' : 'not'} sent again`;
