@@ -1,7 +1,8 @@
 import Delete from 'lucide-react-native/icons/delete';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useIsTextLarge } from './textScale';
@@ -20,7 +21,15 @@ type Props = {
   onClear: () => void;
 };
 
-export function DigitKeys({ hasThousandKey = false, onDigits, onDelete, onClear }: Props): ReactElement {
+/** The keys aren't drawn again for each digit, which would slow typing on a cheap phone. */
+export function DigitKeys(props: Props): ReactElement {
+  const onDigits = useLatestCallback(props.onDigits);
+  const onDelete = useLatestCallback(props.onDelete);
+  const onClear = useLatestCallback(props.onClear);
+  return <Keys hasThousandKey={props.hasThousandKey} onDigits={onDigits} onDelete={onDelete} onClear={onClear} />;
+}
+
+const Keys = memo(function Keys({ hasThousandKey = false, onDigits, onDelete, onClear }: Props): ReactElement {
   const { t } = useTranslation();
 
   function digitKey(digits: string): ReactElement {
@@ -41,7 +50,7 @@ export function DigitKeys({ hasThousandKey = false, onDigits, onDelete, onClear 
       </Key>
     </View>
   );
-}
+});
 
 type KeyProps = { label: string; onPress: () => void; onLongPress?: () => void; children: ReactNode };
 

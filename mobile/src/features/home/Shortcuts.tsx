@@ -7,12 +7,13 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../session/useMember';
 import { Tile, Tiles } from '../../ui/Tiles';
 
-export function Shortcuts({ isActive }: { isActive: boolean }): ReactElement {
+/** Home is drawn again for every payment, and these don't change with it. */
+export const Shortcuts = memo(function Shortcuts({ isActive }: { isActive: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useMember();
@@ -46,4 +47,4 @@ export function Shortcuts({ isActive }: { isActive: boolean }): ReactElement {
       <Tile icon={SearchCheck} label={t('paymentCheck.title')} onPress={() => navigation.navigate('PaymentCheck')} />
     </Tiles>
   );
-}
+});
