@@ -8,6 +8,8 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.ts',
     // No test changes a module, so files share a process, and the server is loaded once for each worker.
     isolate: false,
+    // Vitest would leave a core idle, which on two cores is half of them.
+    maxWorkers: '100%',
     reporters: 'dot',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -66,6 +66,8 @@ export async function walk(world: World, routes: { name: string }[], merchantId:
         goesTo: reply.headers.location,
         body: reply.body,
       });
+      // A caller who must first sign in gets no further with another id.
+      if (reply.statusCode === 401 || reply.headers.location === '/back-office/sign-in') break;
     }
   }
   return replies;
