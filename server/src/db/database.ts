@@ -28,6 +28,8 @@ export function openDatabase(url: string, log: FastifyBaseLogger): Database {
     connectionString: url,
     types,
     max: POOL_SIZE,
+    // Idle connections stay open. On a new one, the first payment takes several times as long.
+    idleTimeoutMillis: 0,
     allowExitOnIdle: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
