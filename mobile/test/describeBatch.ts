@@ -1,9 +1,9 @@
 import { readdirSync } from 'node:fs';
-import { basename, join, relative } from 'node:path';
+import { join, relative } from 'node:path';
 // Imported here, its hooks cover every file of the batch, and not only the first to import it.
 import './app';
+import { batches } from './batches';
 
-const BATCHES = readdirSync(__dirname).filter((name) => name.startsWith('batch'));
 const ROOT = join(__dirname, '../..');
 
 /**
@@ -11,9 +11,9 @@ const ROOT = join(__dirname, '../..');
  * No test changes a module, so they can share one.
  */
 export function describeBatch(batchFile: string) {
-  const batch = BATCHES.indexOf(basename(batchFile));
+  const batch = batches.indexOf(batchFile);
   const files = [...testFilesIn('mobile/src'), ...testFilesIn('test/acceptance')];
-  for (const file of files.filter((_, index) => index % BATCHES.length === batch)) {
+  for (const file of files.filter((_, index) => index % batches.length === batch)) {
     describe(relative(ROOT, file), () => void jest.requireActual(file));
   }
 }
