@@ -1,17 +1,21 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 import { onTestFinished } from 'vitest';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const SMALL_PHONE = { width: 360, height: 740 };
 
-/** Opens the address in a new Chromium, the size of a small phone, which closes when the test ends. */
-export async function openPage(url: string, options: BrowserContextOptions = {}): Promise<Page> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? findChromiumOnPath() });
-  onTestFinished(() => browser.close());
+/** A worker's tests share one Chromium, which ends with the worker. */
+let launched: Promise<Browser> | undefined;
 
+/** Opens the address in a page with storage of its own, the size of a small phone, which closes when the test ends. */
+export async function openPage(url: string, options: BrowserContextOptions = {}): Promise<Page> {
+  launched ??= chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? findChromiumOnPath() });
+  const browser = await launched;
   const page = await browser.newPage({ viewport: SMALL_PHONE, locale: 'en-US', ...options });
+  onTestFinished(() => page.close());
+
   // The test's own time limit bounds a slow first load.
   page.setDefaultNavigationTimeout(0);
   await page.goto(url);
