@@ -1,4 +1,8 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+
+/** Each worker may hold two pools of connections, and PostgreSQL allows 100 connections by default. */
+const MAX_WORKERS = 4;
 
 export default defineConfig({
   test: {
@@ -8,8 +12,10 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.ts',
     // No test changes a module, so files share a process, and the server is loaded once for each worker.
     isolate: false,
-    // Vitest would leave a core idle, which on two cores is half of them.
-    maxWorkers: '100%',
+    // Tests often wait for PostgreSQL, a browser or a time-out, so one worker more than there are cores keeps all busy.
+    maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKERS),
+    // With room for a whole test's garbage, little of it is ever copied.
+    execArgv: ['--max-semi-space-size=128'],
     reporters: 'dot',
     testTimeout: 60_000,
     hookTimeout: 60_000,
