@@ -10,15 +10,17 @@ export type Database = Kysely<Tables>;
 export type Commit = Transaction<Tables>;
 
 const POOL_SIZE = 10;
-/** Finds a database host that vanished while we waited for its answer. */
+/** Finds a connection that died in silence, unless a statement was sent into it first. */
 const KEEP_ALIVE_MS = 10_000;
+/** Finds the rest. TCP alone would send such a statement again and again for a quarter of an hour. */
+const ANSWER_TIMEOUT_MS = 30_000;
 export const CONNECT_TIMEOUT_MS = 10_000;
 /** Locks are held for milliseconds. A longer wait is a fault, and must not stall everything behind it. */
 const LOCK_TIMEOUT_MS = 5_000;
 /** Frees the locks of a process that froze or lost its network in the middle of a commit. */
 const IDLE_COMMIT_TIMEOUT_MS = 30_000;
 
-export function openDatabase(url: string, log: FastifyBaseLogger): Database {
+export function openDatabase(url: string, log: FastifyBaseLogger, answerTimeoutMs = ANSWER_TIMEOUT_MS): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, parseExactInteger);
   types.setTypeParser(pg.types.builtins.NUMERIC, parseExactInteger); // What sum() of a bigint gives.
@@ -42,7 +44,7 @@ export function openDatabase(url: string, log: FastifyBaseLogger): Database {
   pool.on('error', () => log.debug('Dropped an idle database connection'));
 
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: poolForKysely(pool) }),
+    dialect: new PostgresDialect({ pool: poolForKysely(pool, answerTimeoutMs) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

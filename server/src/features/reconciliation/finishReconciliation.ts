@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { sql } from 'kysely';
+import { openDatabase } from '../../db/database';
 import type { ReconciliationRow } from '../../db/tables/reconciliations';
 import { release } from '../../due-work/claims';
 import { auditLedger } from '../../ledger/auditLedger';
@@ -16,6 +17,12 @@ export async function finishReconciliation(
   run: ReconciliationRow,
   failure: string | null,
 ): Promise<void> {
+  // A connection of its own, since the server's would give up on statements this long.
+  const db = openDatabase(services.settings.databaseUrl, services.log, FINISH_MINUTES * 60_000);
+  await auditAndClose({ ...services, db }, run, failure).finally(() => db.destroy());
+}
+
+async function auditAndClose(services: Services, run: ReconciliationRow, failure: string | null): Promise<void> {
   const { db, clock, log } = services;
   await release(db, 'reconciliations', run.id, dayjs(clock.now()).add(FINISH_MINUTES, 'minutes').toDate());
   await recordMissing(services, run);
