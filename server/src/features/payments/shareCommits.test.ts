@@ -37,6 +37,11 @@ function heldCommits() {
   return { begun, arriveTogether, arriveOneByOne, letCommitsEnd };
 }
 
+async function commitUnlessLocked(items: string[]) {
+  if (items.length > 1) throw new Error('The lock timed out');
+  if (items.includes('locked')) await new Promise(() => undefined);
+}
+
 test('a lone item goes at once', async () => {
   const { begun, arriveTogether } = heldCommits();
 
@@ -88,13 +93,18 @@ test('one bad item fails alone', async () => {
 });
 
 test("after a commit fails, a locked shop's retries don't hold up the other shops in it", async () => {
-  const add = shareCommits(async (items: string[]) => {
-    if (items.length > 1) throw new Error('The lock timed out');
-    if (items.includes('locked')) await new Promise(() => undefined);
-  });
+  const add = shareCommits(commitUnlessLocked);
   for (let item = 0; item < 20; item++) void add('locked', 'a');
 
   await expect(add('free', 'b')).resolves.toBeUndefined();
+});
+
+test("the retries of many locked shops don't hold up a new item", async () => {
+  const add = shareCommits(commitUnlessLocked);
+  for (const shop of ['a', 'b', 'c', 'd']) void add('locked', shop);
+  await setImmediate();
+
+  await expect(add('free', 'e')).resolves.toBeUndefined();
 });
 
 test('a commit takes at most 200 items', async () => {

@@ -2,6 +2,8 @@ import { Refusal } from '../../Refusal';
 
 /** PostgreSQL works on some commits while this process gets another ready. */
 const COMMITS_AT_ONCE = 3;
+/** A retry may wait seconds for a shop's lock, so one commit is always left for new items. */
+const RETRIES_AT_ONCE = COMMITS_AT_ONCE - 1;
 const MAX_BATCH = 200;
 /** Past this the database is not keeping up. The acquirer is told to send the notice again later. */
 const MAX_WAITING = 5_000;
@@ -9,7 +11,7 @@ const MAX_WAITING = 5_000;
 type Waiting<Item> = {
   item: Item;
   shop: string | null;
-  goesAlone: boolean;
+  isRetry: boolean;
   resolve: () => void;
   reject: (error: unknown) => void;
 };
@@ -24,26 +26,33 @@ export function shareCommits<Item>(
 ): (item: Item, shop: string | null) => Promise<void> {
   const waiting = new Set<Waiting<Item>>();
   const busyShops = new Set<string | null>();
-  let commitsUnderWay = 0;
+  const underWay = new Set<Waiting<Item>[]>();
 
   function startCommits(): void {
-    while (commitsUnderWay < COMMITS_AT_ONCE) {
-      const ready = [...waiting].filter(({ shop }) => !busyShops.has(shop));
-      if (ready.length === 0) return;
-      const alone = ready.find(({ goesAlone }) => goesAlone);
-      void runCommit(alone ? [alone] : ready.slice(0, MAX_BATCH));
+    while (underWay.size < COMMITS_AT_ONCE) {
+      const batch = nextBatch();
+      if (batch.length === 0) return;
+      void runCommit(batch);
     }
   }
 
+  function nextBatch(): Waiting<Item>[] {
+    const ready = [...waiting].filter(({ shop }) => !busyShops.has(shop));
+    const retry = ready.find(({ isRetry }) => isRetry);
+    const retriesUnderWay = [...underWay].filter(([first]) => first?.isRetry).length;
+    if (retry && retriesUnderWay < RETRIES_AT_ONCE) return [retry];
+    return ready.filter(({ isRetry }) => !isRetry).slice(0, MAX_BATCH);
+  }
+
   async function runCommit(batch: Waiting<Item>[]): Promise<void> {
-    commitsUnderWay++;
+    underWay.add(batch);
     batch.forEach((entry) => waiting.delete(entry));
     batch.forEach(({ shop }) => busyShops.add(shop));
 
     await commitAndAnswer(batch);
 
     batch.forEach(({ shop }) => busyShops.delete(shop));
-    commitsUnderWay--;
+    underWay.delete(batch);
     startCommits();
   }
 
@@ -53,7 +62,7 @@ export function shareCommits<Item>(
       batch.forEach(({ resolve }) => resolve());
     } catch (error) {
       // One bad item must not fail the rest, so each gets a commit of its own.
-      if (batch.length > 1) batch.forEach((entry) => waiting.add({ ...entry, goesAlone: true }));
+      if (batch.length > 1) batch.forEach((entry) => waiting.add({ ...entry, isRetry: true }));
       else batch.forEach(({ reject }) => reject(error));
     }
   }
@@ -61,8 +70,8 @@ export function shareCommits<Item>(
   return (item, shop) =>
     new Promise((resolve, reject) => {
       if (waiting.size >= MAX_WAITING) throw new Refusal('too_many_requests');
-      waiting.add({ item, shop, goesAlone: false, resolve, reject });
-      // The rest of a burst has arrived already, and is read before this runs.
+      waiting.add({ item, shop, isRetry: false, resolve, reject });
+      // Waits one turn of the event loop, so that the rest of a burst joins the same commit.
       if (!busyShops.has(shop)) setImmediate(startCommits);
     });
 }
