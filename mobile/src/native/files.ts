@@ -6,9 +6,13 @@ import type { Download } from '../device/Device';
 
 const downloads = new Directory(Paths.cache, 'downloads');
 const pictures = new Directory(Paths.cache, 'pictures');
+/** Another app may read a picture some time after it was shared, so the next one must not delete it. */
+const PICTURES_KEPT = 20;
 
+/** Only the latest download is kept, since it can be large and the phone has little room. */
 export async function downloadFile({ url, headers, fileName, onProgress, signal }: Download): Promise<string> {
-  empty(downloads);
+  remove(downloads);
+  downloads.create();
   const file = new File(downloads, fileName);
   await File.downloadFileAsync(url, file, {
     headers,
@@ -23,8 +27,9 @@ export async function captureView(view: View): Promise<string> {
   // iOS's default way of capturing gives a blank picture of a large view, and reports success.
   const picture = await captureRef(view, { format: 'png', result: 'base64', useRenderInContext: true });
 
-  empty(pictures);
-  const file = new File(pictures, `${randomUUID()}.png`);
+  pictures.create({ idempotent: true });
+  removeOldPictures();
+  const file = new File(pictures, `${Date.now()}-${randomUUID()}.png`);
   file.write(picture, { encoding: 'base64' });
   return file.uri;
 }
@@ -34,10 +39,9 @@ export async function removeFiles(): Promise<void> {
   remove(pictures);
 }
 
-/** Only the latest file of each kind is kept, since they hold the shop's figures and the phone has little room. */
-function empty(folder: Directory): void {
-  remove(folder);
-  folder.create();
+function removeOldPictures(): void {
+  const newestFirst = pictures.list().sort((first, second) => second.name.localeCompare(first.name));
+  newestFirst.slice(PICTURES_KEPT).forEach((picture) => picture.delete());
 }
 
 function remove(folder: Directory): void {
