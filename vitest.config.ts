@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-/** Each worker may hold two pools of connections, and PostgreSQL allows 100 connections by default. */
+/** Each worker holds pools of database connections, of which PostgreSQL allows 100 by default. */
 const MAX_WORKERS = 4;
 
 export default defineConfig({

@@ -12,7 +12,7 @@ const ROOT = join(__dirname, '../..');
  */
 export function describeBatch(batchFile: string) {
   const batch = batches.indexOf(batchFile);
-  const files = [...testFilesIn('mobile/src'), ...testFilesIn('test/acceptance')];
+  const files = ['mobile/src', 'mobile/test', 'test/acceptance'].flatMap(testFilesIn);
   for (const file of files.filter((_, index) => index % batches.length === batch)) {
     describe(relative(ROOT, file), () => void jest.requireActual(file));
   }
