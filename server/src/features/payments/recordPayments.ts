@@ -6,8 +6,8 @@ import { openCase } from '../cases/openCase';
 import { creditFor } from './creditFor';
 import { lockPayees } from './lockPayees';
 import { reportReusedReferences, takeReferences } from './references';
-import { setAsideTwins } from './setAsideTwins';
 import { settleOrder } from './settleOrder';
+import { reportTwins } from './twins';
 
 /**
  * Takes the acquirer's word of payments, from a notice, a poll or its history. In one commit, each payment is credited,
@@ -15,10 +15,9 @@ import { settleOrder } from './settleOrder';
  */
 export function recordPayments({ db, clock }: Services, payments: Payment[]): Promise<void> {
   return db.transaction().execute(async (commit) => {
-    const locked = await lockPayees(commit, payments);
+    const arrivals = await lockPayees(commit, payments);
     const now = clock.now();
-    const arrivals = await setAsideTwins(commit, locked, now);
-    const { firsts, repeats } = await takeReferences(commit, arrivals, now);
+    const { firsts, repeats, twins } = await takeReferences(commit, arrivals, now);
 
     const credits: TransactionRow[] = [];
     for (const entry of firsts) {
@@ -36,6 +35,7 @@ export function recordPayments({ db, clock }: Services, payments: Payment[]): Pr
     }
 
     await postTransactions(commit, credits, now);
+    await reportTwins(commit, twins, now);
     await reportReusedReferences(commit, repeats, now);
   });
 }

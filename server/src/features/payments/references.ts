@@ -7,40 +7,46 @@ import { preparedSql } from '../../db/prepared';
 import type { PaymentsTable } from '../../db/tables/payments';
 import { openCase } from '../cases/openCase';
 import type { Arrival } from './findPayee';
+import { selectTwins } from './twins';
 
 /** An arrival, with the id that its transaction gets if it is credited. */
 export type Entry = Arrival & { transactionId: string };
 
+type Sorted = { firsts: Entry[]; repeats: Entry[]; twins: Entry[] };
+
 /**
- * Takes each payment's reference, and sorts the payments into first arrivals and repeats. A commit that is taking the
- * same reference in another process makes this one wait, and then find a repeat.
+ * Sorts payments into first arrivals, repeats and twins, and takes the first arrivals' references. A commit that is
+ * taking the same reference in another process makes this one wait, and then find a repeat.
  */
-export async function takeReferences(
-  commit: Commit,
-  arrivals: Arrival[],
-  now: Date,
-): Promise<{ firsts: Entry[]; repeats: Entry[] }> {
+export async function takeReferences(commit: Commit, arrivals: Arrival[], now: Date): Promise<Sorted> {
   const entries = arrivals.map((arrival) => ({ ...arrival, transactionId: randomUUID() }));
   const rows = entries.map((entry, position) => ({ ...toRow(entry), position }));
-  const inserted = await preparedSql<{ reference: string }>`
-    insert into payments (reference, nmid, acquirer_merchant_id, qr_order_id, amount, paid_at, transaction_id, received_at)
-    select reference, nmid, "acquirerMerchantId", "qrOrderId", amount, "paidAt", "transactionId", ${now}
-    from ${rowsOf(rows)} as arrived (
-      reference text, nmid text, "acquirerMerchantId" text, "qrOrderId" uuid, amount bigint, "paidAt" timestamptz,
-      "transactionId" uuid, position integer
+  const found = await preparedSql<{ reference: string; isTwin: boolean }>`
+    with twins as (${selectTwins(arrivals, now)}),
+    taken as (
+      insert into payments (reference, nmid, acquirer_merchant_id, qr_order_id, amount, paid_at, transaction_id, received_at)
+      select reference, nmid, "acquirerMerchantId", "qrOrderId", amount, "paidAt", "transactionId", ${now}
+      from ${rowsOf(rows)} as arrived (
+        reference text, nmid text, "acquirerMerchantId" text, "qrOrderId" uuid, amount bigint, "paidAt" timestamptz,
+        "transactionId" uuid, position integer
+      )
+      where reference not in (select reference from twins)
+      order by reference, position
+      on conflict do nothing
+      returning reference
     )
-    order by reference, position
-    on conflict do nothing
-    returning reference`.execute(commit);
+    select reference, true as is_twin from twins union all select reference, false from taken`.execute(commit);
 
-  const unused = new Set(inserted.rows.map((row) => row.reference));
-  const firsts: Entry[] = [];
-  const repeats: Entry[] = [];
+  const twins = new Set(found.rows.filter((row) => row.isTwin).map((row) => row.reference));
+  const unused = new Set(found.rows.filter((row) => !row.isTwin).map((row) => row.reference));
+  const sorted: Sorted = { firsts: [], repeats: [], twins: [] };
   for (const entry of entries) {
     const isFirst = unused.delete(entry.payment.reference);
-    (isFirst ? firsts : repeats).push(entry);
+    if (isFirst) sorted.firsts.push(entry);
+    else if (twins.has(entry.payment.reference)) sorted.twins.push(entry);
+    else sorted.repeats.push(entry);
   }
-  return { firsts, repeats };
+  return sorted;
 }
 
 /** A repeat is nearly always the same payment again. One that differs may be new money, since RRNs can recur. */

@@ -1,15 +1,15 @@
 import { jakartaDay } from '@qris/core/rules/jakartaTime';
+import { sql, type RawBuilder } from 'kysely';
 import { rowsOf } from '../../db/bulk';
 import type { Commit } from '../../db/database';
-import { preparedSql } from '../../db/prepared';
 import { openCase } from '../cases/openCase';
 import type { Arrival } from './findPayee';
 
 /**
- * A new reference with the shop, RRN, amount and day of an earlier payment is nearly surely that payment under another
- * name, so it becomes a case. Returns the other arrivals. The commit must hold their merchants' locks.
+ * A twin is a new reference with the shop, RRN, amount and day of an earlier payment. It is nearly surely that payment
+ * under another name. The commit that runs this query must hold the merchants' locks already.
  */
-export async function setAsideTwins(commit: Commit, arrivals: Arrival[], now: Date): Promise<Arrival[]> {
+export function selectTwins(arrivals: Arrival[], now: Date): RawBuilder<{ reference: string }> {
   const rows = arrivals.map(({ payee, payment: { reference, rrn, amount, paidAt } }) => ({
     reference,
     rrn,
@@ -18,7 +18,7 @@ export async function setAsideTwins(commit: Commit, arrivals: Arrival[], now: Da
     position: arrivals.findIndex(({ payment }) => payment.reference === reference), // Repeats share the first's.
     day: jakartaDay(paidAt ?? now),
   }));
-  const found = await preparedSql<{ reference: string }>`
+  return sql`
     with arrived as (
       select * from ${rowsOf(rows)} as given (reference text, rrn text, amount bigint, shop uuid, day date, position integer)
     )
@@ -35,10 +35,11 @@ export async function setAsideTwins(commit: Commit, arrivals: Arrival[], now: Da
         and earlier.position < arrived.position
       limit 1
     ) as twin
-    where (select reference from payments where reference = arrived.reference) is null`.execute(commit);
+    where (select reference from payments where reference = arrived.reference) is null`;
+}
 
-  const twins = new Set(found.rows.map(({ reference }) => reference));
-  for (const { payment, payee } of arrivals.filter((arrival) => twins.has(arrival.payment.reference))) {
+export async function reportTwins(commit: Commit, twins: Arrival[], now: Date): Promise<void> {
+  for (const { payment, payee } of twins) {
     const merchantId = payee?.id ?? null;
     await openCase(
       commit,
@@ -46,5 +47,4 @@ export async function setAsideTwins(commit: Commit, arrivals: Arrival[], now: Da
       now,
     );
   }
-  return arrivals.filter(({ payment }) => !twins.has(payment.reference));
 }
