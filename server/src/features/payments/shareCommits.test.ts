@@ -107,6 +107,18 @@ test("the retries of many locked shops don't hold up a new item", async () => {
   await expect(add('free', 'e')).resolves.toBeUndefined();
 });
 
+test("a shop whose retry fails lets other shops' retries go before its next", async () => {
+  const triedAlone: string[] = [];
+  const add = shareCommits(async (items: string[]) => {
+    if (items.length === 1) triedAlone.push(...items);
+    throw new Error('The lock timed out');
+  });
+
+  await Promise.allSettled(['a1', 'a2', 'a3', 'b1', 'b2', 'b3', 'c1'].map((item) => add(item, item.charAt(0))));
+
+  expect(triedAlone.slice(0, 3)).toEqual(['a1', 'b1', 'c1']);
+});
+
 test('a commit takes at most 200 items', async () => {
   const { begun, arriveTogether, letCommitsEnd } = heldCommits();
 

@@ -63,7 +63,16 @@ export function shareCommits<Item>(
     } catch (error) {
       // One bad item must not fail the rest, so each gets a commit of its own.
       if (batch.length > 1) batch.forEach((entry) => waiting.add({ ...entry, isRetry: true }));
-      else batch.forEach(({ reject }) => reject(error));
+      else batch.forEach((entry) => fail(entry, error));
+    }
+  }
+
+  /** The shop's other items may well fail as slowly, so they go to the back of the line. */
+  function fail({ shop, reject }: Waiting<Item>, error: unknown): void {
+    reject(error);
+    for (const other of [...waiting].filter((entry) => entry.shop === shop)) {
+      waiting.delete(other);
+      waiting.add(other);
     }
   }
 
