@@ -36,8 +36,7 @@ export function openDatabase(url: string, log: FastifyBaseLogger, answerTimeoutM
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    lock_timeout: LOCK_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_COMMIT_TIMEOUT_MS,
+    onConnect: (client) => setTimeouts(client, answerTimeoutMs),
   });
   // A lost connection emits an error, which would end the process if nothing listened. The pool replaces it.
   pool.on('connect', (client) => client.on('error', (error) => log.warn(error, 'Lost a database connection')));
@@ -47,6 +46,18 @@ export function openDatabase(url: string, log: FastifyBaseLogger, answerTimeoutM
     dialect: new PostgresDialect({ pool: poolForKysely(pool, answerTimeoutMs) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+}
+
+/** `pg` can ask for these as it connects, but PgBouncer then refuses the connection. */
+async function setTimeouts(client: pg.ClientBase, answerTimeoutMs: number): Promise<void> {
+  const statement = {
+    text: `
+      set lock_timeout = ${LOCK_TIMEOUT_MS};
+      set idle_in_transaction_session_timeout = ${IDLE_COMMIT_TIMEOUT_MS};
+      set statement_timeout = ${answerTimeoutMs}`,
+    query_timeout: CONNECT_TIMEOUT_MS,
+  };
+  await client.query(statement);
 }
 
 function parseExactInteger(text: string): number {
