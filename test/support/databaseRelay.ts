@@ -9,6 +9,7 @@ export async function startDatabaseRelay(databaseUrl: string) {
   const postgres = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
   const sockets: Socket[] = [];
   let answers = '';
+  let answerToLose: string | null = null;
 
   function forward(from: Socket, to: Socket) {
     sockets.push(from);
@@ -16,7 +17,12 @@ export async function startDatabaseRelay(databaseUrl: string) {
   }
 
   const relay = createServer((caller) => {
-    const database = connect(postgres).on('data', (bytes) => (answers += bytes.toString()));
+    const database = connect(postgres).on('data', (bytes) => {
+      answers += bytes.toString();
+      if (answerToLose === null || !bytes.includes(answerToLose)) return;
+      answerToLose = null;
+      caller.destroy();
+    });
     forward(caller, database);
     forward(database, caller);
   });
@@ -32,6 +38,8 @@ export async function startDatabaseRelay(databaseUrl: string) {
     answers: () => answers,
     /** They stay open and carry nothing. New connections still work. */
     silenceOpenConnections: () => sockets.forEach((socket) => socket.unpipe()),
+    /** Cuts the connection in place of passing on the next answer that holds this text. */
+    loseAnswer: (text: string) => void (answerToLose = text),
     stop() {
       sockets.forEach((socket) => socket.destroy());
       relay.close();

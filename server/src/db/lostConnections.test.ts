@@ -17,11 +17,15 @@ function controlTimeouts() {
   onTestFinished(() => void vi.useRealTimers());
 }
 
-/** Gives services whose database fell silent, and the error that recording the payment has met 30 seconds later. */
-async function recordIntoSilence(world: World, payment) {
+async function connectThroughRelay(world: World) {
   const relay = await startDatabaseRelay(world.settings.databaseUrl);
   onTestFinished(relay.stop);
-  const services = { ...world.services, db: openDatabase(relay.url, world.services.log) };
+  return { relay, services: { ...world.services, db: openDatabase(relay.url, world.services.log) } };
+}
+
+/** Gives services whose database fell silent, and the error that recording the payment has met 30 seconds later. */
+async function recordIntoSilence(world: World, payment) {
+  const { relay, services } = await connectThroughRelay(world);
   await sql`select 1`.execute(services.db);
   relay.silenceOpenConnections();
   controlTimeouts();
@@ -41,6 +45,17 @@ test('a payment on a silently dead connection fails after 30 seconds', async ({ 
 test('a payment that met a silently dead connection is credited when it comes again', async ({ world, shop }) => {
   const payment = toPayment(shop.notice());
   const { services } = await recordIntoSilence(world, payment);
+
+  await recordPayments(services, [payment]);
+
+  expect(await shop.balance()).toBe(49_850);
+});
+
+test('a payment whose commit landed unanswered counts once when it comes again', async ({ world, shop }) => {
+  const payment = toPayment(shop.notice());
+  const { relay, services } = await connectThroughRelay(world);
+  relay.loseAnswer('COMMIT');
+  await expect(recordPayments(services, [payment])).rejects.toThrow();
 
   await recordPayments(services, [payment]);
 
