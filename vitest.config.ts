@@ -1,8 +1,4 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
-
-/** Each worker holds pools of database connections, of which PostgreSQL allows 100 by default. */
-const MAX_WORKERS = 4;
 
 export default defineConfig({
   test: {
@@ -12,8 +8,8 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.ts',
     // No test changes a module, so files share a process, and the server is loaded once for each worker.
     isolate: false,
-    // Tests often wait for PostgreSQL, a browser or a time-out, so one worker more than there are cores keeps all busy.
-    maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKERS),
+    // Tests often wait, so three keep two cores busy. More would come near PostgreSQL's default of 100 connections.
+    maxWorkers: 3,
     // With room for a whole test's garbage, little of it is ever copied.
     execArgv: ['--max-semi-space-size=128'],
     reporters: 'dot',
