@@ -37,8 +37,8 @@ export async function* exportTransactions(
   const scope = { merchantId: owner.merchantId, types: typesMatching(owner.role, filter), ...spanOfDays(filter) };
   for (;;) {
     const rows = await latestTransactions(db, scope, ROWS_A_READ);
-    const lines = rows.map((row) => toCells(row, words));
-    yield stringify(lines, format);
+    // A row at a time. If V8 finds a whole page's cells alive, it puts all later ones in its long-lived space.
+    yield rows.map((row) => stringify([toCells(row, words)], format)).join('');
     if (rows.length < ROWS_A_READ) return;
     scope.before = rows.at(-1);
   }
